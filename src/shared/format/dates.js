@@ -1,0 +1,100 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+
+import { getParisDate, getParisMinuteOfDay, isLocalDate, toDeviceNoon } from '../time';
+import { NO_VALUE } from './numbers';
+
+const DATE_PATTERNS = {
+  long: 'd MMMM yyyy',
+  medium: 'd MMM yyyy',
+  dayMonth: 'd MMMM',
+  shortDayMonth: 'd MMM',
+  weekday: 'EEEE d MMMM',
+  weekdayYear: 'EEEE d MMMM yyyy',
+  shortWeekday: 'EEE d MMM',
+  shortWeekdayYear: 'EEE d MMM yyyy',
+  shortWeekdayName: 'EEE',
+  weekdayInitial: 'EEEEE',
+  monthYear: 'MMMM yyyy',
+  shortMonthYear: 'MMM yyyy',
+  month: 'MMMM',
+  shortMonth: 'MMM',
+  monthInitial: 'MMMMM',
+  numeric: 'dd/MM/yyyy',
+};
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+function padTwoDigits(value) {
+  return String(value).padStart(2, '0');
+}
+
+export function formatMinuteOfDay(minuteOfDay) {
+  const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
+  return `${padTwoDigits(hour)}:${padTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}`;
+}
+
+/** Parses a day-first date such as 16/06/2026, 1.6.26 or 16062026. Returns null if invalid. */
+export function parseTypedDate(text) {
+  const match =
+    text.trim().match(/^(\d{1,2})[/.\- ](\d{1,2})[/.\- ](\d{4}|\d{2})$/) ??
+    text.trim().match(/^(\d{2})(\d{2})(\d{4})$/);
+  if (!match) {
+    return null;
+  }
+  const [, day, month, year] = match;
+  const localDate = `${year.padStart(4, '20')}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+  return isLocalDate(localDate) ? localDate : null;
+}
+
+export function createDateFormatters(language, t) {
+  const isFrench = language.startsWith('fr');
+
+  function formatDate(localDate, style = 'long') {
+    if (localDate == null) {
+      return NO_VALUE;
+    }
+    // French writes the first of a month as an ordinal: "1er juin".
+    const pattern =
+      isFrench && localDate.endsWith('-01')
+        ? DATE_PATTERNS[style].replace('d MMM', 'do MMM')
+        : DATE_PATTERNS[style];
+    return format(toDeviceNoon(localDate), pattern, { locale: isFrench ? fr : enGB });
+  }
+
+  function formatClockTime(instant) {
+    return instant == null ? NO_VALUE : formatMinuteOfDay(getParisMinuteOfDay(instant));
+  }
+
+  /** Formats the Paris clock time of `instant`, with its date unless that is the date of `now`. */
+  function formatInstant(instant, now) {
+    if (instant == null) {
+      return NO_VALUE;
+    }
+    const localDate = getParisDate(instant);
+    return localDate === getParisDate(now)
+      ? formatClockTime(instant)
+      : `${formatDate(localDate, 'shortDayMonth')}, ${formatClockTime(instant)}`;
+  }
+
+  function formatAge(instant, now) {
+    if (instant == null) {
+      return NO_VALUE;
+    }
+    const minuteCount = Math.floor((new Date(now) - new Date(instant)) / 60_000);
+    if (minuteCount < 1) {
+      return t('justNow');
+    }
+    if (minuteCount < MINUTES_PER_HOUR) {
+      return t('minutesAgo', { minuteCount });
+    }
+    if (minuteCount < 2 * MINUTES_PER_DAY) {
+      return t('hoursAgo', { hourCount: Math.floor(minuteCount / MINUTES_PER_HOUR) });
+    }
+    return t('daysAgo', { dayCount: Math.floor(minuteCount / MINUTES_PER_DAY) });
+  }
+
+  return { formatDate, formatClockTime, formatInstant, formatAge };
+}

@@ -1,0 +1,10 @@
+export { useNow, useToday } from './hooks';
+export {
+  addLocalDays,
+  addLocalMonths,
+  countLocalDays,
+  getWeekdayIndex,
+  isLocalDate,
+  toDeviceNoon,
+} from './localDate';
+export { getParisDate, getParisMinuteOfDay } from './paris';
