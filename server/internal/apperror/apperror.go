@@ -9,6 +9,7 @@ import (
 	"slices"
 	"strings"
 	"syscall"
+	"unicode/utf8"
 
 	"github.com/mattn/go-sqlite3"
 )
@@ -50,7 +51,26 @@ func (e *Error) WithCause(cause error) *Error {
 // FieldErrors maps the name of each invalid request field to a field code.
 type FieldErrors map[string]string
 
-// Err returns a ValidationFailed error, or nil when no field is invalid.
+// CheckText records name as invalid unless value has between 1 and maxLength characters and no NUL.
+func (f FieldErrors) CheckText(name, value string, maxLength int) {
+	switch {
+	case value == "":
+		f[name] = FieldRequired
+	case utf8.RuneCountInString(value) > maxLength:
+		f[name] = FieldTooLong
+	case strings.ContainsRune(value, 0):
+		f[name] = FieldInvalid
+	}
+}
+
+// CheckRange records name as invalid unless value lies between minimum and maximum, both inclusive.
+func (f FieldErrors) CheckRange(name string, value, minimum, maximum float64) {
+	if isInRange := value >= minimum && value <= maximum; !isInRange {
+		f[name] = FieldOutOfRange
+	}
+}
+
+// Err returns an InvalidRequest error, or nil when no field is invalid.
 func (f FieldErrors) Err() error {
 	if len(f) == 0 {
 		return nil
@@ -60,7 +80,7 @@ func (f FieldErrors) Err() error {
 		descriptions = append(descriptions, name+" ("+f[name]+")")
 	}
 	message := "invalid fields: " + strings.Join(descriptions, ", ")
-	return &Error{Code: ValidationFailed, Message: message, Fields: f}
+	return &Error{Code: InvalidRequest, Message: message, Fields: f}
 }
 
 // From classifies any non-nil error. An unexpected one becomes Internal, with its text hidden.
@@ -69,7 +89,7 @@ func From(err error) *Error {
 		return coded
 	}
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return New(PayloadTooLarge, "request body exceeds %d bytes", tooLarge.Limit)
+		return New(TooLarge, "request body exceeds %d bytes", tooLarge.Limit)
 	}
 	if isDiskFull(err) {
 		return New(StorageFull, "the server's disk is full; free space and retry").WithCause(err)

@@ -1,0 +1,9 @@
+package: openapi
+output: openapi.gen.go
+generate:
+  models: true
+  gin-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
