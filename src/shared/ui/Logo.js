@@ -1,0 +1,18 @@
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+
+import { useTheme } from '../theme';
+
+export function Logo({ size = 34, style }) {
+  const { colors } = useTheme();
+
+  return (
+    <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden style={style}>
+      <Rect width={64} height={64} rx={15} fill={colors.button} />
+      <Circle cx={32} cy={26} r={13} fill={colors.sun} />
+      <G stroke={colors.button} strokeWidth={2.5} strokeLinejoin="round">
+        <Path d="M10 40l11-10l11 10v12H10z" fill={colors.onButton} />
+        <Path d="M32 40l11-10l11 10v12H32z" fill={colors.logoAccent} />
+      </G>
+    </Svg>
+  );
+}

@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react';
+
+import { getErrorMessage, getFieldMessages } from '../api/errors';
+
+const NO_SERVER_ERRORS = { fields: {}, form: null };
+
+function getServerErrors(error, values) {
+  const fieldEntries = Object.entries(getFieldMessages(error)).filter(([name]) => name in values);
+  return {
+    fields: Object.fromEntries(fieldEntries),
+    form: fieldEntries.length > 0 ? null : getErrorMessage(error),
+  };
+}
+
+/**
+ * Form state. `validate(values)` returns a message per invalid field; the messages appear from
+ * the first submit on. An API error thrown by `onSubmit(values)` becomes field errors when it
+ * names fields of this form, and `formError` otherwise.
+ */
+export function useForm({ initialValues, validate = () => ({}), onSubmit }) {
+  const [baseline] = useState(initialValues);
+  const [values, setAllValues] = useState(initialValues);
+  const [serverErrors, setServerErrors] = useState(NO_SERVER_ERRORS);
+  const [isValidating, setIsValidating] = useState(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const inputs = useRef({});
+
+  const getLocalErrors = () =>
+    Object.fromEntries(Object.entries(validate(values)).filter(([, message]) => message));
+  const errors = {
+    ...serverErrors.fields,
+    ...(isValidating && getLocalErrors()),
+  };
+
+  const focusField = (name) => inputs.current[name]?.focus();
+
+  const setValues = (changes) => {
+    setAllValues((current) => ({ ...current, ...changes }));
+    setServerErrors(({ fields }) => ({
+      fields: Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in changes))),
+      form: null,
+    }));
+  };
+
+  const setValue = (name, value) => setValues({ [name]: value });
+
+  const submit = async () => {
+    if (isSubmitting) {
+      return;
+    }
+    const [firstInvalidName] = Object.keys(getLocalErrors());
+    if (firstInvalidName) {
+      setIsValidating(true);
+      focusField(firstInvalidName);
+      return;
+    }
+    setServerErrors(NO_SERVER_ERRORS);
+    setIsSubmitting(true);
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const nextErrors = getServerErrors(error, values);
+      setServerErrors(nextErrors);
+      focusField(Object.keys(nextErrors.fields)[0]);
+    } finally {
+      setIsSubmitting(false);
+    }
+  };
+
+  /** TextField props. Return focuses the field `nextName`, or submits when there is none. */
+  const getFieldProps = (name, nextName) => ({
+    ref: (input) => {
+      inputs.current[name] = input;
+    },
+    value: values[name],
+    error: errors[name],
+    onChangeText: (text) => setValue(name, text),
+    enterKeyHint: nextName ? 'next' : 'done',
+    submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
+    // react-native-web reads blurOnSubmit instead of submitBehavior.
+    blurOnSubmit: false,
+    onSubmitEditing: nextName ? () => focusField(nextName) : submit,
+  });
+
+  return {
+    values,
+    errors,
+    formError: serverErrors.form,
+    isDirty: Object.keys(values).some((name) => values[name] !== baseline[name]),
+    isSubmitting,
+    setValue,
+    setValues,
+    submit,
+    getFieldProps,
+  };
+}

@@ -1,0 +1,48 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Animated, Easing, PanResponder } from 'react-native';
+
+import { HAS_NATIVE_DRIVER, useReducedMotion } from '../theme';
+
+const ENTRY_OFFSET = 48;
+const DRAG_START_DISTANCE = 8;
+const DISMISS_DISTANCE = 80;
+
+function animateToRest(translateY) {
+  const animation = Animated.timing(translateY, {
+    toValue: 0,
+    duration: 220,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: HAS_NATIVE_DRIVER,
+  });
+  animation.start();
+  return animation;
+}
+
+/** Slides a sheet in, and calls `onDismiss` when its header is dragged down. */
+export function useSheetMotion(onDismiss) {
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
+
+  useEffect(() => {
+    const animation = animateToRest(translateY);
+    return () => animation.stop();
+  }, [translateY]);
+
+  const panResponder = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
+        onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
+        onPanResponderTerminate: () => animateToRest(translateY),
+        onPanResponderRelease: (_event, { dy }) => {
+          animateToRest(translateY);
+          if (dy > DISMISS_DISTANCE) {
+            onDismiss();
+          }
+        },
+      }),
+    [translateY, onDismiss],
+  );
+
+  return { translateY, panHandlers: panResponder.panHandlers };
+}
