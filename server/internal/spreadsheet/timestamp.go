@@ -1,0 +1,97 @@
+package spreadsheet
+
+import (
+	"errors"
+	"regexp"
+	"strconv"
+	"strings"
+	"time"
+)
+
+// Errors of TimeParser.Parse. Each reads as the end of a sentence that starts with the value.
+var (
+	ErrNotTime        = errors.New("is not a date and time such as 2026-06-16T13:15:00+02:00 or 16/06/2026 13:15")
+	ErrMonthFirst     = errors.New("appears to put the month before the day: write dates as 16/06/2026 or 2026-06-16")
+	ErrAmbiguousDate  = errors.New("is ambiguous: the day and the month can be swapped; write dates as 2026-06-16")
+	ErrSkippedTime    = errors.New("does not exist in local time: the clocks go forward over it")
+	ErrRepeatedThrice = errors.New("is in the hour that the clocks repeat, and has already occurred twice: add its UTC offset")
+)
+
+var timestampPattern = regexp.MustCompile(`^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})` +
+	`(?:T|,?\pZ+(?:à\pZ)?)(\d{1,2})\pZ?[:hH]\pZ?(\d\d)(?::(\d\d)(?:[.,]0+)?)?` +
+	`\pZ?([AaPp][Mm])?\pZ?(?:(Z|UTC|GMT)?(?:([+-]\d\d):?(\d\d)?)?)$`)
+
+// timestamp is a date and time as written, before a time zone applies.
+type timestamp struct {
+	clock     time.Time // the written fields, in UTC
+	offset    time.Duration
+	hasOffset bool
+	// isDayFirst marks a date such as 16/06/2026, which has only that reading.
+	isDayFirst bool
+	// isSwappable marks a date such as 01/06/2026, which has another reading with the month first.
+	isSwappable bool
+	// isUSStyle marks an unpadded date or an AM/PM time, which French spreadsheets never write.
+	isUSStyle bool
+}
+
+func parseTimestamp(cell string) (timestamp, error) {
+	if instant, err := time.Parse(time.RFC3339, cell); err == nil {
+		return timestamp{clock: instant.UTC(), hasOffset: true}, nil
+	}
+	if cell == "" {
+		return timestamp{}, ErrEmpty
+	}
+	match := timestampPattern.FindStringSubmatch(cell)
+	if match == nil {
+		return timestamp{}, ErrNotTime
+	}
+	first, second, third, meridiem := match[1], match[2], match[3], strings.ToUpper(match[7])
+
+	var parsed timestamp
+	year, month, day := parseDigits(first), parseDigits(second), parseDigits(third)
+	if len(first) != 4 {
+		year, day = day, year
+		if len(third) == 2 {
+			year += 2000
+		}
+		if month > 12 && month <= 31 && day <= 12 {
+			return timestamp{}, ErrMonthFirst
+		}
+		parsed.isDayFirst = day > 12
+		parsed.isSwappable = day <= 12 && day != month
+		parsed.isUSStyle = len(first) == 1 || len(second) == 1 || meridiem != ""
+	}
+
+	hour, minute, seconds := parseDigits(match[4]), parseDigits(match[5]), parseDigits(match[6])
+	if meridiem == "PM" && hour < 12 {
+		hour += 12
+	} else if meridiem == "AM" && hour == 12 {
+		hour = 0
+	}
+	parsed.clock = time.Date(year, time.Month(month), day, hour, minute, seconds, 0, time.UTC)
+	// time.Date carries an out-of-range field, such as 31 June or 13:75, into the next one.
+	if int(parsed.clock.Month()) != month || parsed.clock.Hour() != hour || parsed.clock.Minute() != minute {
+		return timestamp{}, ErrNotTime
+	}
+
+	parsed.hasOffset = match[8] != "" || match[9] != ""
+	parsed.offset = parseOffset(match[9], match[10])
+	return parsed, nil
+}
+
+func parseOffset(signedHours, minutes string) time.Duration {
+	offset := time.Duration(parseDigits(minutes)) * time.Minute
+	if strings.HasPrefix(signedHours, "-") {
+		offset = -offset
+	}
+	return offset + time.Duration(parseDigits(signedHours))*time.Hour
+}
+
+// parseDigits reads a group of timestampPattern, and returns 0 for one that did not match.
+func parseDigits(digits string) int {
+	number, err := strconv.Atoi(digits)
+	if err != nil {
+		return 0
+	}
+	return number
+}
