@@ -1,0 +1,7 @@
+import { createElement } from 'react';
+
+import { getApplianceIcon } from '../presets';
+
+export function ApplianceIcon({ name, ...iconProps }) {
+  return createElement(getApplianceIcon(name), iconProps);
+}

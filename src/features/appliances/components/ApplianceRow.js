@@ -1,0 +1,45 @@
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../../shared/format';
+import { spacing, useTheme } from '../../../shared/theme';
+import { IconTile, ListRow, Row, Text } from '../../../shared/ui';
+import { getApplianceIcon } from '../presets';
+
+function formatCycle(cycleMin, t) {
+  const hours = Math.floor(cycleMin / 60);
+  const minutes = cycleMin % 60;
+
+  if (hours === 0) return t('cycle.minutes', { minutes });
+  if (minutes === 0) return t('cycle.hours', { hours });
+  return t('cycle.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
+}
+
+/** `children` are extra lines under the power and the cycle. */
+export function ApplianceRow({ appliance, badge, onPress, children }) {
+  const { t } = useTranslation('appliances');
+  const { formatNumber } = useFormat();
+  const { colors } = useTheme();
+  const { name, powerW, cycleMin, isUnsent } = appliance;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={t('summary', { power: formatNumber(powerW), cycle: formatCycle(cycleMin, t) })}
+      leading={<IconTile icon={getApplianceIcon(name)} />}
+      trailing={badge}
+      accessibilityHint={t('form.editTitle')}
+      onPress={onPress}
+    >
+      {children}
+      {isUnsent && (
+        <Row gap={spacing.xs}>
+          <CloudArrowUpIcon size={15} weight="bold" color={colors.marginal} />
+          <Text variant="caption" color="marginal">
+            {t('unsent')}
+          </Text>
+        </Row>
+      )}
+    </ListRow>
+  );
+}

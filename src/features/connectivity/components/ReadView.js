@@ -1,0 +1,47 @@
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../../shared/api/errors';
+import { spacing } from '../../../shared/theme';
+import { EmptyState, ErrorState } from '../../../shared/ui';
+
+const ICON_BY_STATUS = {
+  notCached: WifiSlashIcon,
+  forbidden: LockKeyIcon,
+  notFound: MagnifyingGlassIcon,
+};
+
+/** Renders `children(data)` when `read` has data, and otherwise the state that explains why not. */
+export function ReadView({ read, skeleton, notCachedMessage, style, children }) {
+  const { t } = useTranslation('connectivity');
+  const { status, data, error, refetch } = read;
+
+  if (status === 'loading') return skeleton;
+  if (status === 'error') return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+  if (status in ICON_BY_STATUS) {
+    return (
+      <EmptyState
+        icon={ICON_BY_STATUS[status]}
+        title={t(`${status}.title`)}
+        message={(status === 'notCached' && notCachedMessage) || t(`${status}.message`)}
+        actionLabel={t('retry')}
+        onAction={refetch}
+      />
+    );
+  }
+
+  const isPrevious = status === 'previous';
+  return (
+    <View aria-busy={isPrevious} style={[styles.content, isPrevious && styles.dimmed, style]}>
+      {children(data)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  dimmed: { opacity: 0.45, pointerEvents: 'none' },
+});

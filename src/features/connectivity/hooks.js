@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectIsOffline, selectRefreshCount } from './connectivitySlice';
+import { getReadState } from './readState';
+
+export function useIsOffline() {
+  return useSelector(selectIsOffline);
+}
+
+/** Refetches `query` on foreground, reconnect and Retry, and when `isEnabled` becomes true. */
+export function useRefetchOnRefresh({ refetch, isUninitialized }, isEnabled = true) {
+  const refreshCount = useSelector(selectRefreshCount);
+
+  useEffect(() => {
+    if (isEnabled && !isUninitialized) refetch();
+  }, [isEnabled, isUninitialized, refetch, refreshCount]);
+}
+
+/**
+ * Turns the result of an RTK Query hook into a read, and keeps it fresh while its screen has focus.
+ *
+ * @returns {import('./readState').Read}
+ */
+export function useRead(query) {
+  const isOffline = useIsOffline();
+  const { refetch: refetchQuery, isUninitialized, error, fulfilledTimeStamp } = query;
+  useRefetchOnRefresh(query, useIsFocused());
+
+  const refetch = useCallback(
+    async () => (isUninitialized ? undefined : refetchQuery()),
+    [isUninitialized, refetchQuery],
+  );
+
+  return { ...getReadState(query, isOffline), updatedAt: fulfilledTimeStamp, error, refetch };
+}
+
+/** Pull-to-refresh state for several reads. */
+export function useRefresh(reads) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await Promise.all(reads.map((read) => read.refetch()));
+    setIsRefreshing(false);
+  }
+
+  return { isRefreshing, refresh };
+}

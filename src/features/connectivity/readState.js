@@ -1,0 +1,33 @@
+/**
+ * What a screen can show for one query. `data` is defined in the first three states only.
+ *
+ * - `ready`: current data.
+ * - `previous`: the data of the previous argument, while the new one loads.
+ * - `offline`: cached data that cannot be refreshed.
+ * - `loading`, `notCached`, `forbidden`, `notFound`, `error`.
+ *
+ * @typedef {object} Read
+ * @property {string} status
+ * @property {*} data
+ * @property {number} [updatedAt] When `data` was received, in epoch milliseconds.
+ * @property {import('../../shared/api/errors').ApiError} [error]
+ * @property {() => Promise<unknown>} refetch
+ */
+
+const STATUS_BY_HTTP_STATUS = { 403: 'forbidden', 404: 'notFound' };
+
+/** Derives a read's `status` and `data` from the result of an RTK Query hook. */
+export function getReadState({ data, currentData, error, isFetching }, isOffline) {
+  // RTK Query keeps the last data after a refusal; the user may no longer see it.
+  const refusalStatus = STATUS_BY_HTTP_STATUS[error?.status];
+  if (refusalStatus) return { status: isFetching ? 'loading' : refusalStatus };
+
+  if (currentData !== undefined) {
+    return { status: error || isOffline ? 'offline' : 'ready', data: currentData };
+  }
+  if (error && !isFetching) {
+    return { status: error.code === 'network_error' ? 'notCached' : 'error' };
+  }
+  if (isFetching && !isOffline && !error && data !== undefined) return { status: 'previous', data };
+  return { status: 'loading' };
+}

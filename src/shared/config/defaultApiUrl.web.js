@@ -1,0 +1,3 @@
+export function getDefaultApiUrl() {
+  return window.location.origin;
+}

@@ -1,0 +1,2 @@
+/** Only the web has a document; see documentLanguage.web.js. */
+export function setDocumentLanguage() {}

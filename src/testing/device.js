@@ -1,0 +1,37 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { stubNetInfo } from './stubNetInfo';
+
+const appStateListeners = new Set();
+
+/** Puts the device online and the app in the foreground. */
+export function resetDevice() {
+  stubNetInfo.setState({ isConnected: true, isInternetReachable: true });
+  AppState.currentState = 'active';
+  AppState.addEventListener = (eventName, listener) => {
+    if (eventName === 'change') appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  };
+}
+
+/** While the device is offline, every request to the stub server fails with a network error. */
+export async function setDeviceOnline(isOnline) {
+  await act(async () =>
+    stubNetInfo.setState({ isConnected: isOnline, isInternetReachable: isOnline }),
+  );
+}
+
+/** Like `setDeviceOnline`, on a network that keeps working. */
+export async function setServerReachable(isReachable) {
+  await act(async () =>
+    stubNetInfo.setState({ isConnected: true, isInternetReachable: isReachable }),
+  );
+}
+
+export async function setAppState(appState) {
+  await act(async () => {
+    AppState.currentState = appState;
+    appStateListeners.forEach((listener) => listener(appState));
+  });
+}
