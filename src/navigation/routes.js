@@ -1,9 +1,31 @@
+import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AppliancesScreen } from '../screens/AppliancesScreen';
+import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { SchemeChartsScreen } from '../screens/SchemeChartsScreen';
 
 /**
  * Every screen of the app. `path` is relative to /app/. `access` is who may open it: `guest`
  * (signed out), `tenant`, `operator`, `user` (either role) or `public` (anyone).
  */
 export const ROUTES = [
+  { name: 'SignIn', path: 'sign-in', component: SignInScreen, access: 'guest' },
+  { name: 'ForgotPassword', path: 'forgot-password', component: ForgotPasswordScreen, access: 'guest' },
+  { name: 'ResetPassword', path: 'reset-password', component: ResetPasswordScreen, access: 'public' },
+  { name: 'AcceptInvite', path: 'accept-invite', component: AcceptInviteScreen, access: 'public' },
+  { name: 'Privacy', path: 'privacy', component: PrivacyScreen, access: 'public' },
+  { name: 'Settings', path: 'settings', component: SettingsScreen, access: 'user' },
   { name: 'Appliances', path: 'appliances', component: AppliancesScreen, access: 'tenant' },
+  { name: 'History', path: 'history', component: HistoryScreen, access: 'tenant' },
+  {
+    name: 'SchemeCharts',
+    path: 'overview/charts',
+    component: SchemeChartsScreen,
+    access: 'operator',
+    section: 'Overview',
+  },
 ];

@@ -1,0 +1,82 @@
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
+import { WashingMachineIcon } from 'phosphor-react-native/src/icons/WashingMachine';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getApplianceState } from '../../../entities/appliance';
+import { createStyles, radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { Row, Text, Touchable } from '../../../shared/ui';
+
+const MIN_WIDTH_FOR_SUBTITLES = 350;
+
+export function HomeTiles({ live, appliances, onOpenHistory, onOpenAppliances }) {
+  const { t } = useTranslation('live');
+
+  function describeAppliances() {
+    if (!appliances?.length) {
+      return t(appliances ? 'tiles.noAppliance' : 'tiles.appliances');
+    }
+    const runnableCount = live.isCurrent
+      ? appliances.filter(({ powerW }) => getApplianceState(live.snapshot, powerW) === 'good')
+          .length
+      : 0;
+    return runnableCount > 0
+      ? t('tiles.runnable', { count: runnableCount })
+      : t('tiles.saved', { count: appliances.length });
+  }
+
+  return (
+    <Row gap={spacing.md} align="stretch">
+      <Tile
+        icon={ChartBarIcon}
+        title={t('navigation:History')}
+        subtitle={t('tiles.history')}
+        onPress={onOpenHistory}
+      />
+      <Tile
+        icon={WashingMachineIcon}
+        title={t('navigation:Appliances')}
+        subtitle={describeAppliances()}
+        onPress={onOpenAppliances}
+      />
+    </Row>
+  );
+}
+
+function Tile({ icon: Icon, title, subtitle, onPress }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSubtitle = width / fontScale >= MIN_WIDTH_FOR_SUBTITLES;
+
+  return (
+    <Touchable onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
+      <Icon size={26} weight="duotone" color={colors.link} duotoneColor={colors.link} />
+      <View style={styles.words}>
+        <Text weight="bold" color="link" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
+        {hasSubtitle && (
+          <Text variant="small" color="link">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
+  wideTile: { gap: spacing.md, padding: spacing.lg },
+  words: { flex: 1, gap: 2 },
+}));

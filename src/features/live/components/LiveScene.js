@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { Scene } from '../../../shared/scene';
+import { useIsScreenVisible } from '../hooks';
+import { getFlows } from '../sceneState';
+
+export function LiveScene({ live, hasBattery, style }) {
+  const { t } = useTranslation('live');
+  const isVisible = useIsScreenVisible();
+  const flows = getFlows(live.snapshot, live.sky);
+  const description = flows.map((flow) => t(`scene.${flow}`)).join(' ');
+
+  return (
+    <Scene
+      sky={live.sky}
+      flows={flows}
+      hasBattery={hasBattery}
+      socPct={live.snapshot?.socPct}
+      isAnimated={live.isCurrent && isVisible}
+      label={live.isCurrent ? description : undefined}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import { MailedLinkFlow } from '../features/auth/components/MailedLinkFlow';
+import { useAcceptInvitation } from '../features/auth/hooks';
+
+export function AcceptInviteScreen({ route }) {
+  const token = route.params?.token;
+  const savePassword = useAcceptInvitation(token);
+
+  return (
+    <MailedLinkFlow key={token} kind="invitation" token={token} onSavePassword={savePassword} />
+  );
+}
