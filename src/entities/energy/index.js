@@ -5,5 +5,7 @@ export {
   getConsumptionSeries,
   getDirectSelfConsumptionWh,
   getProductionSeries,
+  INTERVAL_MS,
+  isRateProvisional,
   SERIES_COLOR_NAMES,
 } from './series';

@@ -1,3 +1,5 @@
+export const INTERVAL_MS = 15 * 60_000;
+
 /** Maps a series key to its colour in the theme's `colors.series`. */
 export const SERIES_COLOR_NAMES = {
   directSolar: 'solar',
@@ -40,7 +42,7 @@ export function getProductionSeries(energy) {
   ];
 }
 
-/** Tells whether all ('complete'), some ('partial') or none ('pending') of the readings have an allocation. */
+/** Returns 'complete', 'partial' or 'pending' when all, some or no readings have an allocation. */
 export function getAllocationState({ readingCount, pendingIntervalCount }) {
   if (pendingIntervalCount === 0) {
     return 'complete';
@@ -51,4 +53,9 @@ export function getAllocationState({ readingCount, pendingIntervalCount }) {
 /** Returns the mean power in W of `wh` over `intervalCount` quarter-hours. */
 export function getAveragePowerW(wh, intervalCount) {
   return (wh * 4) / intervalCount;
+}
+
+/** Self-sufficiency includes the scheme share, so it can still rise while allocations are due. */
+export function isRateProvisional(rateName, totals) {
+  return rateName === 'selfSufficiency' && getAllocationState(totals) !== 'complete';
 }

@@ -1,10 +1,11 @@
 export {
+  canDrillDown,
   changePeriodType,
   containsDate,
-  getDrillDownPeriod,
   getPeriod,
   getPeriodLevel,
   getRangeErrorCode,
+  getRangePeriod,
   hasNextPeriod,
   hasPreviousPeriod,
   MIN_DATE,

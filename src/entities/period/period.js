@@ -37,6 +37,14 @@ export function getPeriod(type, localDate) {
   }
 }
 
+/** Returns the day, week, month or year that `from`..`to` covers exactly, else a custom period. */
+export function getRangePeriod({ from, to }) {
+  const calendarPeriod = ['day', 'week', 'month', 'year']
+    .map((type) => getPeriod(type, from))
+    .find((period) => period.from === from && period.to === to);
+  return calendarPeriod ?? { type: 'custom', from, to };
+}
+
 export function containsDate(period, localDate) {
   return period.from <= localDate && localDate <= period.to;
 }
@@ -71,8 +79,8 @@ export function shiftPeriod(period, direction) {
   return { type: 'custom', from, to: to > maxTo ? maxTo : to };
 }
 
-export function hasPreviousPeriod(period) {
-  return period.from > MIN_DATE;
+export function hasPreviousPeriod(period, minDate) {
+  return period.from > minDate;
 }
 
 export function hasNextPeriod(period, today) {
@@ -91,7 +99,7 @@ export function getPeriodLevel(period, isWide = false) {
   return dayCount <= MAX_DAY_LEVEL_DAY_COUNT ? 'day' : 'month';
 }
 
-/** Returns the period that a bucket opens, or null for an hour or a quarter-hour. */
-export function getDrillDownPeriod(level, bucketDate) {
-  return level === 'day' || level === 'month' ? getPeriod(level, bucketDate) : null;
+/** A day or month bucket opens the period of the same name; an hour or a quarter-hour does not. */
+export function canDrillDown(level) {
+  return level === 'day' || level === 'month';
 }

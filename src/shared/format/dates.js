@@ -13,7 +13,6 @@ const DATE_PATTERNS = {
   weekday: 'EEEE d MMMM',
   weekdayYear: 'EEEE d MMMM yyyy',
   shortWeekday: 'EEE d MMM',
-  shortWeekdayYear: 'EEE d MMM yyyy',
   shortWeekdayName: 'EEE',
   weekdayInitial: 'EEEEE',
   monthYear: 'MMMM yyyy',
@@ -36,16 +35,14 @@ export function formatMinuteOfDay(minuteOfDay) {
   return `${padTwoDigits(hour)}:${padTwoDigits(minuteOfDay % MINUTES_PER_HOUR)}`;
 }
 
-/** Parses a day-first date such as 16/06/2026, 1.6.26 or 16062026. Returns null if invalid. */
+/** Parses a day-first date such as 16/06/2026 or 1.6.2026. Returns null if invalid. */
 export function parseTypedDate(text) {
-  const match =
-    text.trim().match(/^(\d{1,2})[/.\- ](\d{1,2})[/.\- ](\d{4}|\d{2})$/) ??
-    text.trim().match(/^(\d{2})(\d{2})(\d{4})$/);
+  const match = text.trim().match(/^(\d{1,2})[/.\- ](\d{1,2})[/.\- ](\d{4})$/);
   if (!match) {
     return null;
   }
   const [, day, month, year] = match;
-  const localDate = `${year.padStart(4, '20')}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+  const localDate = `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
   return isLocalDate(localDate) ? localDate : null;
 }
 

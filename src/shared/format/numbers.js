@@ -57,7 +57,7 @@ export function createNumberFormatters(language) {
     formatKWh: (wh) => appendUnit(formatKiloValue(wh), 'kWh'),
     formatKWValue,
     formatKW: (watts) => appendUnit(formatKWValue(watts), 'kW'),
-    formatPreciseKW: (watts) => appendUnit(formatKiloValue(watts), 'kW'),
+    formatKiloValue,
     formatPercentValue,
     formatPercent: (rate) => appendUnit(formatPercentValue(rate), '%'),
   };

@@ -7,4 +7,4 @@ export {
   isLocalDate,
   toDeviceNoon,
 } from './localDate';
-export { getParisDate, getParisMinuteOfDay } from './paris';
+export { getParisDate, getParisMidnight, getParisMinuteOfDay } from './paris';

@@ -1,0 +1,71 @@
+import { getRangePeriod } from '../../../entities/period';
+
+// Each of these has a round half, which is the middle tick.
+const AXIS_MAXIMUM_STEPS = [1, 1.2, 1.6, 2, 2.4, 3, 4, 5, 6, 8, 10];
+const MIN_AXIS_MAXIMUM = 10;
+const EMPTY_AXIS_MAXIMUM = 1000;
+const CLOCK_TICKS = ['00:00', '06:00', '12:00', '18:00'];
+const MIN_WIDTH_FOR_MONTH_NAMES = 440;
+const DATE_LABEL_WIDTH = 72;
+
+/** Returns the smallest round value that is not below any bar's total. */
+export function getAxisMaximum(bars) {
+  const largestTotal = Math.max(0, ...bars.map(({ total }) => total ?? 0));
+  if (largestTotal === 0) {
+    return EMPTY_AXIS_MAXIMUM;
+  }
+  const value = Math.max(largestTotal, MIN_AXIS_MAXIMUM);
+  const magnitude = 10 ** Math.floor(Math.log10(value));
+  return AXIS_MAXIMUM_STEPS.map((step) => Math.round(step * magnitude)).find(
+    (maximum) => maximum >= value,
+  );
+}
+
+// `start` carries the Paris offset, so its text is already the local date and clock time.
+export function getBucketDate({ start }) {
+  return start.slice(0, 10);
+}
+
+export function getBucketClockTime({ start }) {
+  return start.slice(11, 16);
+}
+
+/** Returns the labelled buckets of the time axis as `{ index, label }`. */
+export function getTimeTicks(history, plotWidth, { formatDate }) {
+  const { buckets, level } = history;
+  const indexes = buckets.map((_, index) => index);
+  const createDateTicks = (tickIndexes, style) =>
+    tickIndexes.map((index) => ({
+      index,
+      label: formatDate(getBucketDate(buckets[index]), style),
+    }));
+
+  if (level === 'hour' || level === 'interval') {
+    return indexes
+      .map((index) => ({ index, label: getBucketClockTime(buckets[index]) }))
+      .filter(({ label }) => CLOCK_TICKS.includes(label));
+  }
+
+  switch (getRangePeriod(history).type) {
+    case 'week':
+      return createDateTicks(indexes, 'shortWeekdayName');
+    case 'month':
+      return indexes
+        .filter((index) => index % 7 === 0)
+        .map((index) => ({ index, label: String(index + 1) }));
+    case 'year':
+      return createDateTicks(
+        indexes,
+        plotWidth >= MIN_WIDTH_FOR_MONTH_NAMES ? 'shortMonth' : 'monthInitial',
+      );
+    default: {
+      // Each label is centred on a complete run of `step` buckets, so none overlaps or is clipped.
+      const step = Math.ceil(buckets.length / Math.floor(plotWidth / DATE_LABEL_WIDTH));
+      const runCount = Math.floor(buckets.length / step);
+      return createDateTicks(
+        indexes.slice(0, runCount).map((runIndex) => runIndex * step + Math.floor(step / 2)),
+        level === 'day' ? 'shortDayMonth' : 'shortMonthYear',
+      );
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import { getAllocationState, getPercentages } from '../../../entities/energy';
+
+const ALLOCATED_SERIES_KEYS = ['schemeShare', 'shared'];
+
+/**
+ * Returns the series worth listing for a bucket or the totals, each with its `allocationState`.
+ * The surplus is unknown while the allocation is pending, and the pending export stands for it.
+ */
+export function getListedSeries(series, bucket) {
+  const allocationState = getAllocationState(bucket);
+
+  return series
+    .filter(({ key }) => key !== 'surplus' || allocationState !== 'pending')
+    .filter(({ key }) => key !== 'pendingExport' || allocationState !== 'complete')
+    .map((entry) => ({
+      ...entry,
+      allocationState: ALLOCATED_SERIES_KEYS.includes(entry.key) ? allocationState : 'complete',
+    }));
+}
+
+export function getLegendRows(series, totals) {
+  const listedSeries = getListedSeries(series, totals);
+  const percentages = getPercentages(listedSeries.map(({ wh }) => wh));
+  return listedSeries.map((entry, index) => ({ ...entry, percentage: percentages[index] }));
+}

@@ -1,0 +1,91 @@
+import { useMemo, useRef, useState } from 'react';
+
+const KEY_STEPS = { ArrowLeft: -1, ArrowRight: 1 };
+
+function findAdjacentIndex(indexes, index, step) {
+  return indexes[indexes.indexOf(index) + step] ?? index;
+}
+
+/**
+ * Tracks which bar shows its tooltip: by hover, keyboard focus, tap, or hold and slide.
+ *
+ * @param {number[]} readableIndexes The bars that have a tooltip, in order.
+ * @param {number} columnWidth
+ * @param {(index: number) => void} [onOpen] Handles a tap. Without it, a tap shows the tooltip.
+ */
+export function useBarSelection(readableIndexes, columnWidth, onOpen) {
+  const [selection, setSelection] = useState(null);
+  const slideOrigin = useRef(null);
+  const barElements = useRef([]);
+
+  // A selection made in another period no longer applies.
+  const activeIndex = selection?.readableIndexes === readableIndexes ? selection.index : null;
+
+  const handlers = useMemo(() => {
+    const selectBar = (index) => setSelection({ index, readableIndexes });
+    const clearSelection = () => setSelection(null);
+
+    function endSlide() {
+      if (slideOrigin.current) {
+        slideOrigin.current = null;
+        clearSelection();
+      }
+    }
+
+    const barHandlers = {
+      selectBar,
+      clearSelection,
+      registerBar(index, element) {
+        barElements.current[index] = element;
+      },
+      pressBar(index) {
+        if (onOpen) {
+          clearSelection();
+          onOpen(index);
+        } else {
+          selectBar(index);
+        }
+      },
+      startSlide(index, pageX) {
+        slideOrigin.current = { index, pageX };
+        selectBar(index);
+      },
+      pressKey(index, key) {
+        if (key === 'Escape') {
+          clearSelection();
+        } else if (key in KEY_STEPS) {
+          barElements.current[findAdjacentIndex(readableIndexes, index, KEY_STEPS[key])].focus();
+        }
+      },
+    };
+
+    // After a long press on a bar, the plot takes over the touch so that it can cross columns.
+    const plotHandlers = {
+      onStartShouldSetResponderCapture() {
+        slideOrigin.current = null;
+        return false;
+      },
+      onMoveShouldSetResponderCapture: () => slideOrigin.current !== null,
+      // Returning true stops the enclosing Android ScrollView from intercepting the touch.
+      onResponderGrant: () => true,
+      onResponderTerminationRequest: () => false,
+      onResponderMove({ nativeEvent }) {
+        if (!slideOrigin.current) {
+          return;
+        }
+        const { index, pageX } = slideOrigin.current;
+        const touchedIndex = index + Math.round((nativeEvent.pageX - pageX) / columnWidth);
+        if (readableIndexes.includes(touchedIndex)) {
+          selectBar(touchedIndex);
+        }
+      },
+      onResponderRelease: endSlide,
+      onResponderTerminate: endSlide,
+      onTouchEnd: endSlide,
+    };
+
+    return { barHandlers, plotHandlers };
+  }, [readableIndexes, columnWidth, onOpen]);
+
+  return { activeIndex, ...handlers };
+}

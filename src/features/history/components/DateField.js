@@ -1,0 +1,67 @@
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { parseTypedDate, useFormat } from '../../../shared/format';
+import { IconButton, Row, Stack } from '../../../shared/ui';
+import { Calendar } from './Calendar';
+import { DateInput } from './DateInput';
+
+/**
+ * One date, typed or picked. `onChange` receives a local date, or null while the text is not one.
+ * `minDate` and `maxDate` limit the calendar; the form validates a typed date.
+ */
+export function DateField({ label, value, onChange, minDate, maxDate, error, hint }) {
+  const { t } = useTranslation('history');
+  const { formatDate } = useFormat();
+  const [typedText, setTypedText] = useState('');
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const showsTypedText = !value || parseTypedDate(typedText) === value;
+
+  function typeDate(text) {
+    setTypedText(text);
+    onChange(parseTypedDate(text));
+  }
+
+  function pickDate(date) {
+    setIsCalendarOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <Stack>
+      <Row align="flex-start">
+        <DateInput
+          label={label}
+          value={showsTypedText ? typedText : formatDate(value, 'numeric')}
+          onChangeText={typeDate}
+          error={error}
+          hint={hint}
+          style={styles.input}
+        />
+        <IconButton
+          icon={CalendarBlankIcon}
+          label={t(isCalendarOpen ? 'calendar.hide' : 'calendar.show')}
+          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+          style={styles.button}
+        />
+      </Row>
+      {isCalendarOpen && (
+        <Calendar
+          from={value}
+          initialDate={value || undefined}
+          minDate={minDate}
+          maxDate={maxDate}
+          onSelect={pickDate}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1 },
+  // Level with the input, below its label.
+  button: { marginTop: 26 },
+});

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '../../../shared/ui';
+
+/** A phone's number pad has no slash, so one is inserted before the month and the year. */
+function insertSlashes(text) {
+  return text.replace(/^(\d{2})(\d)/, '$1/$2').replace(/^(\d{1,2}\/\d{2})(\d)/, '$1/$2');
+}
+
+/** A TextField for the text that parseTypedDate reads. */
+export function DateInput({ onChangeText, ...props }) {
+  const { t } = useTranslation('history');
+
+  return (
+    <TextField
+      placeholder={t('calendar.placeholder')}
+      inputMode="numeric"
+      autoComplete="off"
+      maxLength={10}
+      selectTextOnFocus
+      onChangeText={(text) => onChangeText(insertSlashes(text))}
+      {...props}
+    />
+  );
+}

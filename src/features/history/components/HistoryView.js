@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { ReadView } from '../../connectivity/components/ReadView';
+import { HistoryEmptyState } from './HistoryEmptyState';
+import { HistoryFootnote } from './HistoryFootnote';
+import { HistorySkeleton } from './HistorySkeleton';
+
+/** Calls `children` with a history that has readings, and draws every other state of `read`. */
+export function HistoryView({ read, audience, hasRates, children }) {
+  const { t } = useTranslation('history');
+
+  return (
+    <ReadView
+      read={read}
+      skeleton={<HistorySkeleton hasRates={hasRates} />}
+      notCachedMessage={t('notCached')}
+    >
+      {(history) => (
+        <>
+          {history.totals.energy ? (
+            children(history)
+          ) : (
+            <HistoryEmptyState totals={history.totals} audience={audience} />
+          )}
+          <HistoryFootnote totals={history.totals} />
+        </>
+      )}
+    </ReadView>
+  );
+}

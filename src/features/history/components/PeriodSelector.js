@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  changePeriodType,
+  hasNextPeriod,
+  hasPreviousPeriod,
+  MIN_DATE,
+  PERIOD_TYPES,
+  shiftPeriod,
+} from '../../../entities/period';
+import { useFormat } from '../../../shared/format';
+import { spacing } from '../../../shared/theme';
+import { SegmentedControl, Text } from '../../../shared/ui';
+import { getPeriodLabel } from '../periodLabels';
+import { CustomRangeSheet } from './CustomRangeSheet';
+import { Stepper } from './Stepper';
+
+/**
+ * Takes the result of usePeriod. `minDate` stops the previous arrow, and `isInline` lays the
+ * selector out in one row for a wide header.
+ */
+export function PeriodSelector({ period, today, setPeriod, minDate, isInline = false }) {
+  const { t } = useTranslation('history');
+  const format = useFormat();
+  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const firstDate = minDate ?? MIN_DATE;
+
+  function selectType(type) {
+    if (type === 'custom') {
+      setIsChoosingRange(true);
+    } else {
+      setPeriod(changePeriodType(period, type, today));
+    }
+  }
+
+  function applyRange(range) {
+    setIsChoosingRange(false);
+    setPeriod({ type: 'custom', ...range });
+  }
+
+  return (
+    <View style={isInline ? styles.inline : styles.stacked}>
+      <SegmentedControl
+        label={t('period.label')}
+        options={PERIOD_TYPES.map((type) => ({ value: type, label: t(`period.${type}`) }))}
+        value={period.type}
+        onChange={selectType}
+        style={isInline && styles.inlineTypes}
+      />
+      <Stepper
+        previousLabel={t('period.previous')}
+        nextLabel={t('period.next')}
+        hasPrevious={hasPreviousPeriod(period, firstDate)}
+        hasNext={hasNextPeriod(period, today)}
+        onStep={(direction) => setPeriod(shiftPeriod(period, direction))}
+        style={isInline && styles.inlineStepper}
+      >
+        <Text variant="subheading" weight="bold" align="center" aria-live="polite">
+          {getPeriodLabel(period, today, format)}
+        </Text>
+      </Stepper>
+      {isChoosingRange && (
+        <CustomRangeSheet
+          period={period}
+          today={today}
+          onApply={applyRange}
+          onClose={() => setIsChoosingRange(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { gap: spacing.md },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineTypes: { width: 330 },
+  inlineStepper: { width: 260 },
+});

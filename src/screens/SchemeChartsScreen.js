@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
+import { ExportButton } from '../features/history/components/ExportButton';
+import { HistoryReport } from '../features/history/components/HistoryReport';
+import { PeriodSelector } from '../features/history/components/PeriodSelector';
+import { useHistory, usePeriod } from '../features/history/hooks';
+import { useIsWide } from '../shared/theme';
+import { Screen, useGoBack } from '../shared/ui';
+
+const SCHEME = { scope: 'scheme' };
+
+export function SchemeChartsScreen() {
+  const { t } = useTranslation('history');
+  const goBack = useGoBack('Overview');
+  const isWide = useIsWide();
+  const periodState = usePeriod('month');
+  const read = useHistory(SCHEME, periodState.period);
+  const selector = <PeriodSelector {...periodState} isInline={isWide} />;
+
+  return (
+    <Screen
+      title={t('schemeTitle')}
+      width="full"
+      onBack={goBack}
+      actions={isWide && selector}
+      onRefresh={read.refetch}
+    >
+      <OfflineBanner reads={[read]} />
+      {!isWide && selector}
+      <HistoryReport read={read} audience="operator" onDrillDown={periodState.drillDown} />
+      <ExportButton source={SCHEME} period={periodState.period} />
+    </Screen>
+  );
+}
