@@ -71,7 +71,7 @@ func (f *fixture) refuse(code apperror.Code) {
 }
 
 func (f *fixture) publish(at time.Time, pvW int) {
-	f.hub.Publish(homeID, openapi.LiveSnapshot{At: at, PvW: pvW})
+	f.hub.Publish(openapi.LiveSnapshot{HomeID: homeID, At: at, PvW: pvW})
 }
 
 func (f *fixture) dial() *websocket.Conn {

@@ -64,12 +64,12 @@ func NewHub(limits Limits) *Hub {
 	}
 }
 
-// Publish sends snapshot to the sockets of homeID. It never waits for a socket: each holds one
+// Publish sends snapshot to the sockets of its home. It never waits for a socket: each holds one
 // pending snapshot, which a newer one replaces.
-func (h *Hub) Publish(homeID string, snapshot openapi.LiveSnapshot) {
+func (h *Hub) Publish(snapshot openapi.LiveSnapshot) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	for subscriber := range h.subscribers[homeID] {
+	for subscriber := range h.subscribers[snapshot.HomeID] {
 		if !snapshot.At.Before(subscriber.pending.At) {
 			subscriber.pending = snapshot
 			notify(subscriber.updated)

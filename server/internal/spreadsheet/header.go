@@ -2,7 +2,6 @@ package spreadsheet
 
 import (
 	"bytes"
-	"fmt"
 	"slices"
 	"strings"
 	"unicode"
@@ -14,10 +13,16 @@ var separators = []rune{'\t', ';', ',', '|'}
 
 // Schema describes the columns that a Reader extracts.
 type Schema struct {
-	// Columns maps each column's name to the other spellings of its header.
+	// Columns maps each column's name to the other spellings of its header. When a table has
+	// several of them, the earliest in the list is read.
 	Columns map[string][]string
 	// Required lists sets of column names. The header must hold at least one name of each set.
 	Required [][]string
+}
+
+type spelling struct {
+	column string
+	rank   int
 }
 
 type header struct {
@@ -30,11 +35,10 @@ type header struct {
 
 // findHeader returns the first row of preview that holds the required columns, with any separator.
 func findHeader(preview []byte, schema Schema) (header, error) {
-	namesBySpelling := map[string]string{}
+	spellings := map[string]spelling{}
 	for name, aliases := range schema.Columns {
-		namesBySpelling[foldSpelling(name)] = name
-		for _, alias := range aliases {
-			namesBySpelling[foldSpelling(alias)] = name
+		for rank, alias := range append([]string{name}, aliases...) {
+			spellings[foldSpelling(alias)] = spelling{column: name, rank: rank}
 		}
 	}
 
@@ -42,7 +46,7 @@ func findHeader(preview []byte, schema Schema) (header, error) {
 	for _, separator := range separators {
 		parser := newParser(bytes.NewReader(preview), separator)
 		for cells, err := parser.Read(); err == nil; cells, err = parser.Read() {
-			candidate := matchColumns(cells, namesBySpelling)
+			candidate := matchColumns(cells, spellings)
 			candidate.separator = separator
 			candidate.line, _ = parser.FieldPos(0)
 			if len(candidate.listMissingColumns(schema)) == 0 {
@@ -54,24 +58,29 @@ func findHeader(preview []byte, schema Schema) (header, error) {
 		}
 	}
 
-	missing := strings.Join(closest.listMissingColumns(schema), ", ")
+	missing := closest.listMissingColumns(schema)
+	names := strings.Join(missing, ", ")
 	if closest.line == 0 {
-		return header{}, &FormatError{Code: CodeMissingHeader, Reason: "no header row names the columns " + missing}
+		return header{}, newFileError("file", codeMissingHeader, "no header row names the columns %s", names)
 	}
-	return header{}, &FormatError{Code: CodeMissingColumn, Line: closest.line, Reason: "the header has no column " + missing}
+	return header{}, newFileError(missing[0], codeMissingColumn, "line %d: the header has no column %s", closest.line, names)
 }
 
-func matchColumns(cells []string, namesBySpelling map[string]string) header {
+func matchColumns(cells []string, spellings map[string]spelling) header {
 	matched := header{cells: slices.Clone(cells), indexes: map[string]int{}}
+	ranks := map[string]int{}
 	for index, cell := range cells {
-		name, isKnown := namesBySpelling[foldSpelling(cell)]
+		found, isKnown := spellings[foldSpelling(cell)]
 		if !isKnown {
 			continue
 		}
-		if _, exists := matched.indexes[name]; exists {
-			matched.duplicate = name
+		switch rank, isMatched := ranks[found.column]; {
+		case !isMatched || found.rank < rank:
+			ranks[found.column] = found.rank
+			matched.indexes[found.column] = index
+		case found.rank == rank:
+			matched.duplicate = found.column
 		}
-		matched.indexes[name] = index
 	}
 	return matched
 }
@@ -95,7 +104,7 @@ func (h header) checkDuplicate() error {
 	if h.duplicate == "" {
 		return nil
 	}
-	return &FormatError{Code: CodeDuplicateColumn, Line: h.line, Reason: fmt.Sprintf("the header has two columns for %s", h.duplicate)}
+	return newFileError(h.duplicate, codeDuplicateColumn, "line %d: the header has two columns for %s", h.line, h.duplicate)
 }
 
 // foldSpelling keeps the letters and digits of text, in lower case and without accents.

@@ -11,6 +11,8 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+
+	"voisol/internal/apperror"
 )
 
 const (
@@ -19,26 +21,17 @@ const (
 	byteOrderMark = "\uFEFF"
 )
 
-// Codes of a FormatError.
+// Field codes that say why a table cannot be read at all.
 const (
-	CodeMissingHeader   = "missing_header"
-	CodeMissingColumn   = "missing_column"
-	CodeDuplicateColumn = "duplicate_column"
-	CodeUnclosedQuote   = "unclosed_quote"
+	codeMissingHeader   = "missing_header"
+	codeMissingColumn   = "missing_column"
+	codeDuplicateColumn = "duplicate_column"
+	codeUnclosedQuote   = "unclosed_quote"
 )
 
-// FormatError reports a table that cannot be read at all.
-type FormatError struct {
-	Code   string
-	Line   int // 0 when the error has no position
-	Reason string
-}
-
-func (e *FormatError) Error() string {
-	if e.Line == 0 {
-		return e.Reason
-	}
-	return fmt.Sprintf("line %d: %s", e.Line, e.Reason)
+// newFileError returns an InvalidFile error. field is a column's name, or "file".
+func newFileError(field, fieldCode, format string, args ...any) *apperror.Error {
+	return apperror.New(apperror.InvalidFile, format, args...).WithField(field, fieldCode)
 }
 
 // Reader streams the data rows of a table. It finds the separator and the header, and skips title
@@ -57,7 +50,8 @@ type Row struct {
 	header *header
 }
 
-// NewReader reads UTF-8 text up to its header. It returns a *FormatError when no row matches schema.
+// NewReader reads UTF-8 text up to its header. A table without a header that matches schema is
+// an InvalidFile error.
 func NewReader(text io.Reader, schema Schema) (*Reader, error) {
 	buffered := bufio.NewReaderSize(&lineFeedReader{source: text}, previewBytes)
 	preview, err := buffered.Peek(previewBytes)
@@ -89,12 +83,15 @@ func newParser(text io.Reader, separator rune) *csv.Reader {
 	return parser
 }
 
-// HasColumn reports whether the header holds the column name.
-func (r *Reader) HasColumn(name string) bool {
-	return r.header.hasColumn(name)
+// GetColumnNumber returns the 1-based position of the column name, or 0 when the header lacks it.
+func (r *Reader) GetColumnNumber(name string) int {
+	if !r.header.hasColumn(name) {
+		return 0
+	}
+	return r.header.indexes[name] + 1
 }
 
-// Read returns the next data row, io.EOF after the last, or a *FormatError.
+// Read returns the next data row, io.EOF after the last, or an InvalidFile error.
 func (r *Reader) Read() (Row, error) {
 	for {
 		r.limit.remainingBytes = maxRowBytes
@@ -105,7 +102,8 @@ func (r *Reader) Read() (Row, error) {
 		}
 		line, _ := r.parser.FieldPos(0)
 		if isTooLong || slices.ContainsFunc(cells, r.containsRow) {
-			return Row{}, &FormatError{Code: CodeUnclosedQuote, Line: line, Reason: `the row does not end: a cell starts with a quote (") that is not closed`}
+			return Row{}, newFileError("file", codeUnclosedQuote,
+				`line %d: the row does not end: a cell starts with a quote (") that is not closed`, line)
 		}
 		if line <= r.header.line {
 			continue

@@ -61,6 +61,7 @@ func TestReadsEachFormOfTheSameTable(t *testing.T) {
 		"header spelling":        " METER_ID ;Libelle\n007;Allée 1\n",
 		"column order":           "label,meterId\nAllée 1,007\n",
 		"extra columns":          "note,meterId,,label\nx,007,,Allée 1\n",
+		"two spellings":          "meterId,libellé,label\n007,x,Allée 1\n",
 		"spaces around cells":    "meterId, label\n 007 , \"Allée 1\"\n",
 		"trailing empty rows":    "meterId;label\n007;Allée 1\n;\n\n \n",
 		"repeated header":        "meterId;label\n007;Allée 1\nmeterId;label\n",
@@ -103,7 +104,7 @@ func TestNamesTheCauseOfAnUnreadableFile(t *testing.T) {
 		"empty file":            {"", "the file is empty"},
 		"no header":             {"007;A\n", "no header row names the columns meterId, label"},
 		"missing column":        {"Title\nmeterId;name\n", "line 2: the header has no column label"},
-		"duplicate column":      {"meterId;label;Libellé\n", "line 1: the header has two columns for label"},
+		"duplicate column":      {"meterId;label;LABEL\n", "line 1: the header has two columns for label"},
 		"unclosed quote":        {"meterId;label\n007;\"A\n008;B\n", unclosedQuote},
 		"row over one mebibyte": {"meterId;label\n007;\"A" + strings.Repeat("x\n", 1<<20), unclosedQuote},
 	} {

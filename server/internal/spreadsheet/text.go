@@ -11,7 +11,7 @@ import (
 func Decode(file io.Reader, contentType string) (io.Reader, error) {
 	text, err := charset.NewReader(file, contentType)
 	if errors.Is(err, io.EOF) {
-		return nil, &FormatError{Code: CodeMissingHeader, Reason: "the file is empty"}
+		return nil, newFileError("file", codeMissingHeader, "the file is empty")
 	}
 	return text, err
 }

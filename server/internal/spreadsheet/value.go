@@ -36,6 +36,10 @@ var (
 // ParseNumber reads a number in French or English notation, optionally followed by one of units.
 // It returns ErrEmpty for a blank or "n/a" cell, and ErrAmbiguousNumber for 1,250 or 1.250.
 func ParseNumber(cell string, units ...string) (float64, error) {
+	// Nearly every cell of a large file is empty or an integer.
+	if cell == "" {
+		return 0, ErrEmpty
+	}
 	if integer, err := strconv.Atoi(cell); err == nil {
 		return float64(integer), nil
 	}
