@@ -1,6 +1,9 @@
 import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AppliancesScreen } from '../screens/AppliancesScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { HomeFormScreen } from '../screens/HomeFormScreen';
+import { ManageHomesScreen } from '../screens/ManageHomesScreen';
+import { PasteHomesScreen } from '../screens/PasteHomesScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -14,8 +17,18 @@ import { SchemeChartsScreen } from '../screens/SchemeChartsScreen';
  */
 export const ROUTES = [
   { name: 'SignIn', path: 'sign-in', component: SignInScreen, access: 'guest' },
-  { name: 'ForgotPassword', path: 'forgot-password', component: ForgotPasswordScreen, access: 'guest' },
-  { name: 'ResetPassword', path: 'reset-password', component: ResetPasswordScreen, access: 'public' },
+  {
+    name: 'ForgotPassword',
+    path: 'forgot-password',
+    component: ForgotPasswordScreen,
+    access: 'guest',
+  },
+  {
+    name: 'ResetPassword',
+    path: 'reset-password',
+    component: ResetPasswordScreen,
+    access: 'public',
+  },
   { name: 'AcceptInvite', path: 'accept-invite', component: AcceptInviteScreen, access: 'public' },
   { name: 'Privacy', path: 'privacy', component: PrivacyScreen, access: 'public' },
   { name: 'Settings', path: 'settings', component: SettingsScreen, access: 'user' },
@@ -26,6 +39,13 @@ export const ROUTES = [
     path: 'overview/charts',
     component: SchemeChartsScreen,
     access: 'operator',
-    section: 'Overview',
+  },
+  { name: 'ManageHomes', path: 'manage-homes', component: ManageHomesScreen, access: 'operator' },
+  { name: 'HomeForm', path: 'manage-homes/form', component: HomeFormScreen, access: 'operator' },
+  {
+    name: 'PasteHomes',
+    path: 'manage-homes/paste',
+    component: PasteHomesScreen,
+    access: 'operator',
   },
 ];

@@ -4,8 +4,10 @@ import { getErrorMessage, getFieldMessages } from '../api/errors';
 
 const NO_SERVER_ERRORS = { fields: {}, form: null };
 
-function getServerErrors(error, values) {
-  const fieldEntries = Object.entries(getFieldMessages(error)).filter(([name]) => name in values);
+function getServerErrors(error, values, serverMessages) {
+  const fieldEntries = Object.entries(getFieldMessages(error))
+    .filter(([name]) => name in values)
+    .map(([name, message]) => [name, serverMessages[name]?.[error.fields[name]] ?? message]);
   return {
     fields: Object.fromEntries(fieldEntries),
     form: fieldEntries.length > 0 ? null : getErrorMessage(error),
@@ -15,16 +17,17 @@ function getServerErrors(error, values) {
 /**
  * Form state. `validate(values)` returns a message per invalid field; the messages appear from
  * the first submit on. An API error thrown by `onSubmit(values)` becomes field errors when it
- * names fields of this form, and `formError` otherwise.
+ * names fields of this form, and `formError` otherwise; `serverMessages[name][code]` replaces the
+ * general message of a field code. A field follows `initialValues` until it is edited.
  */
-export function useForm({ initialValues, validate = () => ({}), onSubmit }) {
-  const [baseline] = useState(initialValues);
-  const [values, setAllValues] = useState(initialValues);
+export function useForm({ initialValues, validate = () => ({}), serverMessages = {}, onSubmit }) {
+  const [edits, setEdits] = useState({});
   const [serverErrors, setServerErrors] = useState(NO_SERVER_ERRORS);
   const [isValidating, setIsValidating] = useState(false);
   const [isSubmitting, setIsSubmitting] = useState(false);
   const inputs = useRef({});
 
+  const values = { ...initialValues, ...edits };
   const getLocalErrors = () =>
     Object.fromEntries(Object.entries(validate(values)).filter(([, message]) => message));
   const errors = {
@@ -35,7 +38,7 @@ export function useForm({ initialValues, validate = () => ({}), onSubmit }) {
   const focusField = (name) => inputs.current[name]?.focus();
 
   const setValues = (changes) => {
-    setAllValues((current) => ({ ...current, ...changes }));
+    setEdits((current) => ({ ...current, ...changes }));
     setServerErrors(({ fields }) => ({
       fields: Object.fromEntries(Object.entries(fields).filter(([name]) => !(name in changes))),
       form: null,
@@ -59,7 +62,7 @@ export function useForm({ initialValues, validate = () => ({}), onSubmit }) {
     try {
       await onSubmit(values);
     } catch (error) {
-      const nextErrors = getServerErrors(error, values);
+      const nextErrors = getServerErrors(error, values, serverMessages);
       setServerErrors(nextErrors);
       focusField(Object.keys(nextErrors.fields)[0]);
     } finally {
@@ -86,7 +89,7 @@ export function useForm({ initialValues, validate = () => ({}), onSubmit }) {
     values,
     errors,
     formError: serverErrors.form,
-    isDirty: Object.keys(values).some((name) => values[name] !== baseline[name]),
+    isDirty: Object.keys(edits).some((name) => edits[name] !== initialValues[name]),
     isSubmitting,
     setValue,
     setValues,

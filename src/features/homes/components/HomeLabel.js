@@ -1,0 +1,28 @@
+import { BatteryMediumIcon } from 'phosphor-react-native/src/icons/BatteryMedium';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../../shared/theme';
+import { Row, Text } from '../../../shared/ui';
+
+export function HomeLabel({ home, variant = 'body', style }) {
+  const { t } = useTranslation('homes');
+  const { colors } = useTheme();
+
+  return (
+    <Row gap={6} style={style}>
+      <Text variant={variant} weight="semibold" numberOfLines={2} style={styles.label}>
+        {home.label}
+      </Text>
+      {home.hasStorage ? (
+        <View role="img" aria-label={t('withStorage')}>
+          <BatteryMediumIcon size={16} weight="fill" color={colors.tones.success.accent} />
+        </View>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+});

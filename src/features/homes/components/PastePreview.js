@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../shared/theme';
+import { Badge, Banner, CardList, ListRow, Row, Stack, Text } from '../../../shared/ui';
+import { useHomeSummary } from '../homeSummary';
+
+const ACTION_TONES = { error: 'danger', create: 'success', update: 'info', unchanged: 'neutral' };
+
+export function PastePreview({ preview }) {
+  return (
+    <CardList
+      data={preview.rows}
+      keyExtractor={(row) => String(row.line)}
+      renderRow={(row) => <PreviewRow row={row} />}
+      ListHeaderComponent={<PreviewSummary preview={preview} />}
+      tabIndex={0}
+    />
+  );
+}
+
+function PreviewSummary({ preview: { counts, changeCount, newGroupNames } }) {
+  const { t } = useTranslation('homes');
+
+  return (
+    <Stack style={styles.summary}>
+      <Row wrap>
+        {Object.entries(counts)
+          .filter(([, count]) => count > 0)
+          .map(([action, count]) => (
+            <Badge
+              key={action}
+              tone={ACTION_TONES[action]}
+              label={t(`paste.counts.${action}`, { count })}
+            />
+          ))}
+      </Row>
+      {counts.error > 0 ? <Banner tone="danger" message={t('paste.fixErrors')} /> : null}
+      {counts.error === 0 && changeCount === 0 ? <Banner message={t('paste.noChange')} /> : null}
+      {counts.error === 0 && newGroupNames.length > 0 ? (
+        <Banner
+          tone="info"
+          message={t('paste.newGroups', {
+            count: newGroupNames.length,
+            names: newGroupNames.join(', '),
+          })}
+        />
+      ) : null}
+    </Stack>
+  );
+}
+
+function PreviewRow({ row }) {
+  const { t } = useTranslation('homes');
+  const describeHome = useHomeSummary();
+  const details = [t('paste.line', { line: row.line }), row.meterId, describeHome(row)];
+
+  return (
+    <ListRow
+      title={row.label || t('paste.noLabel')}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={<Badge tone={ACTION_TONES[row.action]} label={t(`paste.actions.${row.action}`)} />}
+    >
+      {row.errors.map(({ field, code, value }) => (
+        <Text key={field} variant="caption" weight="medium" color="danger">
+          {t([`paste.errors.${code}`, 'paste.errors.invalid'], {
+            field: t(`fields.${field}`),
+            value,
+          })}
+        </Text>
+      ))}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../shared/format';
+
+export function useHomeFormat() {
+  const { t } = useTranslation('homes');
+  const { formatNumber } = useFormat();
+
+  const formatPeakPower = (peakKWp) => `${formatNumber(peakKWp, 3)}\u00a0${t('units.kWp')}`;
+  const formatCapacity = (capacityKWh) => `${formatNumber(capacityKWh, 3)}\u00a0kWh`;
+  const formatStorage = ({ hasStorage, batteryCapacityKWh }) =>
+    batteryCapacityKWh ? formatCapacity(batteryCapacityKWh) : t(hasStorage ? 'yes' : 'no');
+
+  return { formatPeakPower, formatCapacity, formatStorage };
+}
+
+/** Returns a function that describes a home in one line: "North · 3.2 kWp · 5 kWh battery". */
+export function useHomeSummary() {
+  const { t } = useTranslation('homes');
+  const { formatPeakPower, formatCapacity } = useHomeFormat();
+
+  return ({ groupName, peakKWp, batteryCapacityKWh }) =>
+    [
+      groupName,
+      peakKWp && formatPeakPower(peakKWp),
+      batteryCapacityKWh && t('batterySummary', { capacity: formatCapacity(batteryCapacityKWh) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+}

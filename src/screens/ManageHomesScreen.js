@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
+import { ReadView } from '../features/connectivity/components/ReadView';
+import {
+  AddHomeButton,
+  NoHomesState,
+  PasteHomesButton,
+} from '../features/homes/components/AddHomeActions';
+import { HomeList } from '../features/homes/components/HomeList';
+import { useHomes } from '../features/homes/hooks';
+import { useIsWide } from '../shared/theme';
+import { ListSkeleton, Screen } from '../shared/ui';
+
+export function ManageHomesScreen({ navigation }) {
+  const { t } = useTranslation('homes');
+  const isWide = useIsWide();
+  const read = useHomes();
+  const hasHomes = read.data?.length > 0;
+
+  const addHome = () => navigation.navigate('HomeForm');
+  const pasteHomes = () => navigation.navigate('PasteHomes');
+
+  const actions = (
+    <>
+      <PasteHomesButton onPress={pasteHomes} />
+      {isWide ? <AddHomeButton size="medium" onPress={addHome} /> : null}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('manage.title')}
+      width="full"
+      scroll={false}
+      onBack={isWide ? undefined : () => navigation.goBack()}
+      actions={hasHomes ? actions : null}
+      footer={hasHomes && !isWide ? <AddHomeButton onPress={addHome} /> : null}
+    >
+      <OfflineBanner reads={[read]} />
+      <ReadView read={read} skeleton={<ListSkeleton rowCount={7} />} style={styles.content}>
+        {(homes) =>
+          hasHomes ? (
+            <HomeList
+              homes={homes}
+              onOpen={(homeId) => navigation.navigate('HomeDetail', { homeId })}
+              onEdit={(homeId) => navigation.navigate('HomeForm', { homeId })}
+              onRefresh={read.refetch}
+            />
+          ) : (
+            <NoHomesState onAdd={addHome} onPaste={pasteHomes} />
+          )
+        }
+      </ReadView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

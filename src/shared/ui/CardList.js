@@ -1,0 +1,55 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { createStyles, radius, spacing } from '../theme';
+import { Divider } from './layout';
+
+/**
+ * A virtualized ListCard. `tableHeader` is drawn inside the card, above the first row; other
+ * props go to FlashList.
+ */
+export function CardList({ data, renderRow, tableHeader, ...listProps }) {
+  const styles = useStyles();
+
+  const renderItem = ({ item, index }) => (
+    <View
+      style={[styles.row, index === 0 && styles.first, index === data.length - 1 && styles.last]}
+    >
+      {index === 0 ? tableHeader : null}
+      {index > 0 || tableHeader ? <Divider /> : null}
+      {renderRow(item)}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={data}
+      renderItem={renderItem}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { paddingBottom: spacing.lg },
+  row: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));
