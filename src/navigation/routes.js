@@ -1,21 +1,23 @@
 import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AppliancesScreen } from '../screens/AppliancesScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeFormScreen } from '../screens/HomeFormScreen';
+import { HomeNowScreen } from '../screens/HomeNowScreen';
 import { ManageHomesScreen } from '../screens/ManageHomesScreen';
 import { PasteHomesScreen } from '../screens/PasteHomesScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { SchemeChartsScreen } from '../screens/SchemeChartsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { HistoryScreen } from '../screens/HistoryScreen';
-import { SchemeChartsScreen } from '../screens/SchemeChartsScreen';
 
 /**
  * Every screen of the app. `path` is relative to /app/. `access` is who may open it: `guest`
  * (signed out), `tenant`, `operator`, `user` (either role) or `public` (anyone).
  */
 export const ROUTES = [
+  { name: 'HomeNow', path: 'now', component: HomeNowScreen, access: 'tenant' },
   { name: 'SignIn', path: 'sign-in', component: SignInScreen, access: 'guest' },
   {
     name: 'ForgotPassword',

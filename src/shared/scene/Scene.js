@@ -39,7 +39,7 @@ const FLOW_CURVES = {
  * @param {Array<'solar' | 'export' | 'import'>} props.flows
  * @param {string} [props.label] Spoken description; without it the scene is decorative.
  */
-export function Scene({ sky, flows, hasBattery, socPct, isAnimated, label, style }) {
+export function Scene({ sky, flows, hasBattery, socPct, isAnimated, label }) {
   const { colors } = useTheme();
   const [scale, setScale] = useState(1);
   const layers = hasBattery ? [...SKY_LAYERS[sky], batteryImage] : SKY_LAYERS[sky];
@@ -50,7 +50,7 @@ export function Scene({ sky, flows, hasBattery, socPct, isAnimated, label, style
   return (
     <View
       {...accessibilityProps}
-      style={[styles.scene, style]}
+      style={styles.scene}
       onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / WIDTH)}
     >
       {layers.map((source, index) => (

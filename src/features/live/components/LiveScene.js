@@ -4,7 +4,7 @@ import { Scene } from '../../../shared/scene';
 import { useIsScreenVisible } from '../hooks';
 import { getFlows } from '../sceneState';
 
-export function LiveScene({ live, hasBattery, style }) {
+export function LiveScene({ live, hasBattery }) {
   const { t } = useTranslation('live');
   const isVisible = useIsScreenVisible();
   const flows = getFlows(live.snapshot, live.sky);
@@ -18,7 +18,6 @@ export function LiveScene({ live, hasBattery, style }) {
       socPct={live.snapshot?.socPct}
       isAnimated={live.isCurrent && isVisible}
       label={live.isCurrent ? description : undefined}
-      style={style}
     />
   );
 }

@@ -14,8 +14,17 @@ const DAY_GRADIENT_LOCATIONS = [0, 0.66, 1];
  * Home Now's frame. On a phone, `mainCard` overlaps the sky and `tiles` are pinned; in the wide
  * layout both are beside the scene, and `children` form a row beneath it.
  */
-export function SkyLayout(props) {
-  const { isDaylight, header, figures, scene, mainCard, tiles, onRefresh, children } = props;
+export function SkyLayout({
+  isDaylight,
+  header,
+  figures,
+  scene,
+  mainCard,
+  tiles,
+  lastCard,
+  onRefresh,
+  children,
+}) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -53,6 +62,7 @@ export function SkyLayout(props) {
           <Stack style={[contentStyle, styles.cards]}>
             {!isWide && mainCard}
             <Columns>{children}</Columns>
+            {lastCard}
           </Stack>
         </View>
       </Screen>

@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '../testing/renderApp';
+import { reply } from '../testing/stubServer';
+
+async function requestLink(response) {
+  await renderApp({
+    path: 'forgot-password',
+    user: null,
+    responses: { 'POST /auth/reset': response },
+  });
+  fireEvent.changeText(screen.getByLabelText('E-mail'), ' tenant@example.org ');
+  fireEvent.press(screen.getByRole('button', { name: 'Send the link' }));
+  await advanceTime();
+}
+
+test('confirms the request without revealing whether the account exists', async () => {
+  await requestLink(reply(204));
+
+  expect(screen.getByText(/^If tenant@example.org has an account/)).toBeOnTheScreen();
+});
+
+test('explains a rate limit', async () => {
+  await requestLink(reply(429, { code: 'rate_limited' }));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/^Too many attempts/);
+});

@@ -1,0 +1,196 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { setDeviceOnline } from '../testing/device';
+import { HOME, TENANT } from '../testing/fixtures';
+import { createSnapshot, createTodayHistory, renderHomeNow } from '../testing/homeNow';
+import { advanceTime } from '../testing/renderApp';
+import { reply } from '../testing/stubServer';
+
+const WASHER = { id: 'appliance-1', name: 'Washer', powerW: 2000, cycleMin: 90 };
+const OVEN = { id: 'appliance-2', name: 'Oven', powerW: 3000, cycleMin: 45 };
+const TENANT_WITHOUT_STORAGE = { ...TENANT, home: { ...HOME, hasStorage: false } };
+// A surplus from 12:15 to 13:45.
+const SURPLUS_PROFILE_W = Array.from({ length: 96 }, (_, index) =>
+  index >= 49 && index < 55 ? 1500 : 0,
+);
+
+describe('figures', () => {
+  test.each(['Solar 3.0 kW', 'Home 0.8 kW', 'Surplus 2.2 kW'])('shows %s', async (name) => {
+    await renderHomeNow();
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test("captions a surplus that includes the battery's 500 W", async () => {
+    await renderHomeNow({ live: createSnapshot({ socPct: 95 }) });
+
+    expect(screen.getByText(/^Surplus includes 0.5 kW/)).toBeOnTheScreen();
+  });
+
+  test('ignores socPct for a home without storage', async () => {
+    await renderHomeNow({ live: createSnapshot({ socPct: 95 }), user: TENANT_WITHOUT_STORAGE });
+
+    expect(screen.getByRole('button', { name: 'Surplus 2.2 kW' })).toBeOnTheScreen();
+  });
+});
+
+describe('indicator', () => {
+  test.each([
+    [2800, 'Good'],
+    [1800, 'Marginal'],
+    [1799, 'Wait'],
+  ])('rates pvW %i as %s for the default 2,000 W', async (pvW, name) => {
+    await renderHomeNow({ live: createSnapshot({ pvW }) });
+
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  test('does not blame the night for no production in daylight', async () => {
+    await renderHomeNow({ live: createSnapshot({ pvW: 0 }) });
+
+    expect(screen.getByText('Your panels are not producing.')).toBeOnTheScreen();
+  });
+
+  test('uses the first appliance until another is picked', async () => {
+    await renderHomeNow({ appliances: [OVEN, WASHER] });
+
+    expect(screen.getByText('3.0 kW needed')).toBeOnTheScreen();
+  });
+
+  test('remembers the picked appliance after a restart', async () => {
+    const app = await renderHomeNow({ appliances: [WASHER, OVEN] });
+    fireEvent.press(screen.getByRole('button', { name: 'Washer' }));
+    fireEvent.press(screen.getByRole('radio', { name: /Oven/ }));
+
+    await app.restart();
+
+    expect(screen.getByRole('button', { name: 'Oven' })).toBeOnTheScreen();
+  });
+
+  test('shows the usual window of the appliance', async () => {
+    await renderHomeNow({ appliances: [WASHER], insights: { surplusProfileW: SURPLUS_PROFILE_W } });
+
+    expect(screen.getByText('Usually best')).toBeOnTheScreen();
+    expect(screen.getByText('12:15 – 13:45')).toBeOnTheScreen();
+  });
+
+  test('says tomorrow once the window has passed', async () => {
+    await renderHomeNow({ appliances: [WASHER], insights: { surplusProfileW: SURPLUS_PROFILE_W } });
+
+    await advanceTime(4 * 60_000);
+
+    expect(screen.getByText('Tomorrow, usually')).toBeOnTheScreen();
+  });
+});
+
+describe('cards', () => {
+  test("shows the battery's charge", async () => {
+    await renderHomeNow();
+
+    expect(screen.getByRole('progressbar', { name: 'Battery charge' })).toHaveAccessibilityValue({
+      now: 50,
+    });
+  });
+
+  test("shows today's scheme surplus on the battery card", async () => {
+    await renderHomeNow();
+
+    expect(screen.getByText('2.3 kWh')).toBeOnTheScreen();
+  });
+
+  test('shows no battery for a home without storage', async () => {
+    await renderHomeNow({ user: TENANT_WITHOUT_STORAGE });
+
+    expect(screen.getByText('7.2 kWh used')).toBeOnTheScreen();
+    expect(screen.queryByText('Battery')).toBeNull();
+  });
+
+  test("marks today's scheme share as pending without an allocation", async () => {
+    await renderHomeNow({ history: createTodayHistory({ pendingIntervalCount: 54 }) });
+
+    expect(screen.getByRole('button', { name: /Today so far/ })).toHaveTextContent(
+      /Scheme share\s*pending/,
+    );
+  });
+
+  test("shows the scheme's spare power", async () => {
+    await renderHomeNow({ insights: { schemeSurplusW: 148_000 } });
+
+    expect(screen.getByText('The scheme has 148 kW to spare')).toBeOnTheScreen();
+  });
+
+  test("hides the scheme's spare power offline", async () => {
+    await renderHomeNow({ insights: { schemeSurplusW: 148_000 } });
+
+    await setDeviceOnline(false);
+
+    expect(screen.queryByText(/to spare/)).toBeNull();
+  });
+
+  test('counts the appliances that can run now', async () => {
+    await renderHomeNow({ appliances: [WASHER, OVEN] });
+
+    expect(screen.getByText('1 can run now')).toBeOnTheScreen();
+  });
+});
+
+describe('states', () => {
+  test('shows the stale banner for a 20-minute-old snapshot', async () => {
+    await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
+
+    expect(screen.getByText('Stale data: no reading for 20 minutes.')).toBeOnTheScreen();
+  });
+
+  test('shows the stale banner on a timer, without a new request', async () => {
+    const { server } = await renderHomeNow({
+      live: createSnapshot({ at: '2026-06-16T11:27:30Z' }),
+    });
+    expect(screen.queryByText(/^Stale data/)).toBeNull();
+
+    await advanceTime(45_000);
+
+    expect(screen.getByText('Stale data: no reading for 15 minutes.')).toBeOnTheScreen();
+    expect(server.getRequests('GET /homes/home-1/live')).toHaveLength(1);
+  });
+
+  test('puts a stale verdict in the past', async () => {
+    await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
+
+    expect(screen.getByText('As of 13:22. Your panels could cover it then.')).toBeOnTheScreen();
+  });
+
+  test('opens from the cache after an offline cold start', async () => {
+    const app = await renderHomeNow();
+    await setDeviceOnline(false);
+
+    await app.restart();
+
+    expect(screen.getByText('Offline, data from 13:42')).toBeOnTheScreen();
+    expect(screen.getByText(/^As of 13:42/)).toBeOnTheScreen();
+  });
+
+  test('shows no zeros without a snapshot', async () => {
+    await renderHomeNow({ live: null });
+
+    expect(screen.getByText('No live reading yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Solar —' })).toBeOnTheScreen();
+  });
+
+  test('recovers from a server error on Retry', async () => {
+    const { server } = await renderHomeNow({ live: reply(500, { code: 'internal' }) });
+    server.respond({ 'GET /homes/home-1/live': createSnapshot() });
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]);
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Good' })).toBeOnTheScreen();
+  });
+
+  test('tells a tenant without a home whom to contact', async () => {
+    await renderHomeNow({ user: { ...TENANT, homeId: null, home: null } });
+
+    expect(
+      screen.getByText('Your home is not linked yet, contact your housing operator.'),
+    ).toBeOnTheScreen();
+  });
+});
