@@ -27,3 +27,13 @@ export const OPERATOR = {
   locale: 'en',
   createdAt: '2026-01-05T09:00:00Z',
 };
+
+export const WASHER = { id: 'appliance-1', name: 'Washer', powerW: 2000, cycleMin: 90 };
+
+export const SNAPSHOT = {
+  homeId: HOME.id,
+  at: '2026-06-16T13:42:00+02:00',
+  pvW: 3000,
+  loadW: 800,
+  socPct: 50,
+};

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { sessionStarted } from '../features/auth/sessionSlice';
 import { hideToast } from '../shared/ui';
@@ -14,6 +14,11 @@ const Stack = createNativeStackNavigator();
 /** Runs the promises and timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
 }
 
 /**

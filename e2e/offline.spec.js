@@ -1,0 +1,111 @@
+import { expect, signIn, TENANT_EMAIL, test } from './support/fixtures.js';
+import { addPreset, createTenantWithData, getVisibleText } from './support/tenant.js';
+
+const OFFLINE_BANNER = /^Offline, data from/;
+const CONSUMPTION = '12.4 kWh';
+
+const clickButton = (page, name) => page.getByRole('button', { name }).click();
+
+/** Lets the page load, as an installed app does, while every API request fails. */
+function blockApi(page) {
+  return page.route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
+}
+
+test('acceptance check 10: History reopens offline from the cache', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { historyPath } = await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, historyPath);
+  await expect(getVisibleText(page, CONSUMPTION)).toBeVisible();
+  await clickButton(page, 'Back');
+  await context.setOffline(true);
+
+  await clickButton(page, /^History/);
+  await clickButton(page, 'Previous period');
+
+  await expect(getVisibleText(page, CONSUMPTION)).toBeVisible();
+  await expect(getVisibleText(page, OFFLINE_BANNER)).toBeVisible();
+});
+
+test('acceptance check 10: an appliance added offline reaches the server after reconnect', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { listApplianceNames } = await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, 'appliances');
+  await expect(getVisibleText(page, 'Washer')).toBeVisible();
+  await context.setOffline(true);
+  await addPreset(page, 'Oven');
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect.poll(listApplianceNames).toEqual(['Washer', 'Oven']);
+  await expect(page.getByText('Waiting to sync')).toBeHidden();
+});
+
+test('a period that is not cached says so, with no other period’s figures', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { historyPath } = await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, historyPath);
+  await expect(getVisibleText(page, CONSUMPTION)).toBeVisible();
+  await context.setOffline(true);
+
+  await page.getByRole('radio', { name: 'Year' }).click();
+
+  await expect(getVisibleText(page, 'Not available offline')).toBeVisible();
+  await expect(getVisibleText(page, CONSUMPTION)).toBeHidden();
+});
+
+test('History opens from the cache after a cold start without the API', async ({
+  page,
+  backend,
+}) => {
+  const { historyPath } = await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, historyPath);
+  await expect(getVisibleText(page, CONSUMPTION)).toBeVisible();
+  await blockApi(page);
+
+  await page.reload();
+
+  await expect(getVisibleText(page, CONSUMPTION)).toBeVisible();
+  await expect(getVisibleText(page, OFFLINE_BANNER)).toBeVisible();
+});
+
+test('a queued edit survives a reload', async ({ page, backend }) => {
+  const { listApplianceNames } = await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, 'appliances');
+  await expect(getVisibleText(page, 'Washer')).toBeVisible();
+  await blockApi(page);
+  await addPreset(page, 'Oven');
+  await page.reload();
+  await expect(page.getByText('Waiting to sync')).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expect.poll(listApplianceNames, { timeout: 20_000 }).toEqual(['Washer', 'Oven']);
+});
+
+test('the offline banner follows a server that stops and starts again', async ({
+  page,
+  backend,
+}) => {
+  await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, 'appliances');
+  await expect(getVisibleText(page, 'Good')).toBeVisible();
+  await backend.stopServer();
+  await expect(getVisibleText(page, OFFLINE_BANNER)).toBeVisible();
+
+  await backend.restartServer();
+
+  await expect(getVisibleText(page, OFFLINE_BANNER)).toBeHidden({ timeout: 20_000 });
+});

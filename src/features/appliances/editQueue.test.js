@@ -1,0 +1,203 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  addPreset,
+  deleteAppliance,
+  getEditMethods,
+  renameAppliance,
+  renderAppliances,
+} from '../../testing/appliances';
+import { setAppState, setDeviceOnline, setServerReachable } from '../../testing/device';
+import { TENANT, WASHER } from '../../testing/fixtures';
+import { advanceTime } from '../../testing/renderApp';
+import { NETWORK_ERROR, reply, TIMEOUT } from '../../testing/stubServer';
+import { sessionEnded, sessionStarted } from '../auth/sessionSlice';
+
+const OTHER_TENANT = { ...TENANT, id: 'tenant-2', email: 'other@example.org' };
+
+async function reconnect() {
+  await setDeviceOnline(true);
+  await advanceTime();
+}
+
+async function endSession({ store }, reason) {
+  await act(async () => store.dispatch(sessionEnded({ reason })));
+  await advanceTime();
+}
+
+async function startSession({ store, server }, user) {
+  server.respond({ 'GET /me': user });
+  await act(async () => store.dispatch(sessionStarted({ token: `next-${user.id}`, user })));
+  await advanceTime();
+}
+
+test('marks an appliance added offline as waiting to sync', async () => {
+  await renderAppliances();
+  await setDeviceOnline(false);
+
+  await addPreset('Oven');
+
+  expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+});
+
+test('replays an offline create, edit and delete in order after a restart', async () => {
+  const app = await renderAppliances({ appliances: [WASHER] });
+  await setDeviceOnline(false);
+  await addPreset('Oven');
+  await renameAppliance('Oven', 'Bread oven');
+  await deleteAppliance('Washer');
+  await app.restart();
+
+  await reconnect();
+
+  expect(getEditMethods(app.server)).toEqual(['POST', 'PUT', 'DELETE']);
+  expect([...app.rows.values()]).toMatchObject([{ name: 'Bread oven' }]);
+});
+
+test('sends the next edit only after the response to the previous one', async () => {
+  const { server } = await renderAppliances({
+    appliances: [WASHER],
+    responses: { 'POST /appliances': () => new Promise(() => {}) },
+  });
+  await addPreset('Oven');
+
+  await deleteAppliance('Washer');
+
+  expect(getEditMethods(server)).toEqual(['POST']);
+});
+
+test('replays when an unreachable server is back', async () => {
+  const { rows } = await renderAppliances();
+  await setServerReachable(false);
+  await addPreset('Oven');
+
+  await setServerReachable(true);
+  await advanceTime();
+
+  expect(rows.size).toBe(1);
+});
+
+test('makes one row from a create whose response was lost', async () => {
+  const { server, rows } = await renderAppliances();
+  const outcomes = [() => NETWORK_ERROR, (appliance) => reply(201, appliance)];
+  server.respond({
+    'POST /appliances': ({ data }) => {
+      rows.set(data.id, data);
+      return outcomes.shift()(data);
+    },
+  });
+  await addPreset('Oven');
+
+  await advanceTime(15_000);
+
+  expect(getEditMethods(server)).toEqual(['POST', 'POST']);
+  expect(rows.size).toBe(1);
+  expect(screen.getAllByText('Oven')).toHaveLength(1);
+});
+
+test('keeps a saved appliance when an older list response arrives after it', async () => {
+  const { server } = await renderAppliances();
+  server.respond({
+    'GET /appliances': () => new Promise((resolve) => setTimeout(resolve, 5000, [])),
+  });
+  await setAppState('active');
+  await addPreset('Oven');
+
+  await advanceTime(5000);
+
+  expect(screen.getByText('Oven')).toBeOnTheScreen();
+});
+
+test.each([
+  ['408', reply(408)],
+  ['429', reply(429)],
+  ['500', reply(500)],
+  ['a timeout', TIMEOUT],
+])('keeps the edit after %s', async (_, response) => {
+  await renderAppliances({ responses: { 'POST /appliances': response } });
+
+  await addPreset('Oven');
+
+  expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+});
+
+test.each([400, 403, 404, 409])(
+  'shows the server’s version of an edit refused with %i',
+  async (status) => {
+    const { server, rows } = await renderAppliances({ appliances: [WASHER] });
+    server.respond({ 'PUT /appliances/appliance-1': reply(status) });
+    rows.set(WASHER.id, { ...WASHER, name: 'Renamed elsewhere' });
+
+    await renameAppliance('Washer', 'Eco cycle');
+
+    expect(screen.getByText('Renamed elsewhere')).toBeOnTheScreen();
+    expect(screen.queryByText('Waiting to sync')).toBeNull();
+  },
+);
+
+test('tells the tenant why an edit was refused', async () => {
+  await renderAppliances({
+    responses: { 'POST /appliances': reply(409, { code: 'appliance_limit' }) },
+  });
+
+  await addPreset('Oven');
+
+  expect(
+    screen.getByText('“Oven” was not saved. You already have 50 appliances.'),
+  ).toBeOnTheScreen();
+});
+
+test('sends the edit that met a 401 at the same user’s next sign-in', async () => {
+  const app = await renderAppliances({ responses: { 'POST /appliances': reply(401) } });
+  await addPreset('Oven');
+  app.server.respond({ 'POST /appliances': ({ data }) => reply(201, data) });
+
+  await startSession(app, TENANT);
+
+  expect(app.server.getRequests('POST /appliances').map(({ token }) => token)).toEqual([
+    'token-tenant-1',
+    'next-tenant-1',
+  ]);
+});
+
+test('discards unsent edits at sign-out', async () => {
+  const app = await renderAppliances();
+  await setDeviceOnline(false);
+  await addPreset('Oven');
+  await endSession(app, 'signedOut');
+  await reconnect();
+
+  await startSession(app, TENANT);
+
+  expect(getEditMethods(app.server)).toEqual([]);
+});
+
+describe('a second user on the same device', () => {
+  async function leaveUnsentEdit() {
+    const app = await renderAppliances({ appliances: [WASHER] });
+    await setDeviceOnline(false);
+    await addPreset('Oven');
+    await endSession(app, 'expired');
+    return app;
+  }
+
+  test('sees neither the cache nor the edits of the first', async () => {
+    const app = await leaveUnsentEdit();
+
+    await startSession(app, OTHER_TENANT);
+    await app.restart('appliances');
+
+    expect(screen.getByText('Not available offline')).toBeOnTheScreen();
+    expect(screen.queryByText(/Washer|Oven/)).toBeNull();
+  });
+
+  test('sends none of the edits of the first', async () => {
+    const app = await leaveUnsentEdit();
+    await reconnect();
+
+    await startSession(app, OTHER_TENANT);
+    await advanceTime(60_000);
+
+    expect(getEditMethods(app.server)).toEqual([]);
+  });
+});
