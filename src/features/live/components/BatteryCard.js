@@ -42,11 +42,13 @@ export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
           label={socPct === null ? undefined : t('battery.charge')}
         />
         {todayTotals?.energy && (
-          <AmountRow
-            name={t('history:battery.surplus')}
-            wh={todayTotals.energy.surplusWh}
-            allocationState={getAllocationState(todayTotals)}
-          />
+          <View role="list">
+            <AmountRow
+              name={t('history:battery.surplus')}
+              wh={todayTotals.energy.surplusWh}
+              allocationState={getAllocationState(todayTotals)}
+            />
+          </View>
         )}
       </Stack>
     </Card>

@@ -12,8 +12,10 @@ const MARGINAL_POSITION = GOOD_POSITION * MARGINAL_POWER_RATIO;
 
 export function SurplusGauge({ surplusW, powerW, color }) {
   const { t } = useTranslation('live');
-  const { formatPreciseKW } = useFormat();
+  const { formatKW, formatNumber } = useFormat();
   const styles = useStyles();
+  const formatPower = (watts) =>
+    powerW < 1000 ? `${formatNumber(watts, 0)}\u00a0W` : formatKW(watts);
 
   return (
     <View>
@@ -25,10 +27,10 @@ export function SurplusGauge({ surplusW, powerW, color }) {
       </View>
       <View style={styles.labels}>
         <Text aria-hidden variant="small" color="textSecondary" style={styles.label}>
-          {formatPreciseKW(powerW * MARGINAL_POWER_RATIO)}
+          {formatPower(powerW * MARGINAL_POWER_RATIO)}
         </Text>
         <Text variant="small" color="textSecondary" style={styles.label}>
-          {t('indicator.needed', { power: formatPreciseKW(powerW) })}
+          {t('indicator.needed', { power: formatPower(powerW) })}
         </Text>
       </View>
     </View>
