@@ -28,7 +28,7 @@ CREATE TABLE users (
     email         TEXT NOT NULL UNIQUE,
     password_hash TEXT NOT NULL,
     role          TEXT NOT NULL CHECK (role IN ('tenant', 'operator')),
-    locale        TEXT,
+    locale        TEXT NOT NULL DEFAULT 'fr',
     created_at    INTEGER NOT NULL
 ) STRICT;
 
@@ -48,10 +48,12 @@ CREATE TABLE password_resets (
 CREATE INDEX password_resets_by_user ON password_resets (user_id);
 
 -- An ended tenancy outlives its user, because its end date limits what the next tenant may read.
+-- email_hash recognises a returning tenant without keeping a deleted account's address.
 CREATE TABLE tenancies (
     key          INTEGER PRIMARY KEY,
     home_key     INTEGER NOT NULL REFERENCES homes (key),
     user_id      TEXT REFERENCES users (id) ON DELETE SET NULL,
+    email_hash   TEXT NOT NULL,
     history_from TEXT,
     started_at   INTEGER NOT NULL,
     ended_at     INTEGER,

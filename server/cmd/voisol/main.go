@@ -1,0 +1,55 @@
+// Command voisol runs the Voisol server and its administration commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/spf13/cobra"
+
+	"voisol/internal/config"
+	"voisol/internal/database"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// The first signal starts an orderly stop; a second one ends the process.
+	context.AfterFunc(ctx, stop)
+	if err := newRootCommand().ExecuteContext(ctx); err != nil {
+		fmt.Fprintln(os.Stderr, "voisol:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:               "voisol",
+		Short:             "Monitor a collective solar self-consumption scheme",
+		SilenceErrors:     true,
+		SilenceUsage:      true,
+		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
+	}
+	root.AddCommand(
+		newServeCommand(),
+		newCreateOperatorCommand(),
+		newRemoveUserCommand(),
+	)
+	return root
+}
+
+// withDatabase opens the database that VOISOL_DATABASE_PATH names, runs operation and closes it.
+func withDatabase(ctx context.Context, operation func(db *database.DB, storage config.Storage) error) error {
+	storage, err := config.LoadStorage()
+	if err != nil {
+		return err
+	}
+	db, err := database.Open(ctx, storage.DatabasePath)
+	if err != nil {
+		return err
+	}
+	return errors.Join(operation(db, storage), db.Close())
+}

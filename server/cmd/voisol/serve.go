@@ -1,0 +1,96 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/spf13/cobra"
+	"golang.org/x/net/netutil"
+
+	"voisol/internal/api"
+	"voisol/internal/auth"
+	"voisol/internal/config"
+	"voisol/internal/database"
+	"voisol/internal/jobs"
+)
+
+const (
+	maxConnectionCount = 8000
+	shutdownTimeout    = 25 * time.Second
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Run the API, the web app and the scheduled jobs",
+		Args:  cobra.NoArgs,
+		RunE: func(command *cobra.Command, _ []string) error {
+			settings, err := config.Load()
+			if err != nil {
+				return err
+			}
+			return withDatabase(command.Context(), func(db *database.DB, _ config.Storage) error {
+				return runServer(command.Context(), db, settings)
+			})
+		},
+	}
+}
+
+func runServer(ctx context.Context, db *database.DB, settings config.Config) error {
+	server := api.NewServer(api.Options{
+		DB: db, Config: settings, Now: time.Now, Passwords: auth.PasswordHasher{Cost: auth.DefaultPasswordCost},
+	})
+	defer server.Close()
+	router, err := server.NewRouter()
+	if err != nil {
+		return err
+	}
+
+	stopJobs, err := jobs.Start(ctx, []jobs.Job{
+		{Name: "purge sessions and reset links", Schedule: "10 * * * *", Run: server.Auth.PurgeExpired},
+		{Name: "purge invitations", Schedule: "10 * * * *", Run: server.Tenancy.PurgeExpired},
+	})
+	if err != nil {
+		return err
+	}
+	defer stopJobs()
+
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", settings.Address)
+	if err != nil {
+		return fmt.Errorf("VOISOL_ADDRESS: %w", err)
+	}
+	slog.InfoContext(ctx, "listening", "address", listener.Addr().String(), "publicUrl", settings.PublicURL)
+	return serveHTTP(ctx, listener, router)
+}
+
+// serveHTTP serves until ctx is cancelled, then lets the requests in progress finish.
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	server := &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: 5 * time.Second,
+		ReadTimeout:       30 * time.Second,
+		WriteTimeout:      time.Minute,
+		IdleTimeout:       2 * time.Minute,
+		MaxHeaderBytes:    16 << 10,
+	}
+	failure := make(chan error, 1)
+	go func() { failure <- server.Serve(netutil.LimitListener(listener, maxConnectionCount)) }()
+	select {
+	case err := <-failure:
+		return err
+	case <-ctx.Done():
+	}
+
+	slog.InfoContext(ctx, "shutting down")
+	shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	if err := server.Shutdown(shutdownContext); err != nil {
+		slog.WarnContext(ctx, "aborting unfinished requests", "timeout", shutdownTimeout, "error", err)
+		return server.Close()
+	}
+	return nil
+}

@@ -1,0 +1,74 @@
+package api
+
+import (
+	"encoding/json"
+	"errors"
+	"io"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"voisol/internal/apperror"
+	"voisol/internal/openapi"
+)
+
+// statusClientClosedRequest appears in logs only: the client is no longer there to read it.
+const statusClientClosedRequest = 499
+
+// bindJSON decodes the request body into target. When it returns false, it has sent the refusal.
+func bindJSON(c *gin.Context, target any) bool {
+	body, err := io.ReadAll(c.Request.Body)
+	if err == nil {
+		err = json.Unmarshal(body, target)
+	}
+	if err == nil {
+		return true
+	}
+
+	if mismatch, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && mismatch.Field != "" {
+		err = apperror.FieldErrors{mismatch.Field: apperror.FieldInvalid}.Err()
+	} else if !apperror.HasCode(err, apperror.TooLarge) {
+		err = apperror.New(apperror.InvalidRequest, "the request body must be one JSON object")
+	}
+	respondError(c, err)
+	return false
+}
+
+// respond sends err if it is not nil, and value otherwise.
+func respond(c *gin.Context, status int, value any, err error) {
+	if err != nil {
+		respondError(c, err)
+		return
+	}
+	c.JSON(status, value)
+}
+
+// respondNoContent sends err if it is not nil, and 204 otherwise.
+func respondNoContent(c *gin.Context, err error) {
+	if err != nil {
+		respondError(c, err)
+		return
+	}
+	c.Status(http.StatusNoContent)
+}
+
+// respondError sends the coded form of err and skips the remaining handlers.
+func respondError(c *gin.Context, err error) {
+	if cancellation := c.Request.Context().Err(); cancellation != nil && errors.Is(err, cancellation) {
+		c.AbortWithStatus(statusClientClosedRequest)
+		return
+	}
+	coded := apperror.From(err)
+	status := coded.Code.HTTPStatus()
+	if status >= http.StatusInternalServerError {
+		_ = c.Error(coded) // logRequest reports it, with its cause.
+	}
+	if status == http.StatusUnauthorized {
+		c.Header("WWW-Authenticate", "Bearer")
+	}
+	body := openapi.Error{Code: string(coded.Code), Message: coded.Message}
+	if len(coded.Fields) > 0 {
+		body.Fields = new(map[string]string(coded.Fields))
+	}
+	c.AbortWithStatusJSON(status, body)
+}

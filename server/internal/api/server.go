@@ -1,0 +1,73 @@
+// Package api implements the HTTP interface that openapi.yaml describes.
+package api
+
+import (
+	"net/http"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"voisol/internal/appliances"
+	"voisol/internal/auth"
+	"voisol/internal/config"
+	"voisol/internal/database"
+	"voisol/internal/homes"
+	"voisol/internal/live"
+	"voisol/internal/mail"
+	"voisol/internal/openapi"
+	"voisol/internal/tenancy"
+)
+
+// Options holds what a Server depends on.
+type Options struct {
+	DB        *database.DB
+	Config    config.Config
+	Now       func() time.Time
+	Passwords auth.PasswordHasher
+}
+
+// Server holds the services that the handlers call.
+type Server struct {
+	openapi.ServerInterface
+
+	Auth       *auth.Service
+	Tenancy    *tenancy.Service
+	Homes      *homes.Service
+	Appliances *appliances.Service
+	Live       *live.Hub
+
+	db       *database.DB
+	config   config.Config
+	now      func() time.Time
+	throttle *throttle
+}
+
+// NewServer builds every service. Call Close before closing the database.
+func NewServer(options Options) *Server {
+	db, now := options.DB, options.Now
+	mailer := mail.NewMailer(options.Config.SMTP, options.Config.PublicURL)
+	s := &Server{db: db, config: options.Config, now: now, throttle: newThrottle(now)}
+	s.Auth = auth.NewService(auth.Options{
+		DB: db, Now: now, Mailer: mailer, JWTSecret: options.Config.JWTSecret, Passwords: options.Passwords,
+	})
+	s.Tenancy = tenancy.NewService(tenancy.Options{
+		DB: db, Now: now, Auth: s.Auth, Mailer: mailer, Passwords: options.Passwords,
+	})
+	s.Homes = homes.NewService(db, now)
+	s.Appliances = appliances.NewService(db, now)
+	s.Live = live.NewHub(live.DefaultLimits())
+	return s
+}
+
+// Close closes the WebSockets and waits for mail that is being delivered.
+func (s *Server) Close() {
+	s.Live.Close()
+	s.Auth.WaitForDeliveries()
+}
+
+// GetHealth answers 200 when the database does.
+func (s *Server) GetHealth(c *gin.Context) {
+	var homeCount int64
+	err := s.db.Read(c.Request.Context()).Model(&homes.Home{}).Count(&homeCount).Error
+	respond(c, http.StatusOK, openapi.Health{Status: "ok"}, err)
+}

@@ -1,0 +1,117 @@
+// Package mail renders invitation and password reset messages and delivers them by SMTP.
+package mail
+
+import (
+	"context"
+	"crypto/tls"
+	"fmt"
+	"net"
+	"net/url"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+
+	"voisol/internal/apperror"
+	"voisol/internal/config"
+	"voisol/internal/openapi"
+)
+
+// deliveryTimeout is below the app's 15 s request timeout, so staff always get the reason.
+const deliveryTimeout = 10 * time.Second
+
+// Mailer sends each message over its own SMTP connection.
+type Mailer struct {
+	smtp      config.SMTP
+	publicURL string
+	timeout   time.Duration
+}
+
+// NewMailer returns a mailer whose links start with publicURL.
+func NewMailer(smtp config.SMTP, publicURL string) *Mailer {
+	return &Mailer{smtp: smtp, publicURL: publicURL, timeout: deliveryTimeout}
+}
+
+// SendInvitation mails the link that lets recipient become the tenant of the home named homeLabel.
+func (m *Mailer) SendInvitation(ctx context.Context, recipient string, locale openapi.Locale, homeLabel, token string) error {
+	return m.send(ctx, recipient, letter{
+		Wording:   invitationWordings[locale],
+		Locale:    locale,
+		HomeLabel: homeLabel,
+		Link:      m.buildLink("accept-invite", token),
+	})
+}
+
+// SendPasswordReset mails the link that lets recipient choose a new password.
+func (m *Mailer) SendPasswordReset(ctx context.Context, recipient string, locale openapi.Locale, token string) error {
+	return m.send(ctx, recipient, letter{
+		Wording: resetWordings[locale],
+		Locale:  locale,
+		Link:    m.buildLink("reset-password", token),
+	})
+}
+
+func (m *Mailer) buildLink(page, token string) string {
+	return m.publicURL + "/app/" + page + "?token=" + url.QueryEscape(token)
+}
+
+func (m *Mailer) send(ctx context.Context, recipient string, content letter) error {
+	message, err := buildMessage(m.smtp.From, recipient, content)
+	if err != nil {
+		return fmt.Errorf("build mail: %w", err)
+	}
+	if err := m.deliver(ctx, message); err != nil {
+		return apperror.New(apperror.MailUnavailable, "the SMTP server did not accept the message").WithCause(err)
+	}
+	return nil
+}
+
+func (m *Mailer) deliver(ctx context.Context, message *gomail.Msg) error {
+	ctx, cancel := context.WithTimeout(ctx, m.timeout)
+	defer cancel()
+
+	// go-mail applies ctx to dialling only; closing the connection bounds the whole exchange.
+	dial := func(dialContext context.Context, network, address string) (net.Conn, error) {
+		connection, err := m.dial(dialContext, network, address)
+		if err == nil {
+			context.AfterFunc(ctx, func() { _ = connection.Close() })
+		}
+		return connection, err
+	}
+	client, err := gomail.NewClient(m.smtp.Host, append(m.buildOptions(), gomail.WithDialContextFunc(dial))...)
+	if err != nil {
+		return err
+	}
+	err = client.DialAndSendWithContext(ctx, message)
+	if message.IsDelivered() {
+		return nil // A failure to close the session does not undo the delivery.
+	}
+	return err
+}
+
+func (m *Mailer) dial(ctx context.Context, network, address string) (net.Conn, error) {
+	if m.smtp.TLS == config.SMTPImplicitTLS {
+		return new(tls.Dialer).DialContext(ctx, network, address)
+	}
+	return new(net.Dialer).DialContext(ctx, network, address)
+}
+
+func (m *Mailer) buildOptions() []gomail.Option {
+	options := []gomail.Option{gomail.WithPort(int(m.smtp.Port))}
+	authentication := gomail.SMTPAuthAutoDiscover
+	switch m.smtp.TLS {
+	case config.SMTPImplicitTLS:
+		options = append(options, gomail.WithSSL())
+	case config.SMTPNoTLS:
+		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		authentication = gomail.SMTPAuthPlainNoEnc
+	default:
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	}
+	if m.smtp.Username != "" {
+		options = append(options,
+			gomail.WithSMTPAuth(authentication),
+			gomail.WithUsername(m.smtp.Username),
+			gomail.WithPassword(m.smtp.Password))
+	}
+	return options
+}
