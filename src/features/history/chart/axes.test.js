@@ -1,0 +1,33 @@
+import { createDateFormatters } from '../../../shared/format/dates';
+import { addLocalDays } from '../../../shared/time';
+import { getAxisMaximum, getTimeTicks } from './axes';
+
+const format = createDateFormatters('en');
+
+function createDayHistory(from, dayCount) {
+  const dates = Array.from({ length: dayCount }, (_, index) => addLocalDays(from, index));
+  const buckets = dates.map((date) => ({ start: `${date}T00:00:00+02:00` }));
+  return { level: 'day', from, to: dates.at(-1), buckets };
+}
+
+test.each([
+  [0, 1000],
+  [6, 10],
+  [2000, 2000],
+  [2001, 2400],
+  [8_100_000, 10_000_000],
+])('rounds a largest total of %i up to an axis maximum of %i', (total, expected) => {
+  expect(getAxisMaximum([{ total: null }, { total }])).toBe(expected);
+});
+
+test('labels every seventh day of a month', () => {
+  const ticks = getTimeTicks(createDayHistory('2026-05-01', 31), 290, format);
+
+  expect(ticks.map(({ label }) => label)).toEqual(['1', '8', '15', '22', '29']);
+});
+
+test('labels only as many days of a custom range as fit', () => {
+  const ticks = getTimeTicks(createDayHistory('2026-04-10', 60), 220, format);
+
+  expect(ticks.map(({ label }) => label)).toEqual(['20 Apr', '10 May', '30 May']);
+});
