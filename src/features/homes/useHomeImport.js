@@ -25,6 +25,18 @@ function toPreview({ rows, newGroupNames }) {
   };
 }
 
+/** `fields` of an `invalid_file` error maps the file, or each faulty column, to a reason code. */
+function getRefusalMessage(error, t) {
+  const fields = error.fields ?? {};
+  const [reason = error.code] = Object.values(fields);
+  const columns = Object.keys(fields)
+    .filter((name) => fields[name] === reason)
+    .map((name) => t(`fields.${name}`))
+    .join(', ');
+
+  return t(`paste.refusals.${reason}`, { columns, defaultValue: getErrorMessage(error) });
+}
+
 /** Pasted text, then the server's preview of it (rows with errors first), then the import. */
 export function useHomeImport() {
   const { t } = useTranslation('homes');
@@ -50,8 +62,7 @@ export function useHomeImport() {
     hasText,
     preview,
     isLoading,
-    errorMessage:
-      error && t(`paste.refusals.${error.code}`, { defaultValue: getErrorMessage(error) }),
+    errorMessage: error && getRefusalMessage(error, t),
     discardGuard,
     changeText: (nextText) => {
       reset();

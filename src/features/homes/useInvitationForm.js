@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../shared/format';
 import { useToday } from '../../shared/time';
 import { showToast, useForm } from '../../shared/ui';
+import { validateEmail } from '../auth/validation';
 import { useInviteTenantMutation } from './api';
-
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export function useInvitationForm(home, onSent) {
   const { t, i18n } = useTranslation('homes');
@@ -37,7 +36,7 @@ export function useInvitationForm(home, onSent) {
       locale: i18n.language,
     },
     validate: (values) => ({
-      email: !EMAIL_PATTERN.test(values.email.trim()) && t('invite.invalidEmail'),
+      email: validateEmail(values.email) && t('invite.invalidEmail'),
       history: !isInvitedEmail(values.email) && !values.history && t('invite.historyRequired'),
       historyFrom: hasMoveInDate(values) && validateDate(values.historyFrom),
     }),

@@ -19,7 +19,7 @@ export function PastePreview({ preview }) {
   );
 }
 
-function PreviewSummary({ preview: { counts, changeCount, newGroupNames } }) {
+function PreviewSummary({ preview: { rows, counts, changeCount, newGroupNames } }) {
   const { t } = useTranslation('homes');
 
   return (
@@ -36,7 +36,9 @@ function PreviewSummary({ preview: { counts, changeCount, newGroupNames } }) {
           ))}
       </Row>
       {counts.error > 0 ? <Banner tone="danger" message={t('paste.fixErrors')} /> : null}
-      {counts.error === 0 && changeCount === 0 ? <Banner message={t('paste.noChange')} /> : null}
+      {counts.error === 0 && changeCount === 0 ? (
+        <Banner message={t(rows.length > 0 ? 'paste.noChange' : 'paste.noRows')} />
+      ) : null}
       {counts.error === 0 && newGroupNames.length > 0 ? (
         <Banner
           tone="info"

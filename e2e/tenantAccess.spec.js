@@ -1,0 +1,131 @@
+import {
+  addDays,
+  createReading,
+  expect,
+  getParisDate,
+  OPERATOR_EMAIL,
+  PASSWORD,
+  signIn,
+  TENANT_EMAIL,
+  test,
+} from './support/fixtures.js';
+
+const NEXT_TENANT_EMAIL = 'next-tenant@example.org';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function sendInvitation(page, email, historyChoice) {
+  await page.getByLabel('Tenant’s e-mail').fill(email);
+  await page.getByRole('radio', { name: historyChoice }).click();
+  await getButton(page, 'Send invitation').click();
+}
+
+async function inviteFirstTenant(page, home, email = TENANT_EMAIL) {
+  await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+  await getButton(page, 'Invite a tenant').click();
+  await sendInvitation(page, email, /since the readings began/);
+}
+
+/** Opens `link` on a device that has no session, and sets the password. */
+async function acceptInvitation(browser, link) {
+  const page = await browser.newPage();
+  await page.goto(link);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await getButton(page, 'Set my password').click();
+  await expect(page).toHaveURL(/\/app\/now$/);
+  return page;
+}
+
+test('acceptance check 2: an invited tenant lands on Home Now for that home only', async ({
+  page,
+  browser,
+  backend,
+}) => {
+  const home = await backend.createHome();
+  const otherHome = await backend.createHome({ label: '2 rue du Port', meterId: 'METER-2' });
+  await inviteFirstTenant(page, home);
+  const { link } = await backend.smtp.takeMail(TENANT_EMAIL);
+  await acceptInvitation(browser, link);
+
+  const tenantPage = await browser.newPage();
+  await signIn(tenantPage, TENANT_EMAIL, `homes/${otherHome.id}`);
+
+  await expect(tenantPage).toHaveURL(/\/app\/now$/);
+  await expect(tenantPage.getByRole('heading', { name: '12 rue des Lilas' })).toBeVisible();
+  await expect(tenantPage.getByText('2 rue du Port')).toBeHidden();
+});
+
+test('inviting again revokes the earlier link', async ({ page, backend }) => {
+  await inviteFirstTenant(page, await backend.createHome());
+  const firstMail = await backend.smtp.takeMail(TENANT_EMAIL);
+  await getButton(page, 'Invite again').click();
+  await getButton(page, 'Send invitation').click();
+  await expect(getButton(page, 'Send invitation')).toBeHidden();
+
+  await page.goto(firstMail.link);
+
+  await expect(page.getByText('This invitation was withdrawn')).toBeVisible();
+});
+
+test('the address of an operator is refused with the reason', async ({ page, backend }) => {
+  await inviteFirstTenant(page, await backend.createHome(), OPERATOR_EMAIL);
+
+  await expect(page.getByText(/belongs to a member of staff/)).toBeVisible();
+});
+
+test('a label with markup stays text in the invitation mail', async ({ page, backend }) => {
+  await inviteFirstTenant(page, await backend.createHome({ label: "<b>O'Neil</b>" }));
+
+  const { html } = await backend.smtp.takeMail(TENANT_EMAIL);
+
+  await page.setContent(html);
+  await expect(page.locator('body')).toContainText("<b>O'Neil</b>");
+});
+
+test('revoking unlinks a tenant whose app is open', async ({ page, browser, backend }) => {
+  const home = await backend.createHome();
+  await backend.createTenant(home);
+  const tenantPage = await browser.newPage();
+  await signIn(tenantPage, TENANT_EMAIL);
+  await expect(tenantPage.getByRole('heading', { name: '12 rue des Lilas' })).toBeVisible();
+  await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+
+  await getButton(page, 'Revoke').click();
+  await getButton(page, 'Revoke access').click();
+
+  await expect(tenantPage.getByText(/^Your home is not linked yet/)).toBeVisible();
+});
+
+test('the next tenant sees no reading of the former tenant', async ({ page, browser, backend }) => {
+  const home = await backend.createHome();
+  const date = addDays(getParisDate(Date.now()), -3);
+  await backend.ingest('readings', home, [
+    createReading(`${date}T12:00:00Z`, { directSelfWh: 1000 }),
+  ]);
+  await backend.createTenant(home);
+  await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+  await getButton(page, 'Change tenant').click();
+  await getButton(page, 'Revoke and continue').click();
+  await sendInvitation(page, NEXT_TENANT_EMAIL, /Moved in on/);
+  const { link } = await backend.smtp.takeMail(NEXT_TENANT_EMAIL);
+  const tenantPage = await acceptInvitation(browser, link);
+
+  const response = tenantPage.waitForResponse(new RegExp(`/history\\?from=${date}`));
+  await tenantPage.goto(`history?period=day&from=${date}&to=${date}`);
+
+  const { totals } = await (await response).json();
+  expect(totals).toMatchObject({ energy: null, readingCount: 0 });
+});
+
+test('Escape closes the invitation sheet', async ({ page, backend }) => {
+  const home = await backend.createHome();
+  await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+  await getButton(page, 'Invite a tenant').click();
+  await expect(page.getByRole('dialog', { name: 'Invite a tenant' })).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,0 +1,30 @@
+import { compareLabels, searchHomes } from './homeSearch';
+
+const HOMES = [
+  { label: '3 allée des Tilleuls', meterId: '0041250' },
+  { label: '8 place de l’Église', meterId: '0099000' },
+];
+
+test.each([
+  ['case and accents', 'ALLEE', '3 allée des Tilleuls'],
+  ['the form of an apostrophe', "l'eglise", '8 place de l’Église'],
+  ['word order', 'tilleuls 3', '3 allée des Tilleuls'],
+])('searchHomes ignores %s', (_name, query, expectedLabel) => {
+  expect(searchHomes(HOMES, query).map((home) => home.label)).toEqual([expectedLabel]);
+});
+
+test('searchHomes matches part of a meter id', () => {
+  expect(searchHomes(HOMES, '0099')).toEqual([HOMES[1]]);
+});
+
+test('searchHomes returns every home for a blank query', () => {
+  expect(searchHomes(HOMES, '  ')).toEqual(HOMES);
+});
+
+test('compareLabels orders numbers by value', () => {
+  expect(['12 rue A', '100 rue A', '2 rue A'].sort(compareLabels)).toEqual([
+    '2 rue A',
+    '12 rue A',
+    '100 rue A',
+  ]);
+});

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import { pressButton, renderWithProviders } from '../../testing/renderWithProviders';
+import { Sheet } from './Sheet';
+
+async function renderSheet(props) {
+  const onClose = jest.fn();
+  await renderWithProviders(<Sheet visible title="New appliance" onClose={onClose} {...props} />);
+  return onClose;
+}
+
+test('closes on Android Back', async () => {
+  const onClose = await renderSheet();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('stays open when the user keeps editing', async () => {
+  const onClose = await renderSheet({ isDirty: true });
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('closes when the user discards the input', async () => {
+  const onClose = await renderSheet({ isDirty: true });
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
