@@ -8,11 +8,10 @@ import { PeriodSelector } from '../features/history/components/PeriodSelector';
 import { TenancyNote } from '../features/history/components/TenancyNote';
 import { useHistory, usePeriod } from '../features/history/hooks';
 import { useIsWide } from '../shared/theme';
-import { EmptyState, Screen, useGoBack } from '../shared/ui';
+import { EmptyState, Screen } from '../shared/ui';
 
-export function HistoryScreen() {
+export function HistoryScreen({ navigation }) {
   const { t } = useTranslation('history');
-  const goBack = useGoBack('HomeNow');
   const isWide = useIsWide();
   const home = useCurrentUser()?.home;
   const periodState = usePeriod('day');
@@ -20,7 +19,7 @@ export function HistoryScreen() {
 
   if (!home) {
     return (
-      <Screen title={t('title')} onBack={goBack}>
+      <Screen title={t('title')} onBack={() => navigation.goBack()}>
         <EmptyState
           icon={HouseLineIcon}
           title={t('live:notLinked.title')}
@@ -35,7 +34,7 @@ export function HistoryScreen() {
   return (
     <Screen
       title={t('title')}
-      onBack={goBack}
+      onBack={() => navigation.goBack()}
       actions={isWide && selector}
       onRefresh={read.refetch}
     >

@@ -6,13 +6,12 @@ import { HistoryReport } from '../features/history/components/HistoryReport';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
 import { useHistory, usePeriod } from '../features/history/hooks';
 import { useIsWide } from '../shared/theme';
-import { Screen, useGoBack } from '../shared/ui';
+import { Screen } from '../shared/ui';
 
 const SCHEME = { scope: 'scheme' };
 
-export function SchemeChartsScreen() {
+export function SchemeChartsScreen({ navigation }) {
   const { t } = useTranslation('history');
-  const goBack = useGoBack('Overview');
   const isWide = useIsWide();
   const periodState = usePeriod('month');
   const read = useHistory(SCHEME, periodState.period);
@@ -22,7 +21,7 @@ export function SchemeChartsScreen() {
     <Screen
       title={t('schemeTitle')}
       width="full"
-      onBack={goBack}
+      onBack={() => navigation.goBack()}
       actions={isWide && selector}
       onRefresh={read.refetch}
     >
