@@ -22,7 +22,7 @@ export function searchHomes(homes, query) {
 }
 
 // Hermes does not support the `numeric` option of Intl.Collator on every phone.
-function getSortKey(label) {
+export function getSortKey(label) {
   return normalizeText(label).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
 }
 

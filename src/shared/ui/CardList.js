@@ -4,6 +4,18 @@ import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../theme';
 import { Divider } from './layout';
 
+/** One horizontal part of a card whose parts are separate items of a virtualized list. */
+export function CardSegment({ isFirst = false, isLast = false, style, ...viewProps }) {
+  const styles = useStyles();
+
+  return (
+    <View
+      style={[styles.segment, isFirst && styles.first, isLast && styles.last, style]}
+      {...viewProps}
+    />
+  );
+}
+
 /**
  * A virtualized ListCard. `tableHeader` is drawn inside the card, above the first row; other
  * props go to FlashList.
@@ -12,13 +24,11 @@ export function CardList({ data, renderRow, tableHeader, ...listProps }) {
   const styles = useStyles();
 
   const renderItem = ({ item, index }) => (
-    <View
-      style={[styles.row, index === 0 && styles.first, index === data.length - 1 && styles.last]}
-    >
+    <CardSegment isFirst={index === 0} isLast={index === data.length - 1}>
       {index === 0 ? tableHeader : null}
       {index > 0 || tableHeader ? <Divider /> : null}
       {renderRow(item)}
-    </View>
+    </CardSegment>
   );
 
   return (
@@ -35,7 +45,7 @@ export function CardList({ data, renderRow, tableHeader, ...listProps }) {
 
 const useStyles = createStyles(({ colors }) => ({
   content: { paddingBottom: spacing.lg },
-  row: {
+  segment: {
     paddingHorizontal: spacing.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,

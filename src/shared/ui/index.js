@@ -2,7 +2,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card, GradientCard, ListCard } from './Card';
-export { CardList } from './CardList';
+export { CardList, CardSegment } from './CardList';
 export { Chip, ChipRow } from './Chip';
 export { CheckboxRow, RadioGroup, RadioRow, SwitchRow } from './choiceRows';
 export { ConfirmSheet, DiscardSheet } from './ConfirmSheet';
