@@ -1,10 +1,14 @@
 import { AcceptInviteScreen } from '../screens/AcceptInviteScreen';
 import { AppliancesScreen } from '../screens/AppliancesScreen';
 import { ForgotPasswordScreen } from '../screens/ForgotPasswordScreen';
+import { GroupDetailScreen } from '../screens/GroupDetailScreen';
+import { GroupsScreen } from '../screens/GroupsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { HomeDetailScreen } from '../screens/HomeDetailScreen';
 import { HomeFormScreen } from '../screens/HomeFormScreen';
 import { HomeNowScreen } from '../screens/HomeNowScreen';
 import { ManageHomesScreen } from '../screens/ManageHomesScreen';
+import { OverviewScreen } from '../screens/OverviewScreen';
 import { PasteHomesScreen } from '../screens/PasteHomesScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
@@ -48,6 +52,15 @@ export const ROUTES = [
     name: 'PasteHomes',
     path: 'manage-homes/paste',
     component: PasteHomesScreen,
+    access: 'operator',
+  },
+  { name: 'Overview', path: 'overview', component: OverviewScreen, access: 'operator' },
+  { name: 'HomeDetail', path: 'homes/:homeId', component: HomeDetailScreen, access: 'operator' },
+  { name: 'Groups', path: 'groups', component: GroupsScreen, access: 'operator' },
+  {
+    name: 'GroupDetail',
+    path: 'groups/:groupId',
+    component: GroupDetailScreen,
     access: 'operator',
   },
 ];

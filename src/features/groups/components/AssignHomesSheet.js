@@ -1,0 +1,155 @@
+import { FlashList } from '@shopify/flash-list';
+import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../shared/theme';
+import {
+  Badge,
+  Banner,
+  Button,
+  CheckboxRow,
+  EmptyState,
+  ListSkeleton,
+  Row,
+  SearchField,
+  Sheet,
+  Text,
+} from '../../../shared/ui';
+import { ReadView } from '../../connectivity/components/ReadView';
+import { searchHomes } from '../../homes/homeSearch';
+import { getMembershipChange } from '../assignment';
+import { useHomeAssignment } from '../hooks';
+
+const CHANGE_TONES = { add: 'success', move: 'warning', remove: 'neutral' };
+
+export function AssignHomesSheet({ group, onClose }) {
+  const { t } = useTranslation('groups');
+  const assignment = useHomeAssignment(group, onClose);
+  const { read, candidates, moveCount, isDirty, errorMessage } = assignment;
+
+  const footer = (
+    <>
+      {moveCount > 0 ? (
+        <Banner tone="warning" message={t('assign.moveCount', { count: moveCount })} />
+      ) : null}
+      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <Button
+        label={t('assign.submit')}
+        disabled={!isDirty}
+        loading={assignment.isSaving}
+        onPress={assignment.saveAssignment}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible
+      scroll={false}
+      title={t('assign.title', { name: group.name })}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      <ReadView read={read} skeleton={<ListSkeleton />} style={styles.body}>
+        {() =>
+          candidates.length > 0 ? (
+            <CandidateList groupId={group.id} assignment={assignment} />
+          ) : (
+            <EmptyState
+              icon={HouseLineIcon}
+              title={t('assign.noHomes.title')}
+              message={t('assign.noHomes.message')}
+            />
+          )
+        }
+      </ReadView>
+    </Sheet>
+  );
+}
+
+function CandidateList({ groupId, assignment: { candidates, selectedIds, setSelected } }) {
+  const { t } = useTranslation(['groups', 'scheme']);
+  const listRef = useRef(null);
+  const [query, setQuery] = useState('');
+  const homes = useMemo(() => searchHomes(candidates, query), [candidates, query]);
+  const areAllSelected = homes.every((home) => selectedIds.has(home.id));
+
+  function changeQuery(text) {
+    setQuery(text);
+    listRef.current.scrollToTop();
+  }
+
+  return (
+    <>
+      <SearchField placeholder={t('scheme:list.search')} value={query} onChangeText={changeQuery} />
+      <Row justify="space-between">
+        <Text variant="label" color="textSecondary" aria-live="polite" style={styles.shrink}>
+          {t('assign.selectedCount', { count: selectedIds.size })}
+        </Text>
+        <Button
+          variant="link"
+          label={t(areAllSelected ? 'assign.deselectAll' : 'assign.selectAll')}
+          disabled={homes.length === 0}
+          onPress={() => setSelected(homes, !areAllSelected)}
+          style={styles.shrink}
+        />
+      </Row>
+      <FlashList
+        ref={listRef}
+        data={homes}
+        keyExtractor={(home) => home.id}
+        renderItem={({ item: home }) => (
+          <CandidateRow
+            home={home}
+            groupId={groupId}
+            isSelected={selectedIds.has(home.id)}
+            onChange={(isSelected) => setSelected([home], isSelected)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon={MagnifyingGlassIcon}
+            title={t('scheme:list.noMatch.title')}
+            message={t('scheme:list.noMatch.search')}
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+    </>
+  );
+}
+
+function CandidateRow({ home, groupId, isSelected, onChange }) {
+  const { t } = useTranslation('groups');
+  const change = getMembershipChange(home, groupId, isSelected);
+  const membership =
+    change === 'move'
+      ? t('assign.leaves', { name: home.groupName })
+      : (home.groupName ?? t('assign.noGroup'));
+
+  return (
+    <CheckboxRow
+      label={home.label}
+      description={`${membership} · ${home.meterId}`}
+      trailing={
+        change && <Badge tone={CHANGE_TONES[change]} label={t(`assign.changes.${change}`)} />
+      }
+      checked={isSelected}
+      onChange={onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: 0 },
+  shrink: { flexShrink: 1 },
+  list: { marginHorizontal: -spacing.lg },
+  listContent: { paddingHorizontal: spacing.lg },
+});

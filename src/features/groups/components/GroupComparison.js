@@ -1,0 +1,69 @@
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing, useIsWide } from '../../../shared/theme';
+import { EmptyState, ListCard, ListSkeleton, Text } from '../../../shared/ui';
+import { ReadView } from '../../connectivity/components/ReadView';
+import { compareLabels } from '../../homes/homeSearch';
+import { CreateGroupButton } from './CreateGroupButton';
+import { GroupRow, GroupTableHeader } from './GroupRow';
+
+/** The totals of every group in `read`, one row each, on the same scales. */
+export function GroupComparison({ read, periodState }) {
+  const { t } = useTranslation('groups');
+  const isWide = useIsWide();
+
+  return (
+    <ReadView read={read} skeleton={<ListSkeleton rowCount={4} />}>
+      {(groups) => (
+        <>
+          {groups.length > 0 ? (
+            <GroupTable groups={groups} periodState={periodState} />
+          ) : (
+            <EmptyState
+              icon={UsersThreeIcon}
+              title={t('empty.title')}
+              message={t('empty.message')}
+              style={styles.empty}
+            />
+          )}
+          <CreateGroupButton
+            variant={groups.length > 0 ? 'secondary' : 'primary'}
+            style={groups.length > 0 ? isWide && styles.wideButton : styles.emptyButton}
+          />
+        </>
+      )}
+    </ReadView>
+  );
+}
+
+function GroupTable({ groups, periodState }) {
+  const { t } = useTranslation('groups');
+  const isWide = useIsWide();
+  const sortedGroups = [...groups].sort((first, second) => compareLabels(first.name, second.name));
+  const hasPendingAllocation = groups.some((group) => group.totals.pendingIntervalCount > 0);
+
+  return (
+    <>
+      <ListCard>
+        {isWide && <GroupTableHeader />}
+        {sortedGroups.map((group) => (
+          <GroupRow key={group.id} group={group} periodState={periodState} />
+        ))}
+      </ListCard>
+      {hasPendingAllocation ? (
+        <Text variant="caption" color="textSecondary" style={styles.footnote}>
+          {t('comparison.provisional')}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingBottom: spacing.sm },
+  emptyButton: { alignSelf: 'center' },
+  wideButton: { alignSelf: 'flex-start' },
+  footnote: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,136 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entities/energy';
+import { useFormat } from '../../../shared/format';
+import { MIN_TARGET_SIZE, radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { Row, Stack, Text, Touchable } from '../../../shared/ui';
+import { RateBar } from '../../scheme/components/RateBar';
+import { usePeriodLink } from '../../scheme/hooks';
+import { GroupMenu } from './GroupMenu';
+
+const AMOUNT_COLUMNS = ['production', 'direct', 'indirect'];
+const RATE_COLUMNS = ['selfConsumption', 'selfSufficiency'];
+const COLUMNS = ['name', ...AMOUNT_COLUMNS, ...RATE_COLUMNS];
+
+export function GroupTableHeader() {
+  const { t } = useTranslation('groups');
+
+  return (
+    <Row gap={spacing.md} style={[styles.header, styles.beforeMenu]}>
+      {COLUMNS.map((column) => (
+        <Text key={column} variant="label" color="textSecondary" style={columnStyles[column]}>
+          {t(`comparison.${column}`)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export function GroupRow({ group, periodState }) {
+  const isWide = useIsWide();
+  const cells = useGroupCells(group);
+  const linkProps = usePeriodLink('GroupDetail', { groupId: group.id }, periodState);
+
+  return (
+    <View>
+      <Touchable highlight {...linkProps} style={styles.link}>
+        {isWide ? <TableCells cells={cells} /> : <Summary cells={cells} />}
+      </Touchable>
+      <GroupMenu group={group} variant="plain" style={styles.menu} />
+    </View>
+  );
+}
+
+function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
+  const { t } = useTranslation(['groups', 'history']);
+  const { formatKWh } = useFormat();
+  const { colors } = useTheme();
+  const { energy } = totals;
+  const counts = [
+    t('homeCount', { count: homeCount }),
+    storageHomeCount > 0 && t('storageHomeCount', { count: storageHomeCount }),
+  ];
+  const indirectAmount =
+    getAllocationState(totals) === 'pending'
+      ? t('history:allocation.pending')
+      : formatKWh(energy?.sharedReceivedWh);
+
+  return {
+    name: (
+      <>
+        <Text variant="subheading">{name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {counts.filter(Boolean).join(' · ')}
+        </Text>
+      </>
+    ),
+    production: <Text weight="semibold">{formatKWh(energy?.productionWh)}</Text>,
+    direct: (
+      <Text weight="semibold">{formatKWh(energy && getDirectSelfConsumptionWh(energy))}</Text>
+    ),
+    indirect: <Text weight="semibold">{indirectAmount}</Text>,
+    selfConsumption: <RateBar rate={totals.selfConsumptionRate} />,
+    selfSufficiency: <RateBar rate={totals.selfSufficiencyRate} color={colors.series.scheme} />,
+  };
+}
+
+function TableCells({ cells }) {
+  return (
+    <Row gap={spacing.md} style={styles.beforeMenu}>
+      {COLUMNS.map((column) => (
+        <View key={column} style={columnStyles[column]}>
+          {cells[column]}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+function Summary({ cells }) {
+  const { t } = useTranslation('groups');
+  const renderColumn = (column, style) => (
+    <View key={column} style={style}>
+      <Text variant="small" color="textSecondary">
+        {t(`comparison.${column}`)}
+      </Text>
+      {cells[column]}
+    </View>
+  );
+
+  return (
+    <Stack gap={spacing.sm}>
+      <View style={styles.beforeMenu}>{cells.name}</View>
+      <Row wrap gap={spacing.sm} align="flex-start">
+        {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
+      </Row>
+      <Row gap={spacing.lg} align="flex-end">
+        {RATE_COLUMNS.map((column) => renderColumn(column, styles.rate))}
+      </Row>
+    </Stack>
+  );
+}
+
+const columnStyles = StyleSheet.create({
+  name: { flex: 1.9 },
+  production: { flex: 1.2 },
+  direct: { flex: 1.2 },
+  indirect: { flex: 1.2 },
+  selfConsumption: { flex: 1.6, marginRight: spacing.md },
+  selfSufficiency: { flex: 1.6 },
+});
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TARGET_SIZE },
+  beforeMenu: { paddingRight: MIN_TARGET_SIZE },
+  link: {
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radius.field,
+    outlineOffset: -2,
+  },
+  menu: { position: 'absolute', top: 10, right: -spacing.sm },
+  amount: { flexGrow: 1, minWidth: '30%' },
+  rate: { flex: 1 },
+});

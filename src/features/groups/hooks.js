@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../shared/api/errors';
+import { showToast, useForm } from '../../shared/ui';
+import { useRead } from '../connectivity/hooks';
+import { useHistory } from '../history/hooks';
+import { useHomes } from '../homes/hooks';
+import { filterGroupHomes, filterHomes } from '../scheme/homeFilters';
+import { combineReads, useSchemeHomes } from '../scheme/hooks';
+import {
+  useAssignGroupHomesMutation,
+  useDeleteGroupMutation,
+  useListGroupsQuery,
+  useListGroupTotalsQuery,
+} from './api';
+import { getAssignment, listCandidates } from './assignment';
+
+const MAX_NAME_LENGTH = 60;
+
+export function useGroups() {
+  return useRead(useListGroupsQuery());
+}
+
+export function useGroupTotals({ from, to }, { skip = false } = {}) {
+  return useRead(useListGroupTotalsQuery({ from, to }, { skip }));
+}
+
+/** The API has no route for one group, so this read finds it in the list. */
+function useGroup(groupId) {
+  const query = useListGroupsQuery();
+  const read = useRead(query);
+  const group = read.data?.find(({ id }) => id === groupId);
+
+  if (read.data && !group) {
+    return { ...read, data: undefined, status: query.isFetching ? 'loading' : 'notFound' };
+  }
+  return { ...read, data: group };
+}
+
+/** `storage` filters both the history and the homes. */
+export function useGroupDetail(groupId, storage, period) {
+  const groupRead = useGroup(groupId);
+  const homesRead = useSchemeHomes(period);
+  const homes = useMemo(
+    () => homesRead.data && filterGroupHomes(homesRead.data, groupId, storage),
+    [homesRead.data, groupId, storage],
+  );
+
+  return combineReads({
+    groupRead,
+    historyRead: useHistory({ scope: 'group', id: groupId, storage }, period),
+    homesRead: { ...homesRead, data: homes },
+  });
+}
+
+/** Returns "41 homes", or "14 of 41 homes" under a storage filter. */
+export function useGroupSummary(group, storage, homes) {
+  const { t } = useTranslation('groups');
+
+  if (!group) {
+    return undefined;
+  }
+  const count = group.homeCount;
+  return storage === 'all' || !homes
+    ? t('homeCount', { count })
+    : t('filteredHomeCount', { count, filteredCount: filterHomes(homes, 'all').length });
+}
+
+/** Returns a function that leaves every screen of a deleted group for the list of groups. */
+export function useReturnToGroups() {
+  const navigation = useNavigation();
+
+  return () => {
+    if (navigation.getState().routes.some((route) => route.name === 'Groups')) {
+      navigation.popTo('Groups', undefined, { merge: true });
+    } else {
+      navigation.popTo('Overview', { tab: 'groups' }, { merge: true });
+    }
+  };
+}
+
+/** `saveName` receives the trimmed name, and rejects with an API error. */
+export function useGroupNameForm(initialName, saveName) {
+  const { t } = useTranslation('groups');
+
+  function validateName(name) {
+    if (name === '') return t('form.required');
+    return [...name].length > MAX_NAME_LENGTH ? t('form.tooLong', { max: MAX_NAME_LENGTH }) : null;
+  }
+
+  return useForm({
+    initialValues: { name: initialName },
+    validate: ({ name }) => ({ name: validateName(name.trim()) }),
+    onSubmit: ({ name }) => saveName(name.trim()),
+  });
+}
+
+export function useGroupDeletion(group, onDeleted) {
+  const { t } = useTranslation('groups');
+  const [deleteGroup, { isLoading, error }] = useDeleteGroupMutation();
+
+  async function confirmDeletion() {
+    const result = await deleteGroup(group.id);
+    if (!result.error) {
+      showToast({ tone: 'success', message: t('delete.done', { name: group.name }) });
+      onDeleted();
+    }
+  }
+
+  return { confirmDeletion, isDeleting: isLoading, errorMessage: error && getErrorMessage(error) };
+}
+
+/** The selection is stored as overrides, so a refetch neither loses it nor leaves it stale. */
+export function useHomeAssignment(group, onSaved) {
+  const { t } = useTranslation('groups');
+  const read = useHomes();
+  const [assignHomes, { isLoading, error }] = useAssignGroupHomesMutation();
+  const [overrides, setOverrides] = useState({});
+  const candidates = useMemo(
+    () => listCandidates(read.data ?? [], group.id),
+    [read.data, group.id],
+  );
+  const assignment = getAssignment(candidates, group.id, overrides);
+
+  function setSelected(homes, isSelected) {
+    const changes = Object.fromEntries(homes.map((home) => [home.id, isSelected]));
+    setOverrides((current) => ({ ...current, ...changes }));
+  }
+
+  async function saveAssignment() {
+    const result = await assignHomes({ groupId: group.id, homeIds: [...assignment.selectedIds] });
+    if (!result.error) {
+      const message = t('assign.done', { name: group.name, count: assignment.selectedIds.size });
+      showToast({ tone: 'success', message });
+      onSaved();
+    }
+  }
+
+  return {
+    ...assignment,
+    read,
+    candidates,
+    setSelected,
+    saveAssignment,
+    isSaving: isLoading,
+    errorMessage: error && getErrorMessage(error),
+  };
+}

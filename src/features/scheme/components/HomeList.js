@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStyles, radius, spacing } from '../../../shared/theme';
+import { useNow } from '../../../shared/time';
+import { EmptyState, ListSkeleton, Stack, usePullToRefresh } from '../../../shared/ui';
+import { ReadView } from '../../connectivity/components/ReadView';
+import { useHomeList } from '../hooks';
+import { HomeListToolbar } from './HomeListToolbar';
+import { HomeRow } from './HomeRow';
+import { useHomeColumns } from './HomeTable';
+
+const NO_HOMES = [];
+// The default would scroll to keep the first visible home in view after a sort or a search.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+function getHomeId(home) {
+  return home.id;
+}
+
+/**
+ * The scrolling body of a screen: `children`, then the homes of `read`. When `substitute` is set,
+ * it replaces the homes and their toolbar, and `children` keep their state and scroll position.
+ */
+export function HomeList({ read, periodState, action, substitute, onRefresh, children }) {
+  const styles = useStyles();
+  const now = useNow();
+  const columns = useHomeColumns();
+  const { height: windowHeight } = useWindowDimensions();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const list = useHomeList(read.data);
+  const listRef = useRef(null);
+  const [toolbarOffset, setToolbarOffset] = useState(0);
+
+  const hasList = !substitute && read.data !== undefined;
+  const homes = hasList ? list.visibleHomes : NO_HOMES;
+
+  // Leaves room for the results between the search field and the keyboard.
+  function scrollToToolbar() {
+    listRef.current.scrollToOffset({ offset: toolbarOffset, animated: true });
+  }
+
+  const header = (
+    <Stack>
+      <Stack onLayout={(event) => setToolbarOffset(event.nativeEvent.layout.height)}>
+        {children}
+      </Stack>
+      {hasList ? (
+        <HomeListToolbar
+          list={list}
+          columns={columns}
+          action={action}
+          onSearchFocus={scrollToToolbar}
+        />
+      ) : (
+        substitute || <ReadView read={read} skeleton={<ListSkeleton />} />
+      )}
+    </Stack>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={homes}
+      keyExtractor={getHomeId}
+      renderItem={({ item, index }) => (
+        <HomeRow
+          home={item}
+          period={periodState.period}
+          today={periodState.today}
+          now={now}
+          columns={columns}
+          showProduction={list.sortKey === 'production'}
+          isLast={index === homes.length - 1}
+          isDimmed={read.status === 'previous'}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={hasList ? <NoMatchingHome list={list} /> : null}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{
+        ...styles.content,
+        paddingHorizontal: columns ? spacing.xl : spacing.lg,
+        // A shorter list would pull the toolbar down the screen at each keystroke.
+        minHeight: hasList && list.hasCriteria ? toolbarOffset + windowHeight : 0,
+      }}
+      {...refreshProps}
+    />
+  );
+}
+
+function NoMatchingHome({ list }) {
+  const { t } = useTranslation('scheme');
+  const styles = useStyles();
+
+  return (
+    <View style={styles.bottomSegment}>
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title={t('list.noMatch.title')}
+        message={t(list.query ? 'list.noMatch.search' : 'list.noMatch.filter')}
+        actionLabel={t('list.noMatch.action')}
+        onAction={list.hasCriteria ? list.clearCriteria : undefined}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  bottomSegment: {
+    borderWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../../shared/format';
+import { createStyles, radius, spacing, useTheme } from '../../../shared/theme';
+import { Chip, ChipRow, Row, SearchField, Stack } from '../../../shared/ui';
+import { FLAG_TONES, HOME_FILTERS } from '../homeFilters';
+import { HomeSortControl } from './HomeSortControl';
+import { HomeTableHeader } from './HomeTable';
+
+const PERMANENT_FILTERS = ['all', 'no_data'];
+
+/** Search, filters and sorting for `list`, ending with the top segment of the list's card. */
+export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
+  const { t } = useTranslation('scheme');
+  const styles = useStyles();
+  const searchProps = {
+    placeholder: t('list.search'),
+    value: list.query,
+    onChangeText: list.setQuery,
+  };
+
+  if (columns) {
+    return (
+      <View style={styles.topSegment}>
+        <Row gap={spacing.lg} align="flex-start" style={styles.wideControls}>
+          <SearchField {...searchProps} style={styles.wideSearch} />
+          <View style={styles.fill}>
+            <FilterChips list={list} />
+          </View>
+          {action}
+        </Row>
+        <HomeTableHeader columns={columns} list={list} />
+      </View>
+    );
+  }
+  return (
+    <Stack>
+      <Row>
+        <SearchField {...searchProps} onFocus={onSearchFocus} style={styles.fill} />
+        {action}
+      </Row>
+      <FilterChips list={list} />
+      <View style={styles.topSegment}>
+        <HomeSortControl list={list} />
+      </View>
+    </Stack>
+  );
+}
+
+function FilterChips({ list }) {
+  const { t } = useTranslation('scheme');
+  const { tones } = useTheme().colors;
+  const { formatNumber } = useFormat();
+  const filters = HOME_FILTERS.filter(
+    (filter) =>
+      list.counts[filter] > 0 || filter === list.filter || PERMANENT_FILTERS.includes(filter),
+  );
+
+  return (
+    <ChipRow>
+      {filters.map((filter) => (
+        <Chip
+          key={filter}
+          label={t(`filters.${filter}`, { homeCount: formatNumber(list.counts[filter]) })}
+          dotColor={list.counts[filter] > 0 ? tones[FLAG_TONES[filter]]?.accent : undefined}
+          selected={filter === list.filter}
+          onPress={() => list.setFilter(filter === list.filter ? 'all' : filter)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  topSegment: {
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  wideControls: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  wideSearch: { width: 280 },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,165 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { SolarPanelIcon } from 'phosphor-react-native/src/icons/SolarPanel';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '../../../shared/format';
+import { radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
+import {
+  Card,
+  Figure,
+  GradientCard,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  Stack,
+  Text,
+} from '../../../shared/ui';
+import { ReadView } from '../../connectivity/components/ReadView';
+import { AllocationBadge } from '../../history/components/AllocationBadge';
+import { HistoryCharts } from '../../history/components/HistoryCharts';
+import { SeriesSwatch } from '../../history/components/SeriesSwatch';
+import { getEnergyTotals } from '../energyTotals';
+import { usePeriodLink } from '../hooks';
+
+const TILE_COUNT = 5;
+
+/** Wide: a row of tiles above both charts. Phone: one card, which opens the charts. */
+export function SchemeTotals({ read, periodState }) {
+  const isWide = useIsWide();
+  const hasCharts = isWide && (read.status === 'loading' || read.data !== undefined);
+
+  return (
+    <>
+      <ReadView read={read} skeleton={<TotalsSkeleton isWide={isWide} />}>
+        {({ totals }) =>
+          isWide ? (
+            <TotalsTiles totals={totals} />
+          ) : (
+            <TotalsCard totals={totals} periodState={periodState} />
+          )
+        }
+      </ReadView>
+      {hasCharts ? <HistoryCharts read={read} onDrillDown={periodState.drillDown} /> : null}
+    </>
+  );
+}
+
+function TotalsCard({ totals, periodState }) {
+  const { t } = useTranslation('scheme');
+  const { colors } = useTheme();
+  const linkProps = usePeriodLink('SchemeCharts', {}, periodState);
+
+  return (
+    <Card padded={false} {...linkProps} style={styles.card}>
+      <GradientCard style={styles.banner}>
+        <Production totals={totals} size="hero" />
+        <SolarPanelIcon size={44} weight="duotone" color={colors.onSky} />
+        <View role="img" aria-label={t('totals.openCharts')}>
+          <CaretRightIcon size={16} weight="bold" color={colors.onSky} />
+        </View>
+      </GradientCard>
+      <View style={styles.grid}>
+        {getEnergyTotals(totals).map((total) => (
+          <Amount key={total.name} total={total} size="small" style={styles.gridCell} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function TotalsTiles({ totals }) {
+  return (
+    <Row gap={spacing.md} align="stretch">
+      <GradientCard style={styles.tile}>
+        <Production totals={totals} size="large" />
+      </GradientCard>
+      {getEnergyTotals(totals).map((total) => (
+        <Card key={total.name} style={styles.tile}>
+          <Amount total={total} size="large" style={styles.fill} />
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+function Production({ totals: { energy }, size }) {
+  const { t } = useTranslation('scheme');
+  const { formatKWhValue } = useFormat();
+
+  return (
+    <Stack gap={2} style={styles.fill}>
+      <Text variant="label" color="onSky">
+        {t('totals.production')}
+      </Text>
+      <Figure
+        value={formatKWhValue(energy?.productionWh)}
+        unit={energy && 'kWh'}
+        size={size}
+        color="onSky"
+      />
+    </Stack>
+  );
+}
+
+function Amount({ total: { name, seriesKey, wh, allocationState }, size, style }) {
+  const { t } = useTranslation('scheme');
+  const { formatKWhValue } = useFormat();
+
+  return (
+    <Stack gap={2} style={style}>
+      <Row gap={6}>
+        <SeriesSwatch seriesKey={seriesKey} />
+        <Text
+          variant={size === 'small' ? 'small' : 'caption'}
+          color="textSecondary"
+          style={styles.fill}
+        >
+          {t(`totals.${name}`)}
+        </Text>
+      </Row>
+      <Row wrap gap={spacing.xs}>
+        {allocationState === 'pending' ? null : (
+          <Figure value={formatKWhValue(wh)} unit={wh !== undefined && 'kWh'} size={size} />
+        )}
+        <AllocationBadge state={allocationState} />
+      </Row>
+    </Stack>
+  );
+}
+
+function TotalsSkeleton({ isWide }) {
+  return (
+    <SkeletonGroup style={isWide && styles.skeletonTiles}>
+      {isWide ? (
+        Array.from({ length: TILE_COUNT }, (_, index) => (
+          <Skeleton key={index} height={88} radius={radius.card} style={styles.tile} />
+        ))
+      ) : (
+        <Skeleton height={216} radius={radius.card} />
+      )}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden' },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 14,
+    borderRadius: 0,
+  },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingVertical: 14,
+    paddingLeft: spacing.lg,
+  },
+  gridCell: { width: '50%', paddingRight: spacing.xs },
+  tile: { flex: 1 },
+  fill: { flex: 1 },
+  skeletonTiles: { flexDirection: 'row' },
+});

@@ -1,0 +1,138 @@
+import { useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toPeriodParams } from '../../entities/period';
+import { useRead } from '../connectivity/hooks';
+import { useHistory } from '../history/hooks';
+import { useHome } from '../homes/hooks';
+import { searchHomes } from '../homes/homeSearch';
+import { useGetSchemeStatusQuery, useListSchemeHomesQuery } from './api';
+import { countHomesByFilter, filterHomes, HOME_FILTERS } from './homeFilters';
+import { SORT_KEYS, SORT_ORDERS, sortHomes } from './homeSort';
+
+export const SCHEME_SOURCE = { scope: 'scheme' };
+
+/**
+ * State in the route parameter `name`, restricted to `values`. The first value is the default,
+ * which the URL omits.
+ */
+export function useRouteChoice(name, values) {
+  const navigation = useNavigation();
+  const value = useRoute().params?.[name];
+
+  function setValue(nextValue) {
+    navigation.setParams({ [name]: nextValue === values[0] ? undefined : nextValue });
+  }
+
+  return [values.includes(value) ? value : values[0], setValue];
+}
+
+/** Link props that open `screen` at the period of `periodState`. */
+export function usePeriodLink(screen, params, { period, today }) {
+  return useLinkProps({ screen, params: { ...params, ...toPeriodParams(period, today) } });
+}
+
+export function useSchemeHomes({ from, to }) {
+  return useRead(useListSchemeHomesQuery({ from, to }));
+}
+
+/**
+ * Returns the named `reads`, their list as `reads`, and `refresh`, which refetches all of them.
+ * The first read decides whether the screen shows an error, so its Retry refetches all of them too.
+ */
+export function combineReads(namedReads) {
+  const reads = Object.values(namedReads);
+  const refresh = () => Promise.all(reads.map((read) => read.refetch()));
+  const [firstName] = Object.keys(namedReads);
+
+  return { ...namedReads, [firstName]: { ...reads[0], refetch: refresh }, reads, refresh };
+}
+
+export function useScheme(period) {
+  const scheme = combineReads({
+    homesRead: useSchemeHomes(period),
+    historyRead: useHistory(SCHEME_SOURCE, period),
+    statusRead: useRead(useGetSchemeStatusQuery()),
+  });
+  const { status, data: homes } = scheme.homesRead;
+
+  return {
+    ...scheme,
+    isEmpty: homes?.length === 0,
+    hasFailed: status !== 'loading' && homes === undefined,
+  };
+}
+
+export function useHomeDetail(homeId, period) {
+  const detail = combineReads({
+    homeRead: useHome(homeId),
+    historyRead: useHistory({ scope: 'home', id: homeId }, period),
+    homesRead: useSchemeHomes(period),
+  });
+
+  return { ...detail, schemeHome: detail.homesRead.data?.find((home) => home.id === homeId) };
+}
+
+/** Names the browser tab after `title`, once that is known. */
+export function usePageTitle(title) {
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+}
+
+/** Returns "123 homes · 120 reporting", or undefined while there is no home to count. */
+export function useSchemeSummary(homes) {
+  const { t } = useTranslation('scheme');
+
+  if (!homes?.length) {
+    return undefined;
+  }
+  const counts = countHomesByFilter(homes);
+  return [
+    t('summary.homes', { count: counts.all }),
+    t('summary.reporting', { count: counts.all - counts.no_data }),
+  ].join(' · ');
+}
+
+/** Searches, filters and sorts `homes`. The filter and the sort are in the route's parameters. */
+export function useHomeList(homes) {
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useRouteChoice('filter', HOME_FILTERS);
+  const [sortKey, setSortKey] = useRouteChoice('sort', SORT_KEYS);
+  const [sortOrder, setSortOrder] = useRouteChoice('order', SORT_ORDERS);
+
+  const sortedHomes = useMemo(
+    () => sortHomes(homes ?? [], sortKey, sortOrder),
+    [homes, sortKey, sortOrder],
+  );
+  const matchingHomes = useMemo(() => searchHomes(sortedHomes, query), [sortedHomes, query]);
+  const visibleHomes = useMemo(() => filterHomes(matchingHomes, filter), [matchingHomes, filter]);
+
+  /** Selecting the current key reverses the order. */
+  function sortBy(key) {
+    setSortKey(key);
+    setSortOrder(key === sortKey && sortOrder === 'ascending' ? 'descending' : 'ascending');
+  }
+
+  function clearCriteria() {
+    setQuery('');
+    setFilter('all');
+  }
+
+  return {
+    visibleHomes,
+    counts: countHomesByFilter(matchingHomes),
+    hasCriteria: query !== '' || filter !== 'all',
+    query,
+    filter,
+    sortKey,
+    sortOrder,
+    setQuery,
+    setFilter,
+    sortBy,
+    clearCriteria,
+  };
+}

@@ -1,0 +1,52 @@
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
+import { ReadView } from '../features/connectivity/components/ReadView';
+import { usePeriod } from '../features/history/hooks';
+import { useHomeSummary } from '../features/homes/homeSummary';
+import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
+import { HomeDetail } from '../features/scheme/components/HomeDetail';
+import { useHomeDetail, usePageTitle } from '../features/scheme/hooks';
+import { IconButton, Screen } from '../shared/ui';
+
+export function HomeDetailScreen({ navigation, route }) {
+  const { t } = useTranslation(['scheme', 'navigation']);
+  const { homeId } = route.params;
+  const describeHome = useHomeSummary();
+  const periodState = usePeriod('month');
+  const { homeRead, historyRead, schemeHome, refresh } = useHomeDetail(homeId, periodState.period);
+  const home = homeRead.data;
+  usePageTitle(home?.label);
+
+  const editButton = (
+    <IconButton
+      icon={PencilSimpleIcon}
+      label={t('home.edit')}
+      onPress={() => navigation.navigate('HomeForm', { homeId })}
+    />
+  );
+
+  return (
+    <Screen
+      title={home?.label ?? t('navigation:HomeDetail')}
+      subtitle={home && describeHome(home)}
+      actions={home && editButton}
+      width="full"
+      onBack={() => navigation.goBack()}
+      onRefresh={refresh}
+    >
+      <OfflineBanner reads={[homeRead, historyRead]} />
+      <ReadView read={homeRead} skeleton={<DetailSkeleton />}>
+        {() => (
+          <HomeDetail
+            home={home}
+            schemeHome={schemeHome}
+            historyRead={historyRead}
+            periodState={periodState}
+          />
+        )}
+      </ReadView>
+    </Screen>
+  );
+}

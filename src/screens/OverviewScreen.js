@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
+import { CreateGroupButton } from '../features/groups/components/CreateGroupButton';
+import { GroupComparison } from '../features/groups/components/GroupComparison';
+import { useGroups, useGroupTotals } from '../features/groups/hooks';
+import { ExportButton } from '../features/history/components/ExportButton';
+import { PeriodSelector } from '../features/history/components/PeriodSelector';
+import { usePeriod } from '../features/history/hooks';
+import { DataStatus } from '../features/scheme/components/DataStatus';
+import { HomeList } from '../features/scheme/components/HomeList';
+import { OverviewActions } from '../features/scheme/components/OverviewActions';
+import { OVERVIEW_TABS, OverviewTabs } from '../features/scheme/components/OverviewTabs';
+import { SchemeTotals } from '../features/scheme/components/SchemeTotals';
+import { SetupGuide } from '../features/scheme/components/SetupGuide';
+import {
+  SCHEME_SOURCE,
+  useRouteChoice,
+  useScheme,
+  useSchemeSummary,
+} from '../features/scheme/hooks';
+import { useIsWide } from '../shared/theme';
+import { Screen } from '../shared/ui';
+
+export function OverviewScreen() {
+  const periodState = usePeriod('month');
+  const scheme = useScheme(periodState.period);
+
+  return scheme.isEmpty ? (
+    <EmptyOverview scheme={scheme} />
+  ) : (
+    <Overview scheme={scheme} periodState={periodState} />
+  );
+}
+
+function Overview({ scheme, periodState }) {
+  const { t } = useTranslation('scheme');
+  const isWide = useIsWide();
+  const summary = useSchemeSummary(scheme.homesRead.data);
+  const [tab, setTab] = useRouteChoice('tab', OVERVIEW_TABS);
+  const showsGroups = tab === 'groups' && !scheme.hasFailed;
+  const groupsRead = useGroupTotals(periodState.period, { skip: !showsGroups });
+  const selector = <PeriodSelector {...periodState} isInline={isWide} />;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={summary}
+      actions={isWide ? selector : <OverviewActions />}
+      width="full"
+      scroll={false}
+      padded={false}
+    >
+      <HomeList
+        read={scheme.homesRead}
+        periodState={periodState}
+        action={<ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly />}
+        substitute={showsGroups && <GroupComparison read={groupsRead} periodState={periodState} />}
+        onRefresh={() => Promise.all([scheme.refresh(), groupsRead.refetch()])}
+      >
+        <OfflineBanner reads={[...scheme.reads, groupsRead]} />
+        {!isWide && selector}
+        {!scheme.hasFailed && (
+          <>
+            <SchemeTotals read={scheme.historyRead} periodState={periodState} />
+            <OverviewTabs tab={tab} onChange={setTab} statusRead={scheme.statusRead} />
+          </>
+        )}
+      </HomeList>
+    </Screen>
+  );
+}
+
+function EmptyOverview({ scheme }) {
+  const { t } = useTranslation('scheme');
+  const isWide = useIsWide();
+  const groups = useGroups().data;
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('summary.empty')}
+      actions={!isWide && <OverviewActions />}
+      width="full"
+      onRefresh={scheme.refresh}
+    >
+      <OfflineBanner reads={scheme.reads} />
+      {scheme.statusRead.data?.rejectedCount > 0 && <DataStatus read={scheme.statusRead} />}
+      <SetupGuide
+        groups={groups}
+        groupAction={<CreateGroupButton variant={groups?.length ? 'secondary' : 'primary'} />}
+      />
+    </Screen>
+  );
+}
