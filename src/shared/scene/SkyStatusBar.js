@@ -3,8 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../theme';
+
 /** Keeps the status bar legible over a screen whose sky scrolls beneath it. */
-export function SkyStatusBar({ color }) {
+export function SkyStatusBar({ gradient }) {
+  const [color] = useTheme().colors.gradients[gradient];
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
 

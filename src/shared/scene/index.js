@@ -1,2 +1,3 @@
 export { Scene } from './Scene';
+export { Sky } from './Sky';
 export { SkyStatusBar } from './SkyStatusBar';

@@ -1,11 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Scene, SkyStatusBar } from '../../../shared/scene';
-import { createStyles, radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { Scene, Sky, SkyStatusBar } from '../../../shared/scene';
+import { createStyles, radius, spacing, useIsWide } from '../../../shared/theme';
 import { Screen, Stack, Text } from '../../../shared/ui';
 
 const SCENE_FLOWS = ['solar', 'export'];
@@ -15,7 +14,6 @@ const ILLUSTRATED_SOC_PCT = 60;
 /** The frame of the signed-out screens: the brand on a sky, above or beside a form. */
 export function AuthLayout({ title, message, note, children }) {
   const { t } = useTranslation('auth');
-  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -23,13 +21,14 @@ export function AuthLayout({ title, message, note, children }) {
   // With the keyboard open, the form takes the brand's space so that its button stays visible.
   const hasBrand = !useIsKeyboardOpen() || isWide;
   const hasScene = isWide || height >= MIN_HEIGHT_FOR_SCENE;
+  const gradient = hasBrand && hasScene ? 'day' : 'card';
 
   return (
     <View style={styles.fill}>
-      <Screen width="full" padded={false} style={styles.screen}>
+      <Screen width="bleed" padded={false} style={styles.screen}>
         <View style={[styles.page, isWide && styles.widePage]}>
-          <LinearGradient
-            colors={colors.gradients.day}
+          <Sky
+            gradient={gradient}
             style={[styles.sky, isWide ? styles.wideSky : { paddingTop: insets.top }]}
           >
             {hasBrand && (
@@ -47,7 +46,7 @@ export function AuthLayout({ title, message, note, children }) {
                 )}
               </View>
             )}
-          </LinearGradient>
+          </Sky>
           <View style={isWide ? styles.widePanel : styles.panel}>
             <Stack gap={spacing.lg} style={styles.form}>
               {title && (
@@ -68,7 +67,7 @@ export function AuthLayout({ title, message, note, children }) {
           </View>
         </View>
       </Screen>
-      <SkyStatusBar color={colors.gradients.day[0]} />
+      <SkyStatusBar gradient={gradient} />
     </View>
   );
 }
@@ -99,7 +98,7 @@ const useStyles = createStyles(({ colors }) => ({
   brand: { width: '100%', maxWidth: 448 },
   wideBrand: { width: '100%', maxWidth: 600, gap: spacing.xl },
   wordmark: { paddingTop: spacing.xl, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  wordmarkAlone: { paddingBottom: spacing.xl },
+  wordmarkAlone: { paddingBottom: 32 },
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -44,7 +44,7 @@ export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
         {todayTotals?.energy && (
           <View role="list">
             <AmountRow
-              name={t('history:battery.surplus')}
+              name={t('battery.surplus')}
               wh={todayTotals.energy.surplusWh}
               allocationState={getAllocationState(todayTotals)}
             />

@@ -1,14 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SkyStatusBar } from '../../../shared/scene';
-import { spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { Sky, SkyStatusBar } from '../../../shared/scene';
+import { spacing, useIsWide } from '../../../shared/theme';
 import { Columns, Screen, Stack } from '../../../shared/ui';
 
 const CARD_OVERLAP = 34;
-// The darker stops span the header and figures, so that their white text keeps its contrast.
-const DAY_GRADIENT_LOCATIONS = [0, 0.66, 1];
 
 /**
  * Home Now's frame. On a phone, `mainCard` overlaps the sky and `tiles` are pinned; in the wide
@@ -25,21 +22,16 @@ export function SkyLayout({
   onRefresh,
   children,
 }) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const skyColors = isDaylight ? colors.gradients.day : colors.gradients.night;
+  const gradient = isDaylight ? 'day' : 'night';
   const contentStyle = isWide ? styles.wideContent : styles.content;
 
   return (
     <View style={styles.screen}>
-      <Screen width="full" padded={false} footer={!isWide && tiles} onRefresh={onRefresh}>
+      <Screen width="bleed" padded={false} footer={!isWide && tiles} onRefresh={onRefresh}>
         <View>
-          <LinearGradient
-            colors={skyColors}
-            locations={isDaylight ? DAY_GRADIENT_LOCATIONS : undefined}
-            style={{ paddingTop: insets.top + (isWide ? 32 : spacing.lg) }}
-          >
+          <Sky gradient={gradient} style={{ paddingTop: insets.top + (isWide ? 32 : spacing.lg) }}>
             <Stack style={contentStyle}>{header}</Stack>
             {isWide ? (
               <View style={[contentStyle, styles.wideHero]}>
@@ -58,7 +50,7 @@ export function SkyLayout({
                 {scene}
               </View>
             )}
-          </LinearGradient>
+          </Sky>
           <Stack style={[contentStyle, styles.cards]}>
             {!isWide && mainCard}
             <Columns>{children}</Columns>
@@ -66,7 +58,7 @@ export function SkyLayout({
           </Stack>
         </View>
       </Screen>
-      <SkyStatusBar color={skyColors[0]} />
+      <SkyStatusBar gradient={gradient} />
     </View>
   );
 }

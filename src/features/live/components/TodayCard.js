@@ -99,11 +99,14 @@ function Legend({ series, allocationState }) {
   const { t } = useTranslation('history');
   const { formatKWhValue } = useFormat();
   const styles = useStyles();
+  // The scheme share comes last because its badge needs a line of its own.
+  const isShare = ({ key }) => key === 'schemeShare';
+  const entries = [...series.filter((entry) => !isShare(entry)), ...series.filter(isShare)];
 
   return (
     <View style={styles.legend}>
-      {series.map(({ key, wh }) => {
-        const state = key === 'schemeShare' ? allocationState : 'complete';
+      {entries.map(({ key, wh }) => {
+        const state = isShare({ key }) ? allocationState : 'complete';
         return (
           <Row key={key} gap={6} style={styles.legendEntry}>
             <SeriesSwatch seriesKey={key} />
