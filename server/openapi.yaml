@@ -878,7 +878,7 @@ components:
       required: [field, code, value]
       properties:
         field: { type: string }
-        code: { type: string, description: 'A field code, or `ambiguous`' }
+        code: { type: string, description: 'A field code, `rounded`, `missing_zeros` or `misaligned`' }
         value: { type: string }
 
     GroupInput:

@@ -37,6 +37,9 @@ func newRootCommand() *cobra.Command {
 		newServeCommand(),
 		newCreateOperatorCommand(),
 		newRemoveUserCommand(),
+		newImportCommand(),
+		newBackupCommand(),
+		newCheckCommand(),
 	)
 	return root
 }
@@ -52,4 +55,16 @@ func withDatabase(ctx context.Context, operation func(db *database.DB, storage c
 		return err
 	}
 	return errors.Join(operation(db, storage), db.Close())
+}
+
+// withExistingDatabase is withDatabase for a command that must not create an empty database at a mistyped path.
+func withExistingDatabase(ctx context.Context, operation func(db *database.DB) error) error {
+	storage, err := config.LoadStorage()
+	if err != nil {
+		return err
+	}
+	if _, err := os.Stat(storage.DatabasePath); err != nil {
+		return fmt.Errorf("VOISOL_DATABASE_PATH: %w", err)
+	}
+	return withDatabase(ctx, func(db *database.DB, _ config.Storage) error { return operation(db) })
 }

@@ -53,6 +53,7 @@ func runServer(ctx context.Context, db *database.DB, settings config.Config) err
 	stopJobs, err := jobs.Start(ctx, []jobs.Job{
 		{Name: "purge sessions and reset links", Schedule: "10 * * * *", Run: server.Auth.PurgeExpired},
 		{Name: "purge invitations", Schedule: "10 * * * *", Run: server.Tenancy.PurgeExpired},
+		newBackupJob(settings.Storage),
 	})
 	if err != nil {
 		return err

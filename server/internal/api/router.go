@@ -38,7 +38,7 @@ func (s *Server) NewRouter() (*gin.Engine, error) {
 			respondError(c, apperror.New(apperror.InvalidRequest, "%v", err))
 		},
 	})
-	return router, nil
+	return router, s.registerWebApp(router)
 }
 
 // getRoute returns the method and path pattern of the request, such as "GET /homes/:id".

@@ -11,7 +11,12 @@ import (
 	"voisol/internal/auth"
 	"voisol/internal/config"
 	"voisol/internal/database"
+	"voisol/internal/export"
+	"voisol/internal/history"
+	"voisol/internal/homeimport"
 	"voisol/internal/homes"
+	"voisol/internal/ingest"
+	"voisol/internal/insights"
 	"voisol/internal/live"
 	"voisol/internal/mail"
 	"voisol/internal/openapi"
@@ -28,13 +33,16 @@ type Options struct {
 
 // Server holds the services that the handlers call.
 type Server struct {
-	openapi.ServerInterface
-
 	Auth       *auth.Service
 	Tenancy    *tenancy.Service
 	Homes      *homes.Service
 	Appliances *appliances.Service
 	Live       *live.Hub
+	Ingest     *ingest.Service
+	History    *history.Service
+	Insights   *insights.Service
+	HomeImport *homeimport.Service
+	Export     *export.Service
 
 	db       *database.DB
 	config   config.Config
@@ -56,6 +64,11 @@ func NewServer(options Options) *Server {
 	s.Homes = homes.NewService(db, now)
 	s.Appliances = appliances.NewService(db, now)
 	s.Live = live.NewHub(live.DefaultLimits())
+	s.Ingest = ingest.NewService(db, now, s.Live.Publish)
+	s.History = history.NewService(db, now)
+	s.Insights = insights.NewService(db, now)
+	s.HomeImport = homeimport.NewService(db, now)
+	s.Export = export.NewService(s.History, s.Insights, now)
 	return s
 }
 

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voisol/internal/apperror"
+	"voisol/internal/homes"
 	"voisol/internal/live"
 	"voisol/internal/openapi"
 )
@@ -45,7 +46,7 @@ func newFixture(t *testing.T, limits live.Limits) *fixture {
 			defer f.mutex.Unlock()
 			return f.grant, f.refusal
 		},
-		GetSnapshot: func(context.Context, int64) (*openapi.LiveSnapshot, error) {
+		GetSnapshot: func(context.Context, homes.Home) (*openapi.LiveSnapshot, error) {
 			return &openapi.LiveSnapshot{At: noon, PvW: 1000}, nil
 		},
 	}

@@ -12,6 +12,7 @@ import (
 	"github.com/gorilla/websocket"
 
 	"voisol/internal/apperror"
+	"voisol/internal/homes"
 	"voisol/internal/openapi"
 )
 
@@ -41,8 +42,8 @@ var (
 
 // Grant is a user's permission to watch one home.
 type Grant struct {
-	UserID  string
-	HomeKey int64
+	UserID string
+	Home   homes.Home
 	// VisibleFrom is the start of a tenancy; earlier snapshots are a former occupant's.
 	VisibleFrom time.Time
 }
@@ -60,7 +61,7 @@ type Source struct {
 	// Authorize refuses with an apperror whose code is Unauthorized, Forbidden or NotFound.
 	Authorize func(ctx context.Context, token, homeID string) (Grant, error)
 	// GetSnapshot returns nil when the home has no snapshot.
-	GetSnapshot func(ctx context.Context, homeKey int64) (*openapi.LiveSnapshot, error)
+	GetSnapshot func(ctx context.Context, home homes.Home) (*openapi.LiveSnapshot, error)
 }
 
 // socket is one upgraded connection. Only the goroutine of Serve writes to it.
@@ -157,7 +158,7 @@ func (s *socket) start(ctx context.Context) error {
 	if !s.hub.assignUser(s.subscriber, s.grant.UserID) {
 		return errTooManySockets
 	}
-	snapshot, err := s.source.GetSnapshot(ctx, s.grant.HomeKey)
+	snapshot, err := s.source.GetSnapshot(ctx, s.grant.Home)
 	if err != nil {
 		return err
 	}
