@@ -14,6 +14,7 @@ export function InputBox({ invalid, leading, trailing, style, onFocus, onBlur, .
       style={[
         styles.box,
         style,
+        inputProps.readOnly && styles.readOnly,
         isFocused && styles.focused,
         invalid && styles.invalid,
         invalid && isFocused && styles.invalidFocused,
@@ -51,6 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
+  readOnly: { borderColor: colors.border, backgroundColor: colors.track },
   focused: {
     borderColor: colors.focusRing,
     boxShadow: `0 0 0 1px ${colors.focusRing}`,

@@ -7,7 +7,7 @@ import { ScreenHeader } from './ScreenHeader';
 import { setFooterHeight } from './toastStore';
 import { usePullToRefresh } from './usePullToRefresh';
 
-const MAX_WIDTHS = { narrow: 640, page: 1040, full: 1600 };
+const MAX_WIDTHS = { narrow: 640, page: 1040, full: 1600, bleed: '100%' };
 
 /** Without `title` and with `padded={false}`, the content starts under the status bar. */
 export function Screen({

@@ -58,8 +58,6 @@ function SidebarItem({ label, icon: Icon, isActive, onPress }) {
       aria-current={isActive ? 'page' : undefined}
       highlight={!isActive}
       onPress={onPress}
-      // react-native-web leaves the Enter key of a link to its href, and this link has none.
-      onKeyDown={(event) => event.key === 'Enter' && onPress()}
       style={[styles.item, isActive && styles.activeItem]}
     >
       <Icon size={20} weight="duotone" color={color} />

@@ -2,16 +2,16 @@ import { Pressable } from 'react-native';
 
 import { createStyles, MIN_TARGET_SIZE } from '../theme';
 
-const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
+// The keys that react-native-web does not map to onPress for these roles.
+const PRESS_KEY_BY_ROLE = { checkbox: ' ', radio: ' ', switch: ' ', link: 'Enter' };
 
 /** The base pressable. `highlight` gives feedback through the background instead of the opacity. */
 export function Touchable({ role = 'button', highlight, style, onKeyDown, ...pressableProps }) {
   const styles = useStyles();
   const { disabled, onPress } = pressableProps;
 
-  // react-native-web maps the Space key to onPress for the button role only.
   const handleKeyDown = (event) => {
-    if (event.key === ' ' && CHECKABLE_ROLES.includes(role) && !disabled) {
+    if (role in PRESS_KEY_BY_ROLE && event.key === PRESS_KEY_BY_ROLE[role] && !disabled) {
       event.preventDefault();
       onPress(event);
     }
