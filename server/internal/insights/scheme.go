@@ -12,19 +12,19 @@ import (
 	"voisol/internal/homes"
 	"voisol/internal/openapi"
 	"voisol/internal/rollup"
-	"voisol/internal/tenancy"
 )
 
 // schemeHome is a home with its activity and its totals over one period.
 type schemeHome struct {
-	homes.Home
+	homes.Details
 
-	GroupName       *string
-	LastReadingAt   *int64
-	LastIntervalEnd *int64
+	sums           energy.Sums
+	missingCount   int
+	lastIntervalAt *time.Time
+}
 
-	sums         energy.Sums
-	missingCount int
+func (h *schemeHome) isActive() bool {
+	return h.Status == openapi.HomeStatusActive
 }
 
 func (h *schemeHome) getGroupID() string {
@@ -47,19 +47,12 @@ func (s *Service) ListSchemeHomes(ctx context.Context, period calendar.Period) (
 		if err != nil {
 			return err
 		}
-		accessByHome, err := tenancy.ListAccess(tx, now)
-		if err != nil {
-			return err
-		}
 		for index := range allHomes {
 			home := &allHomes[index]
-			if home.ArchivedAt != nil && home.sums.ReadingCount == 0 {
+			if !home.isActive() && home.sums.ReadingCount == 0 {
 				continue
 			}
 			row := newSchemeHomeRow(home)
-			if access, found := accessByHome[home.Key]; found {
-				row.TenantAccess = access.Status
-			}
 			if ratio, found := yieldRatios[home.Key]; found {
 				row.YieldRatio = &ratio
 			}
@@ -100,13 +93,7 @@ func (s *Service) ListSchemeGroups(ctx context.Context, period calendar.Period) 
 }
 
 func listHomes(tx *gorm.DB, period calendar.Period, now time.Time) ([]schemeHome, error) {
-	var allHomes []schemeHome
-	err := tx.Raw(`
-		SELECT homes.*, home_groups.name AS group_name, last_reading_at, last_interval_end
-		FROM homes
-		JOIN home_activity ON home_key = homes.key
-		LEFT JOIN home_groups ON home_groups.id = group_id
-		ORDER BY homes.key`).Scan(&allHomes).Error
+	details, err := homes.ListDetails(tx, now, openapi.HomeStatusFilterAll)
 	if err != nil {
 		return nil, fmt.Errorf("list homes: %w", err)
 	}
@@ -118,23 +105,24 @@ func listHomes(tx *gorm.DB, period calendar.Period, now time.Time) ([]schemeHome
 	if err != nil {
 		return nil, err
 	}
-	dueCounts := make(map[int64]int, len(coverages))
+	coverageByHome := make(map[int64]rollup.Coverage, len(coverages))
 	for _, coverage := range coverages {
-		dueCounts[coverage.HomeKey] = coverage.CountDue(period)
+		coverageByHome[coverage.HomeKey] = coverage
 	}
-	for index := range allHomes {
-		home := &allHomes[index]
-		home.sums = sumsByHome[home.Key]
-		home.missingCount = dueCounts[home.Key] - home.sums.ReadingCount
+	allHomes := make([]schemeHome, len(details))
+	for index, home := range details {
+		sums, coverage := sumsByHome[home.Key], coverageByHome[home.Key]
+		allHomes[index] = schemeHome{
+			Details:        home,
+			sums:           sums,
+			missingCount:   coverage.CountDue(period) - sums.ReadingCount,
+			lastIntervalAt: coverage.LastReadingEnd,
+		}
 	}
 	return allHomes, nil
 }
 
 func newSchemeHomeRow(home *schemeHome) openapi.SchemeHome {
-	status := openapi.HomeStatusActive
-	if home.ArchivedAt != nil {
-		status = openapi.HomeStatusArchived
-	}
 	return openapi.SchemeHome{
 		ID:             home.ID,
 		Label:          home.Label,
@@ -142,11 +130,11 @@ func newSchemeHomeRow(home *schemeHome) openapi.SchemeHome {
 		GroupID:        home.GroupID,
 		GroupName:      home.GroupName,
 		HasStorage:     home.HasStorage,
-		Status:         status,
+		Status:         home.Status,
 		Totals:         home.sums.ToTotals(home.missingCount),
-		LastReadingAt:  convertToTime(home.LastReadingAt),
-		LastIntervalAt: convertToTime(home.LastIntervalEnd),
-		TenantAccess:   openapi.TenantAccessStatusNone,
+		LastReadingAt:  home.LastReadingAt,
+		LastIntervalAt: home.lastIntervalAt,
+		TenantAccess:   home.TenantAccess.Status,
 	}
 }
 
@@ -157,7 +145,7 @@ func newSchemeGroupRow(group homes.Group, members []schemeHome) openapi.SchemeGr
 	for _, home := range members {
 		sums.Add(home.sums)
 		missingCount += home.missingCount
-		if home.ArchivedAt != nil {
+		if !home.isActive() {
 			continue
 		}
 		row.HomeCount++
@@ -167,11 +155,4 @@ func newSchemeGroupRow(group homes.Group, members []schemeHome) openapi.SchemeGr
 	}
 	row.Totals = sums.ToTotals(missingCount)
 	return row
-}
-
-func convertToTime(seconds *int64) *time.Time {
-	if seconds == nil {
-		return nil
-	}
-	return new(time.Unix(*seconds, 0).UTC())
 }

@@ -90,7 +90,7 @@ func listYields(tx *gorm.DB, allHomes []schemeHome, period calendar.Period) ([]h
 	for index := range allHomes {
 		home := &allHomes[index]
 		sums := sumsByHome[home.Key]
-		if home.ArchivedAt == nil && 100*sums.ReadingCount >= minReportedPercent*intervalCount {
+		if home.isActive() && 100*sums.ReadingCount >= minReportedPercent*intervalCount {
 			yields = append(yields, homeYield{
 				home:     home,
 				whPerKWp: float64(sums.ProductionWh()) / home.PeakKWp,

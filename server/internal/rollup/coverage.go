@@ -17,6 +17,8 @@ type Coverage struct {
 	// Expected runs from the midnight before the first reading to the last interval that ended
 	// before now or before archiving. It is empty for a home that never reported.
 	Expected calendar.Period
+	// LastReadingEnd is the end of the newest interval with a reading, or nil.
+	LastReadingEnd *time.Time
 	// earlyStarts holds the starts of the few readings after Expected, sent before their interval ended.
 	earlyStarts []time.Time
 }
@@ -49,6 +51,7 @@ func ListCoverage(tx *gorm.DB, scope Scope, now time.Time) ([]Coverage, error) {
 		coverage := Coverage{HomeKey: homeKey, HasStorage: hasStorage}
 		if firstStart.Valid {
 			coverage.Expected = getExpectedPeriod(firstStart.Int64, archivedAt, now)
+			coverage.LastReadingEnd = new(time.Unix(lastStart.Int64, 0).UTC().Add(calendar.IntervalLength))
 			if lastStart.Int64 >= coverage.Expected.End.Unix() {
 				earlyIndexes = append(earlyIndexes, len(coverages))
 			}

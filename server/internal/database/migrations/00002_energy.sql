@@ -103,11 +103,10 @@ CREATE TABLE snapshots (
     soc_pct  REAL
 ) STRICT;
 
+-- The later of the newest snapshot and the end of the newest interval; NULL with neither.
 CREATE VIEW home_activity AS
 SELECT
     homes.key AS home_key,
-    last_reading_start + 900 AS last_interval_end,
-    at_ms / 1000 AS last_snapshot_at,
     nullif(max(ifnull(last_reading_start + 900, 0), ifnull(at_ms / 1000, 0)), 0) AS last_reading_at
 FROM homes
 LEFT JOIN interval_bounds ON interval_bounds.home_key = homes.key
