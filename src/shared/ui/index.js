@@ -30,5 +30,4 @@ export { hideToast, showToast } from './toastStore';
 export { Touchable } from './Touchable';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useForm } from './useForm';
-export { useGoBack } from './useGoBack';
 export { usePullToRefresh } from './usePullToRefresh';
