@@ -1,10 +1,9 @@
-import { compareLabels } from '../homes/homeSearch';
+import { filterHomes } from '../scheme/homeFilters';
+import { sortHomes } from '../scheme/homeSort';
 
 /** Returns the active homes in natural label order, with the members of `groupId` first. */
 export function listCandidates(homes, groupId) {
-  const activeHomes = homes
-    .filter((home) => home.status === 'active')
-    .sort((first, second) => compareLabels(first.label, second.label));
+  const activeHomes = sortHomes(filterHomes(homes, 'all'), 'label', 'ascending');
 
   return [
     ...activeHomes.filter((home) => home.groupId === groupId),

@@ -1,4 +1,4 @@
-import { compareLabels } from '../homes/homeSearch';
+import { getSortKey } from '../homes/homeSearch';
 import { FLAGS } from './homeFilters';
 
 const TENANT_ACCESS_ORDER = ['none', 'invited', 'active'];
@@ -10,12 +10,12 @@ function getSeverityIndex({ flags }) {
 
 const VALUE_GETTERS = {
   status: getSeverityIndex,
-  label: (home) => home.label,
+  label: (home) => getSortKey(home.label),
   rate: (home) => home.totals.selfConsumptionRate,
   production: (home) => home.totals.energy?.productionWh ?? null,
   // A home that never reported has the oldest reading of all.
   lastReading: (home) => (home.lastReadingAt ? Date.parse(home.lastReadingAt) : 0),
-  group: (home) => home.groupName,
+  group: (home) => home.groupName && getSortKey(home.groupName),
   tenant: (home) => TENANT_ACCESS_ORDER.indexOf(home.tenantAccess),
 };
 
@@ -28,7 +28,10 @@ function compareValues(first, second, direction) {
   if (first === null || second === null) {
     return Number(first === null) - Number(second === null);
   }
-  return direction * (typeof first === 'string' ? compareLabels(first, second) : first - second);
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -direction : direction;
 }
 
 /** Null values come last in both orders. Equal values are in natural label order. */
@@ -36,11 +39,11 @@ export function sortHomes(homes, key, order) {
   const direction = order === 'descending' ? -1 : 1;
 
   return homes
-    .map((home) => ({ home, value: VALUE_GETTERS[key](home) }))
+    .map((home) => ({ home, value: VALUE_GETTERS[key](home), labelKey: getSortKey(home.label) }))
     .sort(
       (first, second) =>
         compareValues(first.value, second.value, direction) ||
-        compareLabels(first.home.label, second.home.label),
+        compareValues(first.labelKey, second.labelKey, 1),
     )
     .map(({ home }) => home);
 }

@@ -2,11 +2,18 @@ import { FlashList } from '@shopify/flash-list';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { createStyles, radius, spacing } from '../../../shared/theme';
+import { spacing } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
-import { EmptyState, ListSkeleton, Stack, usePullToRefresh } from '../../../shared/ui';
+import {
+  CardSegment,
+  Divider,
+  EmptyState,
+  ListSkeleton,
+  Stack,
+  usePullToRefresh,
+} from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { useHomeList } from '../hooks';
 import { HomeListToolbar } from './HomeListToolbar';
@@ -26,7 +33,6 @@ function getHomeId(home) {
  * it replaces the homes and their toolbar, and `children` keep their state and scroll position.
  */
 export function HomeList({ read, periodState, action, substitute, onRefresh, children }) {
-  const styles = useStyles();
   const now = useNow();
   const columns = useHomeColumns();
   const { height: windowHeight } = useWindowDimensions();
@@ -83,7 +89,8 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
-        ...styles.content,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.xl,
         paddingHorizontal: columns ? spacing.xl : spacing.lg,
         // A shorter list would pull the toolbar down the screen at each keystroke.
         minHeight: hasList && list.hasCriteria ? toolbarOffset + windowHeight : 0,
@@ -95,10 +102,10 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
 
 function NoMatchingHome({ list }) {
   const { t } = useTranslation('scheme');
-  const styles = useStyles();
 
   return (
-    <View style={styles.bottomSegment}>
+    <CardSegment isLast>
+      <Divider />
       <EmptyState
         icon={MagnifyingGlassIcon}
         title={t('list.noMatch.title')}
@@ -106,17 +113,6 @@ function NoMatchingHome({ list }) {
         actionLabel={t('list.noMatch.action')}
         onAction={list.hasCriteria ? list.clearCriteria : undefined}
       />
-    </View>
+    </CardSegment>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  content: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
-  bottomSegment: {
-    borderWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
-import { createStyles, radius, spacing, useTheme } from '../../../shared/theme';
-import { Chip, ChipRow, Row, SearchField, Stack } from '../../../shared/ui';
+import { spacing, useTheme } from '../../../shared/theme';
+import { CardSegment, Chip, ChipRow, Row, SearchField, Stack } from '../../../shared/ui';
 import { FLAG_TONES, HOME_FILTERS } from '../homeFilters';
 import { HomeSortControl } from './HomeSortControl';
 import { HomeTableHeader } from './HomeTable';
@@ -13,7 +13,6 @@ const PERMANENT_FILTERS = ['all', 'no_data'];
 /** Search, filters and sorting for `list`, ending with the top segment of the list's card. */
 export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
   const { t } = useTranslation('scheme');
-  const styles = useStyles();
   const searchProps = {
     placeholder: t('list.search'),
     value: list.query,
@@ -22,7 +21,7 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
 
   if (columns) {
     return (
-      <View style={styles.topSegment}>
+      <CardSegment isFirst>
         <Row gap={spacing.lg} align="flex-start" style={styles.wideControls}>
           <SearchField {...searchProps} style={styles.wideSearch} />
           <View style={styles.fill}>
@@ -31,7 +30,7 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
           {action}
         </Row>
         <HomeTableHeader columns={columns} list={list} />
-      </View>
+      </CardSegment>
     );
   }
   return (
@@ -41,9 +40,9 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
         {action}
       </Row>
       <FilterChips list={list} />
-      <View style={styles.topSegment}>
+      <CardSegment isFirst>
         <HomeSortControl list={list} />
-      </View>
+      </CardSegment>
     </Stack>
   );
 }
@@ -72,17 +71,8 @@ function FilterChips({ list }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  topSegment: {
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   wideControls: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   wideSearch: { width: 280 },
   fill: { flex: 1 },
-}));
+});

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
-import { createStyles, radius, spacing } from '../../../shared/theme';
-import { Divider, ProgressBar, Row, Stack, Text, Touchable } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { CardSegment, Divider, ProgressBar, Row, Stack, Text, Touchable } from '../../../shared/ui';
 import { HomeLabel } from '../../homes/components/HomeLabel';
 import { usePeriodLink } from '../hooks';
 import { HomeBadges } from './HomeBadges';
@@ -22,13 +22,12 @@ export const HomeRow = memo(function HomeRow({
   isDimmed,
 }) {
   const { t } = useTranslation('scheme');
-  const styles = useStyles();
   const { formatAge } = useFormat();
   const linkProps = usePeriodLink('HomeDetail', { homeId: home.id }, { period, today });
   const lastReading = home.lastReadingAt ? formatAge(home.lastReadingAt, now) : t('list.noReading');
 
   return (
-    <View style={[styles.segment, isLast && styles.lastSegment]}>
+    <CardSegment isLast={isLast} style={styles.segment}>
       <Divider style={styles.divider} />
       <Touchable highlight {...linkProps} style={[styles.link, isDimmed && styles.dimmed]}>
         {columns ? (
@@ -37,12 +36,11 @@ export const HomeRow = memo(function HomeRow({
           <HomeSummary home={home} lastReading={lastReading} showProduction={showProduction} />
         )}
       </Touchable>
-    </View>
+    </CardSegment>
   );
 });
 
 function HomeSummary({ home, lastReading, showProduction }) {
-  const styles = useStyles();
   const { formatKWh, formatPercent } = useFormat();
   const { energy, selfConsumptionRate } = home.totals;
   const details = [showProduction && formatKWh(energy?.productionWh), home.groupName, lastReading];
@@ -68,19 +66,8 @@ function HomeSummary({ home, lastReading, showProduction }) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  segment: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  lastSegment: {
-    overflow: 'hidden',
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radius.card,
-    borderBottomRightRadius: radius.card,
-  },
+const styles = StyleSheet.create({
+  segment: { overflow: 'hidden', paddingHorizontal: 0 },
   divider: { marginHorizontal: spacing.lg },
   link: {
     justifyContent: 'center',
@@ -94,4 +81,4 @@ const useStyles = createStyles(({ colors }) => ({
   titles: { flexGrow: 1, flexShrink: 1 },
   badges: { flexShrink: 1 },
   rate: { minWidth: 46 },
-}));
+});

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { createHistory } from '../testing/historyFixtures';
+import { createHome } from '../testing/homes';
+import { createSchemeHome, renderScheme } from '../testing/scheme';
+
+function renderHome(rowOverrides, label = '12 rue des Lilas') {
+  return renderScheme('homes/home-1', {
+    'GET /homes/home-1': createHome({ label }),
+    'GET /homes/home-1/history': createHistory({ start: '2026-06-15T00:00:00+02:00' }),
+    'GET /scheme/homes': [createSchemeHome(label, { id: 'home-1', ...rowOverrides })],
+  });
+}
+
+test('shows direct and indirect self-consumption', async () => {
+  await renderHome();
+
+  expect(screen.getByRole('listitem', { name: /^Direct self/ })).toHaveTextContent(/5\.2 kWh/);
+  expect(screen.getByRole('listitem', { name: /^Indirect/ })).toHaveTextContent(/0\.80 kWh/);
+});
+
+test('shows markup in a label as text', async () => {
+  await renderHome({}, "<b>O'Neil</b>");
+
+  expect(screen.getByRole('heading', { name: "<b>O'Neil</b>" })).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'low_yield',
+    { yieldRatio: 0.34 },
+    'This roof produced 34 % of what similar roofs did over the last 3 days.',
+  ],
+  [
+    'low_self_consumption',
+    { hasStorage: true, totals: { selfConsumptionRate: 0.12 }, peerSelfConsumptionRate: 0.58 },
+    'Over this period the home used 12 % of its solar, against 58 % for a typical home with storage.',
+  ],
+  [
+    'no_data',
+    { lastReadingAt: '2026-06-12T08:15:00+02:00' },
+    'Nothing has arrived from this home since 12 Jun, 08:15.',
+  ],
+  ['no_data', { lastReadingAt: null }, 'This home has never sent a reading.'],
+  [
+    'missing_intervals',
+    { lastIntervalAt: '2026-06-13T00:00:00+02:00' },
+    'Live power still arrives, but no quarter-hour reading has since 13 Jun, 00:00.',
+  ],
+])('explains %s with %j', async (flag, figures, expectedSentence) => {
+  await renderHome({ flags: [flag], ...figures });
+
+  expect(screen.getByText(expectedSentence)).toBeOnTheScreen();
+});
+
+test('does not explain a flag that the home lacks', async () => {
+  await renderHome({ flags: ['no_data'] });
+
+  expect(screen.queryByText('Low yield')).toBeNull();
+});
+
+test('shows Not found for an unknown home', async () => {
+  await renderScheme('homes/unknown');
+
+  expect(screen.getByRole('heading', { name: 'Not found' })).toBeOnTheScreen();
+});

@@ -1,0 +1,239 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { setDeviceOnline } from '../testing/device';
+import { createHistory, NO_READINGS, PENDING_ENERGY } from '../testing/historyFixtures';
+import { advanceTime } from '../testing/renderApp';
+import { createSchemeHome, getLinkTexts, HEALTHY_STATUS, renderScheme } from '../testing/scheme';
+import { reply } from '../testing/stubServer';
+
+const HOMES = [
+  createSchemeHome('12 rue des Lilas', {
+    meterId: 'FR-0042',
+    totals: { selfConsumptionRate: 0.2 },
+  }),
+  createSchemeHome('2 rue de l’Église'),
+  createSchemeHome('30 rue du Moulin', {
+    flags: ['no_data'],
+    lastReadingAt: null,
+    totals: NO_READINGS,
+  }),
+  createSchemeHome('4 rue Haute', { status: 'archived' }),
+];
+
+const renderHomes = (path = 'overview') => renderScheme(path, { 'GET /scheme/homes': HOMES });
+const getHomeLabels = () => getLinkTexts(/^\d+ rue/);
+
+async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+async function search(query) {
+  fireEvent.changeText(screen.getByPlaceholderText('Search homes or meters'), query);
+  await advanceTime();
+}
+
+describe('totals', () => {
+  test('shows production, direct and indirect self-consumption, surplus and grid supply', async () => {
+    await renderScheme('overview');
+
+    expect(screen.getByRole('link', { name: /Solar production/ })).toHaveTextContent(
+      'Solar production10.0 kWhDirect self-consumption5.2 kWhIndirect (collective)0.80 kWhSurplus1.5 kWhGrid supply2.0 kWh',
+    );
+  });
+
+  test('shows pending instead of zero before any allocation', async () => {
+    const totals = { energy: PENDING_ENERGY, pendingIntervalCount: 4 };
+    await renderScheme('overview', { 'GET /scheme/history': createHistory({ totals }) });
+
+    expect(screen.getByRole('link', { name: /Solar production/ })).toHaveTextContent(
+      /Indirect \(collective\)pendingSurpluspending/,
+    );
+  });
+
+  test('opens the charts of the same period', async () => {
+    await renderScheme('overview?period=month&from=2026-04-01');
+
+    await press('link', /Solar production/);
+
+    expect(screen.getByText('Consumption')).toBeOnTheScreen();
+    expect(screen.getByText('April 2026')).toBeOnTheScreen();
+  });
+});
+
+describe('list of homes', () => {
+  test('is one request', async () => {
+    const { server } = await renderHomes();
+
+    expect(server.getRequests('GET /scheme/homes').map(({ params }) => params)).toEqual([
+      { from: '2026-06-01', to: '2026-06-30' },
+    ]);
+  });
+
+  test('counts the active homes and those that report', async () => {
+    await renderHomes();
+
+    expect(screen.getByText('3 homes · 2 reporting')).toBeOnTheScreen();
+  });
+
+  test('lists the active homes, flagged ones first, then in natural order', async () => {
+    await renderHomes();
+
+    expect(getHomeLabels()).toEqual(['30 rue du Moulin', '2 rue de l’Église', '12 rue des Lilas']);
+  });
+
+  test('shows a home’s group, last reading and rate', async () => {
+    await renderHomes();
+
+    expect(screen.getByRole('link', { name: /Lilas/ })).toHaveTextContent(
+      '12 rue des LilasNorth · 2 min ago20 %',
+    );
+  });
+
+  test('shows No data for a home that never reported', async () => {
+    await renderHomes();
+
+    expect(screen.getByRole('link', { name: /Moulin/ })).toHaveTextContent(
+      '30 rue du MoulinNorth · No reading yetNo data—',
+    );
+  });
+
+  test('searches labels without case or accents', async () => {
+    await renderHomes();
+
+    await search('EGLISE');
+
+    expect(getHomeLabels()).toEqual(['2 rue de l’Église']);
+  });
+
+  test('searches meter ids', async () => {
+    await renderHomes();
+
+    await search('fr-0042');
+
+    expect(getHomeLabels()).toEqual(['12 rue des Lilas']);
+  });
+
+  test('offers to clear a search without results', async () => {
+    await renderHomes();
+    await search('avenue');
+
+    await press('button', 'Show all homes');
+
+    expect(getHomeLabels()).toHaveLength(3);
+  });
+
+  test('filters by flag', async () => {
+    await renderHomes();
+
+    await press('button', 'No data for 24 h · 1');
+
+    expect(getHomeLabels()).toEqual(['30 rue du Moulin']);
+  });
+
+  test('lists archived homes under their own filter', async () => {
+    await renderHomes();
+
+    await press('button', 'Archived · 1');
+
+    expect(getHomeLabels()).toEqual(['4 rue Haute']);
+  });
+
+  test('sorts by the key chosen in the sort sheet', async () => {
+    await renderHomes();
+    await press('button', 'Sort: Alerts, ascending');
+
+    await press('radio', 'Self-consumption');
+
+    expect(
+      screen.getByRole('button', { name: 'Sort: Self-consumption, ascending' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('reads the sort from the URL', async () => {
+    await renderHomes('overview?sort=label&order=descending');
+
+    expect(getHomeLabels()).toEqual(['30 rue du Moulin', '12 rue des Lilas', '2 rue de l’Église']);
+  });
+
+  test('ignores an unknown filter in the URL', async () => {
+    await renderHomes('overview?filter=unknown');
+
+    expect(getHomeLabels()).toHaveLength(3);
+  });
+});
+
+describe('data status', () => {
+  test('gives the date of the latest allocation', async () => {
+    await renderScheme('overview');
+
+    expect(screen.getByText('Allocated up to 15 June')).toBeOnTheScreen();
+  });
+
+  test('warns when the latest allocation is more than 2 days old', async () => {
+    const status = { ...HEALTHY_STATUS, latestAllocationAt: '2026-06-12T23:45:00+02:00' };
+    await renderScheme('overview', { 'GET /scheme/status': status });
+
+    expect(screen.getByText('No allocation since 12 June')).toBeOnTheScreen();
+  });
+
+  test('lists rejected records by meter and reason', async () => {
+    const rejection = {
+      meterId: 'FR-OO42',
+      homeId: null,
+      homeLabel: null,
+      code: 'unknown_meter',
+      count: 96,
+      lastAt: '2026-06-16T13:30:00+02:00',
+    };
+    const status = { ...HEALTHY_STATUS, rejectedCount: 96, rejections: [rejection] };
+    await renderScheme('overview', { 'GET /scheme/status': status });
+
+    await press('button', /96 records rejected/);
+
+    expect(screen.getByRole('button', { name: /FR-OO42/ })).toHaveTextContent(
+      /No home has this meter id.*96 records/,
+    );
+  });
+});
+
+describe('states', () => {
+  test('shows skeletons while the homes load', async () => {
+    await renderScheme('overview', { 'GET /scheme/homes': () => new Promise(() => {}) });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('guides an empty scheme to its first group and home', async () => {
+    await renderScheme('overview', { 'GET /scheme/homes': [], 'GET /groups': [] });
+
+    expect(screen.getByRole('button', { name: 'Create a group' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add a home' })).toBeOnTheScreen();
+  });
+
+  test('reloads the totals and the homes with one Retry', async () => {
+    const failure = reply(500, { code: 'internal' });
+    const { server } = await renderScheme('overview', {
+      'GET /scheme/homes': failure,
+      'GET /scheme/history': failure,
+    });
+    server.respond({ 'GET /scheme/homes': HOMES, 'GET /scheme/history': createHistory() });
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]);
+    await advanceTime();
+    await advanceTime();
+
+    expect(screen.getByText('10.0 kWh')).toBeOnTheScreen();
+    expect(getHomeLabels()).toHaveLength(3);
+  });
+
+  test('opens from the cache after a cold start without a network', async () => {
+    const app = await renderHomes();
+    await setDeviceOnline(false);
+
+    await app.restart();
+
+    expect(screen.getByText('Offline, data from 13:42')).toBeOnTheScreen();
+    expect(getHomeLabels()).toHaveLength(3);
+  });
+});
