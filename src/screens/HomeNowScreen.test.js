@@ -156,7 +156,8 @@ describe('states', () => {
   test('puts a stale verdict in the past', async () => {
     await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
 
-    expect(screen.getByText('As of 13:22. Your panels could cover it then.')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Was good' })).toBeOnTheScreen();
+    expect(screen.getByText('As of 13:22. Your panels covered it.')).toBeOnTheScreen();
   });
 
   test('opens from the cache after an offline cold start', async () => {

@@ -1,83 +1,106 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
+import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DEFAULT_APPLIANCE } from '../../../entities/appliance';
+import { getErrorMessage } from '../../../shared/api/errors';
 import { radius, spacing } from '../../../shared/theme';
 import {
+  Button,
   Card,
   Divider,
-  IconTile,
   Row,
   Skeleton,
   SkeletonGroup,
   Stack,
   Text,
 } from '../../../shared/ui';
-import { ReadView } from '../../connectivity/components/ReadView';
 import { usePreferences } from '../../preferences/hooks';
 import { useRecommendedWindow } from '../hooks';
 import { AppliancePicker } from './AppliancePicker';
+import { IndicatorNotice } from './IndicatorNotice';
 import { IndicatorVerdict } from './IndicatorVerdict';
 
 export function IndicatorCard({ live, appliancesRead, onOpenAppliances }) {
-  const { applianceId, setPreferences } = usePreferences();
-  const appliances = appliancesRead.data ?? [];
-  const appliance = appliances.find(({ id }) => id === applianceId) ?? appliances[0];
-  const recommendedWindow = useRecommendedWindow(appliance);
-
   // Waiting for the appliances avoids showing the verdict for the default power first.
-  const read = appliancesRead.status === 'loading' ? appliancesRead : live.read;
-
+  if (live.read.status === 'loading' || appliancesRead.status === 'loading') {
+    return (
+      <Card raised>
+        <IndicatorSkeleton />
+      </Card>
+    );
+  }
   return (
     <Card raised>
-      <ReadView read={read} skeleton={<IndicatorSkeleton />}>
-        {() => (
-          <>
-            {live.snapshot ? (
-              <IndicatorVerdict live={live} powerW={(appliance ?? DEFAULT_APPLIANCE).powerW} />
-            ) : (
-              <NoSnapshot />
-            )}
-            <Divider />
-            <Row justify="space-between">
-              <AppliancePicker
-                appliances={appliances}
-                selectedAppliance={appliance}
-                onSelect={(id) => setPreferences({ applianceId: id })}
-                onOpenAppliances={onOpenAppliances}
-              />
-              {recommendedWindow && (
-                <View accessible style={styles.window}>
-                  <Text variant="small" color="textSecondary" align="right">
-                    {recommendedWindow.label}
-                  </Text>
-                  <Text weight="bold" align="right">
-                    {recommendedWindow.range}
-                  </Text>
-                </View>
-              )}
-            </Row>
-          </>
-        )}
-      </ReadView>
+      {live.read.data ? (
+        <Indicator
+          live={live}
+          appliances={appliancesRead.data ?? []}
+          onOpenAppliances={onOpenAppliances}
+        />
+      ) : (
+        <IndicatorError read={live.read} />
+      )}
     </Card>
   );
 }
 
-function NoSnapshot() {
+function Indicator({ live, appliances, onOpenAppliances }) {
   const { t } = useTranslation('live');
+  const { applianceId, setPreferences } = usePreferences();
+  const appliance = appliances.find(({ id }) => id === applianceId) ?? appliances[0];
+  const recommendedWindow = useRecommendedWindow(appliance);
 
   return (
-    <Row gap={spacing.md} align="flex-start">
-      <IconTile icon={BroadcastIcon} size={56} />
-      <Stack gap={2} style={styles.words}>
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('noSnapshot.title')}
-        </Text>
-        <Text color="textSecondary">{t('noSnapshot.message')}</Text>
-      </Stack>
-    </Row>
+    <Stack>
+      {live.snapshot ? (
+        <IndicatorVerdict live={live} powerW={(appliance ?? DEFAULT_APPLIANCE).powerW} />
+      ) : (
+        <IndicatorNotice
+          icon={BroadcastIcon}
+          title={t('noSnapshot.title')}
+          message={t('noSnapshot.message')}
+        />
+      )}
+      <Divider />
+      <Row justify="space-between">
+        <AppliancePicker
+          appliances={appliances}
+          selectedAppliance={appliance}
+          onSelect={(id) => setPreferences({ applianceId: id })}
+          onOpenAppliances={onOpenAppliances}
+        />
+        {recommendedWindow && (
+          <View accessible style={styles.window}>
+            <Text variant="small" color="textSecondary" align="right">
+              {recommendedWindow.label}
+            </Text>
+            <Text weight="bold" align="right">
+              {recommendedWindow.range}
+            </Text>
+          </View>
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+function IndicatorError({ read }) {
+  const { t } = useTranslation('live');
+  const title = read.status === 'forbidden' ? t('connectivity:forbidden.title') : t('loadFailed');
+
+  return (
+    <Stack gap={spacing.lg}>
+      <IndicatorNotice
+        icon={CloudWarningIcon}
+        tone="warning"
+        title={title}
+        message={getErrorMessage(read.error)}
+      />
+      <Button icon={ArrowClockwiseIcon} label={t('ui:retry')} onPress={read.refetch} />
+    </Stack>
   );
 }
 

@@ -1,3 +1,4 @@
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +20,8 @@ export function IndicatorVerdict({ live, powerW }) {
   const reason = getReason(snapshot, state);
   const colorName = isCurrent ? state : 'wait';
   const fillColor = colors[`${colorName}Fill`];
-  const Icon = reason === 'night' ? MoonStarsIcon : APPLIANCE_STATE_ICONS[state];
+  const currentIcon = reason === 'night' ? MoonStarsIcon : APPLIANCE_STATE_ICONS[state];
+  const Icon = isCurrent ? currentIcon : ClockCounterClockwiseIcon;
   const message = isCurrent
     ? t(`indicator.current.${reason}`)
     : `${t('asOf', { time: readingTime })}. ${t(`indicator.past.${reason}`)}`;
@@ -41,7 +43,7 @@ export function IndicatorVerdict({ live, powerW }) {
             color={colorName}
             style={styles.state}
           >
-            {t(`state.${state}`)}
+            {t(isCurrent ? `state.${state}` : `pastState.${state}`)}
           </Text>
           <Text>{message}</Text>
         </View>

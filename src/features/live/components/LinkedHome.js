@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppliances } from '../../appliances/hooks';
@@ -16,6 +17,7 @@ import { StaleBanner } from './StaleBanner';
 import { TodayCard } from './TodayCard';
 
 export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenAppliances }) {
+  const { t } = useTranslation('live');
   const live = useLive();
   const insights = useInsights();
   const today = useTodayHistory(home.id);
@@ -34,8 +36,10 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
         <>
           <LiveHeader
             title={home.label}
-            readingTime={live.readingTime}
-            isCurrent={live.isCurrent}
+            subtitle={
+              live.snapshot ? t('lastReading', { time: live.readingTime }) : t('awaitingReading')
+            }
+            dotColorName={live.isCurrent ? 'liveDot' : 'staleDot'}
             onOpenSettings={onOpenSettings}
           />
           <OfflineBanner reads={[live.read]} />

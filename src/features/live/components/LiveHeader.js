@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../shared/theme';
 import { IconButton, Row, Text } from '../../../shared/ui';
 
-export function LiveHeader({ title, readingTime, isCurrent, onOpenSettings }) {
-  const { t } = useTranslation('live');
+export function LiveHeader({ title, subtitle, dotColorName, onOpenSettings }) {
+  const { t } = useTranslation('navigation');
   const { colors } = useTheme();
-  const dotColor = isCurrent ? colors.liveDot : colors.staleDot;
 
   return (
     <Row gap={12}>
@@ -16,22 +15,18 @@ export function LiveHeader({ title, readingTime, isCurrent, onOpenSettings }) {
         <Text role="heading" variant="largeTitle" color="onSky" numberOfLines={2}>
           {title}
         </Text>
-        <Row gap={6} style={styles.status}>
-          {readingTime && (
-            <>
-              <View style={[styles.dot, { backgroundColor: dotColor }]} />
-              <Text variant="caption" weight="medium" color="onSky" style={styles.statusText}>
-                {t('lastReading', { time: readingTime })}
-              </Text>
-            </>
-          )}
+        <Row gap={6}>
+          {dotColorName && <View style={[styles.dot, { backgroundColor: colors[dotColorName] }]} />}
+          <Text variant="caption" weight="medium" color="onSky" style={styles.subtitle}>
+            {subtitle}
+          </Text>
         </Row>
       </View>
       <IconButton
         icon={GearSixIcon}
         iconWeight="fill"
         variant="onSky"
-        label={t('navigation:Settings')}
+        label={t('Settings')}
         onPress={onOpenSettings}
       />
     </Row>
@@ -39,8 +34,7 @@ export function LiveHeader({ title, readingTime, isCurrent, onOpenSettings }) {
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
-  status: { minHeight: 20 },
-  statusText: { flexShrink: 1 },
+  titles: { flex: 1, gap: 2 },
+  subtitle: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -17,7 +17,9 @@ export function NotLinkedHome({ onOpenSettings }) {
   return (
     <SkyLayout
       isDaylight={sky !== 'night'}
-      header={<LiveHeader title="Voisol" onOpenSettings={onOpenSettings} />}
+      header={
+        <LiveHeader title="Voisol" subtitle={t('auth:tagline')} onOpenSettings={onOpenSettings} />
+      }
       scene={<Scene sky={sky} flows={[]} />}
       mainCard={
         <Card raised>
