@@ -30,7 +30,7 @@ type SMTP struct {
 	Username string `env:"VOISOL_SMTP_USERNAME"`
 	Password string `env:"VOISOL_SMTP_PASSWORD"`
 	TLS      string `env:"VOISOL_SMTP_TLS" envDefault:"starttls"`
-	From     string `env:"VOISOL_MAIL_FROM,notEmpty"`
+	From     string `env:"VOISOL_MAIL_FROM"`
 }
 
 // Config is the configuration of the server.
@@ -39,9 +39,9 @@ type Config struct {
 	SMTP SMTP
 
 	Address        string   `env:"VOISOL_ADDRESS" envDefault:"127.0.0.1:8080"`
-	PublicURL      string   `env:"VOISOL_PUBLIC_URL,notEmpty"`
-	JWTSecret      string   `env:"VOISOL_JWT_SECRET,notEmpty"`
-	IngestToken    string   `env:"VOISOL_INGEST_TOKEN,notEmpty"`
+	PublicURL      string   `env:"VOISOL_PUBLIC_URL"`
+	JWTSecret      string   `env:"VOISOL_JWT_SECRET"`
+	IngestToken    string   `env:"VOISOL_INGEST_TOKEN"`
 	WebDirectory   string   `env:"VOISOL_WEB_DIRECTORY"`
 	AllowedOrigins []string `env:"VOISOL_ALLOWED_ORIGINS"`
 	TrustedProxies []string `env:"VOISOL_TRUSTED_PROXIES"`
@@ -51,7 +51,7 @@ type Config struct {
 func LoadStorage() (Storage, error) {
 	storage, err := env.ParseAs[Storage]()
 	if err != nil {
-		return Storage{}, describeParseError(err)
+		return Storage{}, fmt.Errorf("invalid configuration:\n%w", splitParseError(err))
 	}
 	storage.applyDefaults()
 	return storage, nil
@@ -59,10 +59,8 @@ func LoadStorage() (Storage, error) {
 
 // Load reads and validates the server's configuration. Its error names each faulty variable.
 func Load() (Config, error) {
-	config, err := env.ParseAs[Config]()
-	if err != nil {
-		return Config{}, describeParseError(err)
-	}
+	var config Config
+	parseErr := splitParseError(env.Parse(&config))
 	config.applyDefaults()
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	config.AllowedOrigins = trimItems(config.AllowedOrigins)
@@ -70,7 +68,7 @@ func Load() (Config, error) {
 	if config.SMTP.Port == 0 {
 		config.SMTP.Port = defaultPortByTLS[config.SMTP.TLS]
 	}
-	if err := config.validate(); err != nil {
+	if err := errors.Join(parseErr, config.validate()); err != nil {
 		return Config{}, fmt.Errorf("invalid configuration:\n%w", err)
 	}
 	return config, nil
@@ -82,12 +80,12 @@ func (s *Storage) applyDefaults() {
 	}
 }
 
-// describeParseError puts each faulty variable on its own line.
-func describeParseError(err error) error {
+// splitParseError puts each faulty variable on its own line.
+func splitParseError(err error) error {
 	if aggregate, ok := errors.AsType[env.AggregateError](err); ok {
-		err = errors.Join(aggregate.Errors...)
+		return errors.Join(aggregate.Errors...)
 	}
-	return fmt.Errorf("invalid configuration:\n%w", err)
+	return err
 }
 
 // trimItems removes the spaces and trailing slashes around list items, and drops empty items.

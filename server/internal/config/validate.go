@@ -8,6 +8,7 @@ import (
 	"net/netip"
 	"net/url"
 	"strconv"
+	"strings"
 )
 
 const minSecretLength = 32
@@ -34,7 +35,7 @@ func (c *Config) validate() error {
 		validateOrigin("VOISOL_PUBLIC_URL", c.PublicURL),
 		c.SMTP.validate(),
 	}
-	if c.JWTSecret == c.IngestToken {
+	if c.JWTSecret != "" && c.JWTSecret == c.IngestToken {
 		problems = append(problems, errors.New("VOISOL_INGEST_TOKEN must differ from VOISOL_JWT_SECRET"))
 	}
 	if _, _, err := net.SplitHostPort(c.Address); err != nil {
@@ -74,7 +75,7 @@ func validateSecret(name, secret string) error {
 func validateOrigin(name, origin string) error {
 	parsed, err := url.Parse(origin)
 	isHTTP := err == nil && (parsed.Scheme == "http" || parsed.Scheme == "https")
-	if !isHTTP || parsed.Hostname() == "" || origin != parsed.Scheme+"://"+parsed.Host {
+	if !isHTTP || parsed.Hostname() == "" || strings.Contains(origin, "*") || origin != parsed.Scheme+"://"+parsed.Host {
 		return fmt.Errorf("%s must be an http or https URL without a path, such as https://voisol.example.org, got %q",
 			name, origin)
 	}
