@@ -36,7 +36,9 @@ func (s *Server) DownloadExport(c *gin.Context, params openapi.DownloadExportPar
 		return
 	}
 	c.Header("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": file.Name}))
-	c.Data(http.StatusOK, "text/csv; charset=utf-8", file.Content)
+	c.Header("Content-Type", "text/csv; charset=utf-8")
+	// c.Data sets Content-Length, with which gin-contrib/gzip labels a short, uncompressed body as gzip.
+	c.String(http.StatusOK, "%s", file.Content)
 }
 
 func (s *Server) parseExportInput(c *gin.Context, input openapi.ExportInput) (export.Request, error) {
