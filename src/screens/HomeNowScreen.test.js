@@ -153,6 +153,17 @@ describe('states', () => {
     expect(server.getRequests('GET /homes/home-1/live')).toHaveLength(1);
   });
 
+  test('shows no stale banner while an old cached snapshot is refetched', async () => {
+    const app = await renderHomeNow();
+    app.server.respond({ 'GET /homes/home-1/live': () => new Promise(() => {}) });
+    jest.setSystemTime(Date.parse('2026-06-16T15:00:00Z'));
+
+    await app.restart();
+
+    expect(screen.getByText(/^As of 13:42/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Stale data/)).toBeNull();
+  });
+
   test('puts a stale verdict in the past', async () => {
     await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
 

@@ -30,7 +30,8 @@ export function useIsScreenVisible() {
 /** The newest snapshot of the tenant's home. `isCurrent` is false when it is stale or offline. */
 export function useLive() {
   const home = useCurrentUser()?.home;
-  const read = useRead(useGetLiveQuery(home?.id ?? skipToken));
+  const query = useGetLiveQuery(home?.id ?? skipToken);
+  const read = useRead(query);
   const streamedSnapshot = useSelector(selectStreamedSnapshot);
   const now = useNow(STALE_CHECK_INTERVAL_MS);
   const { formatInstant } = useFormat();
@@ -38,6 +39,8 @@ export function useLive() {
   const snapshot = getNewestSnapshot(home, [read.data?.snapshot, streamedSnapshot]);
   const isStale = snapshot !== null && isSnapshotStale(snapshot, now);
   const isOffline = read.status === 'offline';
+  // A snapshot that only aged in the cache says nothing about the meter until the refetch ends.
+  const isRevalidating = isStale && query.isFetching && !isSnapshotStale(snapshot, read.updatedAt);
   const sky = getSky(snapshot, now);
 
   return {
@@ -47,6 +50,7 @@ export function useLive() {
     sky,
     isStale,
     isOffline,
+    shouldWarnOfStaleData: isStale && !isOffline && !isRevalidating,
     isCurrent: snapshot !== null && !isStale && !isOffline,
     isDaylight: sky !== 'night',
     readingTime: snapshot && formatInstant(snapshot.at, now),

@@ -41,7 +41,7 @@ export function IndicatorVerdict({ live, powerW }) {
             aria-level={2}
             variant="largeTitle"
             color={colorName}
-            style={styles.state}
+            style={isCurrent && styles.currentState}
           >
             {t(isCurrent ? `state.${state}` : `pastState.${state}`)}
           </Text>
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   halo: { position: 'absolute', width: 72, height: 72, borderRadius: 36, opacity: 0.16 },
   disc: { width: 60, height: 60, borderRadius: 30, alignItems: 'center', justifyContent: 'center' },
   words: { flex: 1 },
-  state: { fontSize: 28, lineHeight: 34 },
+  currentState: { fontSize: 28, lineHeight: 34 },
 });

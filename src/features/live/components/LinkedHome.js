@@ -43,9 +43,7 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
             onOpenSettings={onOpenSettings}
           />
           <OfflineBanner reads={[live.read]} />
-          {live.isStale && !live.isOffline && (
-            <StaleBanner snapshot={live.snapshot} now={live.now} />
-          )}
+          {live.shouldWarnOfStaleData && <StaleBanner snapshot={live.snapshot} now={live.now} />}
         </>
       }
       figures={<PowerFigures snapshot={live.snapshot} />}

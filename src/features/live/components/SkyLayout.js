@@ -30,8 +30,14 @@ export function SkyLayout({
   return (
     <View style={styles.screen}>
       <Screen width="bleed" padded={false} footer={!isWide && tiles} onRefresh={onRefresh}>
-        <View>
-          <Sky gradient={gradient} style={{ paddingTop: insets.top + (isWide ? 32 : spacing.lg) }}>
+        <View style={styles.page}>
+          <Sky
+            gradient={gradient}
+            style={[
+              { paddingTop: insets.top + (isWide ? 32 : spacing.lg) },
+              isWide && styles.wideSky,
+            ]}
+          >
             <Stack style={contentStyle}>{header}</Stack>
             {isWide ? (
               <View style={[contentStyle, styles.wideHero]}>
@@ -51,7 +57,7 @@ export function SkyLayout({
               </View>
             )}
           </Sky>
-          <Stack style={[contentStyle, styles.cards]}>
+          <Stack style={[contentStyle, styles.cards, isWide && styles.wideCards]}>
             {!isWide && mainCard}
             <Columns>{children}</Columns>
             {lastCard}
@@ -65,6 +71,8 @@ export function SkyLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  page: { flexGrow: 1 },
+  wideSky: { flexGrow: 1 },
   content: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: spacing.lg },
   hero: {
     width: '100%',
@@ -81,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   wideHero: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 40,
@@ -88,5 +97,6 @@ const styles = StyleSheet.create({
     paddingBottom: CARD_OVERLAP + spacing.lg,
   },
   wideScene: { flex: 4, gap: spacing.md },
+  wideCards: { paddingBottom: 40 },
   wideCard: { flex: 3 },
 });

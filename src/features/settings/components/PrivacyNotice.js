@@ -20,19 +20,24 @@ const ICON_BY_TOPIC = {
 export function PrivacyNotice() {
   const { t } = useTranslation('settings', { keyPrefix: 'privacy' });
 
-  return Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
-    <Card key={topic}>
-      <Stack gap={spacing.sm}>
-        <Row gap={spacing.md}>
-          <IconTile icon={icon} size={36} />
-          <Text role="heading" aria-level={2} variant="subheading" style={styles.title}>
-            {t(`${topic}.title`)}
-          </Text>
-        </Row>
-        <Text color="textOnTrack">{t(`${topic}.text`)}</Text>
-      </Stack>
-    </Card>
-  ));
+  // The page has no control, so keyboard users need a focus target to scroll it.
+  return (
+    <Stack tabIndex={0}>
+      {Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
+        <Card key={topic}>
+          <Stack gap={spacing.sm}>
+            <Row gap={spacing.md}>
+              <IconTile icon={icon} size={36} />
+              <Text role="heading" aria-level={2} variant="subheading" style={styles.title}>
+                {t(`${topic}.title`)}
+              </Text>
+            </Row>
+            <Text color="textOnTrack">{t(`${topic}.text`)}</Text>
+          </Stack>
+        </Card>
+      ))}
+    </Stack>
+  );
 }
 
 const styles = StyleSheet.create({
