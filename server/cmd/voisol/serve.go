@@ -6,10 +6,10 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"sync/atomic"
 	"time"
 
 	"github.com/spf13/cobra"
-	"golang.org/x/net/netutil"
 
 	"voisol/internal/api"
 	"voisol/internal/auth"
@@ -19,7 +19,7 @@ import (
 )
 
 const (
-	maxConnectionCount = 8000
+	maxConnectionCount = 4000
 	shutdownTimeout    = 25 * time.Second
 )
 
@@ -77,9 +77,10 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler)
 		WriteTimeout:      time.Minute,
 		IdleTimeout:       2 * time.Minute,
 		MaxHeaderBytes:    16 << 10,
+		ConnState:         limitConnections(maxConnectionCount),
 	}
 	failure := make(chan error, 1)
-	go func() { failure <- server.Serve(netutil.LimitListener(listener, maxConnectionCount)) }()
+	go func() { failure <- server.Serve(listener) }()
 	select {
 	case err := <-failure:
 		return err
@@ -94,4 +95,20 @@ func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler)
 		return server.Close()
 	}
 	return nil
+}
+
+// limitConnections closes each new connection beyond limit. WebSockets have their own limit.
+// netutil.LimitListener hides CloseWrite, which turns an early refusal into a connection reset.
+func limitConnections(limit int64) func(net.Conn, http.ConnState) {
+	var openCount atomic.Int64
+	return func(connection net.Conn, state http.ConnState) {
+		switch state {
+		case http.StateNew:
+			if openCount.Add(1) > limit {
+				_ = connection.Close()
+			}
+		case http.StateClosed, http.StateHijacked:
+			openCount.Add(-1)
+		}
+	}
 }
