@@ -30,7 +30,7 @@ function getBucketTitle(bucket, { buckets, level }, t, { formatDate }) {
 export function getBarDetails(bars, history, unit, t, format) {
   // Translating once per chart instead of once per bar keeps a period change fast.
   const texts = t('bar', { returnObjects: true });
-  const seriesNames = t('shortSeries', { returnObjects: true });
+  const seriesNames = t('series', { returnObjects: true });
   const unitLabel = unit === 'kW' ? texts.averageKW : unit;
 
   function getNote({ missingIntervalCount: count }) {

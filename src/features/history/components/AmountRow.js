@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
@@ -11,6 +12,7 @@ import { SeriesSwatch } from './SeriesSwatch';
  * `seriesKey` adds a swatch, and `percentage` (0 to 100, or null) its share of the total.
  */
 export function AmountRow({ name, wh, seriesKey, percentage, allocationState = 'complete' }) {
+  const { t } = useTranslation('history');
   const { formatKWh, formatPercent } = useFormat();
   const isPending = allocationState === 'pending';
 
@@ -19,7 +21,11 @@ export function AmountRow({ name, wh, seriesKey, percentage, allocationState = '
       {seriesKey && <SeriesSwatch seriesKey={seriesKey} />}
       <View style={styles.name}>
         <Text style={styles.nameText}>{name}</Text>
-        {allocationState === 'partial' && <AllocationBadge state="partial" />}
+        {allocationState === 'partial' && (
+          <Text variant="small" weight="semibold" color="link">
+            {t('allocation.partial')}
+          </Text>
+        )}
       </View>
       {isPending ? <AllocationBadge state="pending" /> : <Text weight="bold">{formatKWh(wh)}</Text>}
       {!isPending && percentage !== undefined && (
@@ -43,7 +49,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
   nameText: { flexShrink: 1 },

@@ -81,7 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    marginBottom: spacing.xs,
   },
   notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingBottom: 3 },
   infoButton: {

@@ -19,21 +19,17 @@ export function ChartTooltip({ details, onClose }) {
       <Text variant="label" weight="bold" color="onInverse">
         {details.title} · {details.totalText}
       </Text>
-      {details.rows.length > 0 && (
-        <View style={styles.rows}>
-          {details.rows.map(({ key, name, text }) => (
-            <View key={key} style={styles.row}>
-              <SeriesSwatch seriesKey={key} />
-              <Text variant="small" color="onInverse" numberOfLines={1} style={styles.name}>
-                {name}
-              </Text>
-              <Text variant="small" weight="semibold" color="onInverse">
-                {text}
-              </Text>
-            </View>
-          ))}
+      {details.rows.map(({ key, name, text }) => (
+        <View key={key} style={styles.row}>
+          <SeriesSwatch seriesKey={key} />
+          <Text variant="small" color="onInverse" style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="small" weight="semibold" color="onInverse">
+            {text}
+          </Text>
         </View>
-      )}
+      ))}
       {details.note && (
         <Text variant="small" color="onInverse">
           {details.note}
@@ -48,17 +44,15 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     position: 'absolute',
     bottom: '100%',
     right: -spacing.sm,
-    width: '100%',
-    maxWidth: 300,
-    marginBottom: -spacing.sm,
+    maxWidth: '100%',
+    marginBottom: -20,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
-    gap: spacing.xs,
+    gap: 1,
     borderRadius: radius.field,
     backgroundColor: colors.inverse,
     ...shadows.floating,
   },
-  rows: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
-  row: { width: '47%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexGrow: 1, flexShrink: 1, marginRight: spacing.sm },
 }));

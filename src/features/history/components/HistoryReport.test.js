@@ -140,7 +140,7 @@ describe('bars', () => {
   test('gives a bar a spoken label with every series', async () => {
     await renderReport();
 
-    const name = '12:00–13:00, 8.0 kWh, Direct solar 4.0, Battery 1.2, Scheme 0.80, Grid 2.0';
+    const name = '12:00–13:00, 8.0 kWh, Direct solar 4.0, Battery 1.2, Scheme share 0.80, Grid 2.0';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   changePeriodType,
@@ -25,6 +25,7 @@ export function PeriodSelector({ period, today, setPeriod, minDate, isInline = f
   const { t } = useTranslation('history');
   const format = useFormat();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const hasRoomForLongLabel = useWindowDimensions().width >= 1280;
   const firstDate = minDate ?? MIN_DATE;
 
   function selectType(type) {
@@ -55,7 +56,7 @@ export function PeriodSelector({ period, today, setPeriod, minDate, isInline = f
         hasPrevious={hasPreviousPeriod(period, firstDate)}
         hasNext={hasNextPeriod(period, today)}
         onStep={(direction) => setPeriod(shiftPeriod(period, direction))}
-        style={isInline && styles.inlineStepper}
+        style={isInline && (hasRoomForLongLabel ? styles.longStepper : styles.inlineStepper)}
       >
         <Text variant="subheading" weight="bold" align="center" aria-live="polite">
           {getPeriodLabel(period, today, format)}
@@ -76,6 +77,7 @@ export function PeriodSelector({ period, today, setPeriod, minDate, isInline = f
 const styles = StyleSheet.create({
   stacked: { gap: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  inlineTypes: { width: 330 },
-  inlineStepper: { width: 260 },
+  inlineTypes: { width: 340 },
+  inlineStepper: { width: 250 },
+  longStepper: { width: 310 },
 });

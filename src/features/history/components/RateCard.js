@@ -11,8 +11,8 @@ import { RateRing } from './RateRing';
 
 const RATE_COLOR_NAMES = { selfConsumption: 'solar', selfSufficiency: 'scheme' };
 
-/** `rateName` is 'selfConsumption' or 'selfSufficiency'. */
-export function RateCard({ rateName, totals }) {
+/** `rateName` is 'selfConsumption' or 'selfSufficiency'. `isRow` lays the card out on one line. */
+export function RateCard({ rateName, totals, isRow }) {
   const { t } = useTranslation('history');
   const { formatPercent, formatPercentValue } = useFormat();
   const { colors } = useTheme();
@@ -28,28 +28,48 @@ export function RateCard({ rateName, totals }) {
     explanation: t('provisional.explanation'),
   };
 
+  const ring = <RateRing rate={rate} color={colors.series[RATE_COLOR_NAMES[rateName]]} />;
+  const value = (
+    <View style={isRow && styles.rowValue}>
+      <Figure value={formatPercentValue(rate)} unit={rate === null ? undefined : '%'} />
+      {isProvisional && (
+        <Text variant="small" weight="semibold" color="link" style={styles.mark}>
+          {t('provisional.mark')}
+        </Text>
+      )}
+    </View>
+  );
+  const titles = (
+    <View style={isRow && styles.rowTitles}>
+      <Text variant="label">{name}</Text>
+      <Text variant="small" color="textSecondary">
+        {caption}
+      </Text>
+    </View>
+  );
+
   return (
     <>
       <Card
         aria-label={`${name} ${formatPercent(rate)} ${caption}${spokenMark}`}
         onPress={() => setIsExplaining(true)}
-        style={styles.card}
+        style={isRow ? styles.rowCard : styles.card}
       >
-        <View style={styles.value}>
-          <RateRing rate={rate} color={colors.series[RATE_COLOR_NAMES[rateName]]} />
-          <View>
-            <Figure value={formatPercentValue(rate)} unit={rate === null ? undefined : '%'} />
-            {isProvisional && (
-              <Text variant="small" weight="semibold" color="link" style={styles.mark}>
-                {t('provisional.mark')}
-              </Text>
-            )}
-          </View>
-        </View>
-        <Text variant="label">{name}</Text>
-        <Text variant="small" color="textSecondary">
-          {caption}
-        </Text>
+        {isRow ? (
+          <>
+            {ring}
+            {titles}
+            {value}
+          </>
+        ) : (
+          <>
+            <View style={styles.top}>
+              {ring}
+              {value}
+            </View>
+            {titles}
+          </>
+        )}
       </Card>
       <ExplanationSheet
         visible={isExplaining}
@@ -64,14 +84,24 @@ export function RateCard({ rateName, totals }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 14 },
-  value: {
-    minHeight: 48,
+  top: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  rowCard: {
+    flexGrow: 1,
+    minHeight: 76,
+    padding: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: spacing.sm,
-    marginBottom: 6,
+    columnGap: 10,
   },
+  rowTitles: { flex: 1, minWidth: '45%' },
+  rowValue: { alignItems: 'flex-end' },
   mark: { marginTop: -spacing.xs },
 });

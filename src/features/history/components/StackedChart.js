@@ -13,9 +13,9 @@ import { BarTarget } from './BarTarget';
 import { ChartPlot } from './ChartPlot';
 import { ChartTooltip } from './ChartTooltip';
 
-const HEIGHT = 164;
-const WIDE_HEIGHT = 200;
-const PADDING = { top: 24, right: 0, bottom: 22 };
+const HEIGHT = 168;
+const WIDE_HEIGHT = 204;
+const PADDING = { top: 24, right: 0, bottom: 26 };
 const MIN_LEFT_PADDING = 32;
 const LABEL_CHARACTER_WIDTH = 7;
 
