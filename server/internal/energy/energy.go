@@ -34,6 +34,20 @@ func (s *Sums) Add(other Sums) {
 	s.PendingExportWh += other.PendingExportWh
 }
 
+// Subtract removes other, which must be a part of s.
+func (s *Sums) Subtract(other Sums) {
+	s.ReadingCount -= other.ReadingCount
+	s.PendingCount -= other.PendingCount
+	s.DirectSelfWh -= other.DirectSelfWh
+	s.BatteryChargeWh -= other.BatteryChargeWh
+	s.BatteryDischargeWh -= other.BatteryDischargeWh
+	s.GridImportWh -= other.GridImportWh
+	s.SharedReceivedWh -= other.SharedReceivedWh
+	s.SharedGivenWh -= other.SharedGivenWh
+	s.SurplusWh -= other.SurplusWh
+	s.PendingExportWh -= other.PendingExportWh
+}
+
 // ExportWh is the energy that left the home.
 func (s *Sums) ExportWh() int64 {
 	return s.SharedGivenWh + s.SurplusWh + s.PendingExportWh

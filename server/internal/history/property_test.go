@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"voisol/internal/calendar"
+	"voisol/internal/energy"
 	"voisol/internal/history"
 	"voisol/internal/homes"
 	"voisol/internal/ingest"
@@ -172,6 +173,22 @@ func TestTotalsAreEqualAtEveryLevel(t *testing.T) {
 		expected := d.getHistory(firstDate, lastDate, "interval").Totals
 		for _, level := range allLevels[1:] {
 			assert.Equal(t, expected, d.getHistory(firstDate, lastDate, level).Totals, level)
+		}
+	})
+}
+
+func TestSumUpToAnyHourEqualsTheSumOfItsIntervals(t *testing.T) {
+	forEachDelivery(t, func(t *testing.T, d *delivery) {
+		week := d.ParsePeriod(firstDate, lastDate)
+		for end := week.Start; end.Before(week.End); end = end.Add(5 * time.Hour) {
+			var expected energy.Sums
+			addSums := func(_ int64, sums energy.Sums) { expected.Add(sums) }
+			require.NoError(t, rollup.SumByHour(d.DB.Reader, rollup.Scope{}, week.ClipEnd(end), addSums))
+
+			actual, err := rollup.Sum(d.DB.Reader, rollup.Scope{}, week.ClipEnd(end))
+
+			require.NoError(t, err)
+			require.Equal(t, expected, actual, end)
 		}
 	})
 }

@@ -81,7 +81,7 @@ func getExpectedPeriod(firstStart int64, archivedAt sql.NullInt64, now time.Time
 }
 
 func (c *Coverage) loadEarlyStarts(tx *gorm.DB) error {
-	query := tx.Raw("SELECT start FROM interval_flows WHERE home_key = ? AND start >= ?", c.HomeKey, c.Expected.End.Unix())
+	query := tx.Raw("SELECT start FROM interval_flows WHERE home_key = +? AND start >= +?", c.HomeKey, c.Expected.End.Unix())
 	var start int64
 	return scanRows(query, []any{&start}, func() {
 		c.earlyStarts = append(c.earlyStarts, calendar.FromUnix(start))

@@ -31,10 +31,18 @@ type Visitor func(start int64, sums energy.Sums)
 
 // Sum returns the total of the homes in scope over a period that starts at midnight.
 func Sum(tx *gorm.DB, scope Scope, period calendar.Period) (energy.Sums, error) {
+	// Intervals cost the most, so after noon the rest of the last day is subtracted from its rollup.
+	var excess []segment
+	lastDay := calendar.DayOf(period.End)
+	if rest := lastDay.ClipStart(period.End); !period.IsEmpty() && 2*rest.CountIntervals() < lastDay.CountIntervals() {
+		excess, period.End = []segment{{intervalTable, rest}}, lastDay.End
+	}
 	var total energy.Sums
-	err := sumSegments(tx, scope, splitByMonth(period), ungrouped, func(_ int64, sums energy.Sums) {
-		total.Add(sums)
-	})
+	err := sumSegments(tx, scope, splitByMonth(period), ungrouped, func(_ int64, sums energy.Sums) { total.Add(sums) })
+	if err != nil {
+		return energy.Sums{}, err
+	}
+	err = sumSegments(tx, scope, excess, ungrouped, func(_ int64, sums energy.Sums) { total.Subtract(sums) })
 	return total, err
 }
 
@@ -87,7 +95,7 @@ func sumSegments(tx *gorm.DB, scope Scope, segments []segment, group grouping, v
 		}
 		// CROSS JOIN makes homes the outer loop: one primary key range per home instead of a full scan.
 		statement := "SELECT " + key + ", " + sumColumns + " FROM homes CROSS JOIN " + part.table +
-			" ON home_key = homes.key AND start >= ? AND start < ? WHERE " + condition + suffix
+			" ON home_key = homes.key AND start >= +? AND start < +? WHERE " + condition + suffix
 		args := append([]any{part.period.Start.Unix(), part.period.End.Unix()}, scopeArgs...)
 		if err := scanSums(tx.Raw(statement, args...), visit); err != nil {
 			return fmt.Errorf("sum %s: %w", part.table, err)

@@ -9,7 +9,7 @@ import (
 )
 
 const (
-	refreshSuffix = " WHERE home_key = ?1 AND start >= ?2 AND start < ?3 HAVING count(*) > 0"
+	refreshSuffix = " WHERE home_key = +?1 AND start >= +?2 AND start < +?3 HAVING count(*) > 0"
 
 	refreshDayStatement = "INSERT OR REPLACE INTO " + dailyTable +
 		" SELECT ?1, ?2, " + sumColumns + " FROM " + intervalTable + refreshSuffix
@@ -24,7 +24,7 @@ const (
 	// Intervals are never deleted, so bounds only widen. Scalar min and max return NULL if either side is NULL.
 	widenBoundsStatement = `
 		INSERT INTO interval_bounds
-		SELECT ?1, ` + boundColumns + ` FROM intervals WHERE home_key = ?1 AND start >= ?2 AND start < ?3
+		SELECT ?1, ` + boundColumns + ` FROM intervals WHERE home_key = +?1 AND start >= +?2 AND start < +?3
 		ON CONFLICT DO UPDATE SET
 			first_reading_start = coalesce(
 				min(first_reading_start, excluded.first_reading_start), first_reading_start, excluded.first_reading_start),

@@ -1,5 +1,8 @@
 // Package rollup maintains the daily and monthly sums of each home, and answers
 // range queries from the coarsest table that fits each part of the range.
+//
+// Frequent statements write their parameters as +?. The unary plus hides the bound value from
+// the planner; without it, SQLite recompiles the cached statement on every execution.
 package rollup
 
 import (

@@ -12,15 +12,15 @@ func (s Scope) buildCondition() (string, []any) {
 	condition := "TRUE"
 	var args []any
 	if s.HomeKey != 0 {
-		condition += " AND homes.key = ?"
+		condition += " AND homes.key = +?"
 		args = append(args, s.HomeKey)
 	}
 	if s.GroupID != "" {
-		condition += " AND homes.group_id = ?"
+		condition += " AND homes.group_id = +?"
 		args = append(args, s.GroupID)
 	}
 	if s.HasStorage != nil {
-		condition += " AND homes.has_storage = ?"
+		condition += " AND homes.has_storage = +?"
 		args = append(args, *s.HasStorage)
 	}
 	return condition, args
