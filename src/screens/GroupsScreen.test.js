@@ -75,7 +75,7 @@ test('shows a duplicate name as a field error', async () => {
 
   await createGroup('North');
 
-  expect(screen.getByText('This is already in use.')).toBeOnTheScreen();
+  expect(screen.getByText('Another group already has this name')).toBeOnTheScreen();
 });
 
 test('renames a group', async () => {

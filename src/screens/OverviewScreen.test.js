@@ -141,7 +141,7 @@ describe('list of homes', () => {
 
   test('sorts by the key chosen in the sort sheet', async () => {
     await renderHomes();
-    await press('button', 'Sort: Alerts, ascending');
+    await press('button', 'Sort: Flagged first, ascending');
 
     await press('radio', 'Self-consumption');
 

@@ -93,6 +93,7 @@ export function useGroupNameForm(initialName, saveName) {
   return useForm({
     initialValues: { name: initialName },
     validate: ({ name }) => ({ name: validateName(name.trim()) }),
+    serverMessages: { name: { duplicate: t('form.duplicate') } },
     onSubmit: ({ name }) => saveName(name.trim()),
   });
 }

@@ -15,6 +15,7 @@ export { Columns, Divider, Row, Stack } from './layout';
 export { ListRow } from './ListRow';
 export { Logo } from './Logo';
 export { ProgressBar } from './ProgressBar';
+export { RecyclingList } from './RecyclingList';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';

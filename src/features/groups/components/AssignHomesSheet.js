@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, useRef, useState } from 'react';
@@ -13,6 +12,7 @@ import {
   CheckboxRow,
   EmptyState,
   ListSkeleton,
+  RecyclingList,
   Row,
   SearchField,
   Sheet,
@@ -98,7 +98,7 @@ function CandidateList({ groupId, assignment: { candidates, selectedIds, setSele
           style={styles.shrink}
         />
       </Row>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={homes}
         keyExtractor={(home) => home.id}
@@ -117,8 +117,6 @@ function CandidateList({ groupId, assignment: { candidates, selectedIds, setSele
             message={t('scheme:list.noMatch.search')}
           />
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />

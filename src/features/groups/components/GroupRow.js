@@ -101,10 +101,10 @@ function Summary({ cells }) {
   return (
     <Stack gap={spacing.sm}>
       <View style={styles.beforeMenu}>{cells.name}</View>
-      <Row wrap gap={spacing.sm} align="flex-start">
+      <Row gap={spacing.xs} align="flex-start">
         {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
       </Row>
-      <Row gap={spacing.lg} align="flex-end">
+      <Row gap={spacing.md} align="flex-end">
         {RATE_COLUMNS.map((column) => renderColumn(column, styles.rate))}
       </Row>
     </Stack>
@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   menu: { position: 'absolute', top: 10, right: -spacing.sm },
-  amount: { flexGrow: 1, minWidth: '30%' },
+  amount: { flex: 1 },
   rate: { flex: 1 },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import {
   Divider,
   EmptyState,
   ListSkeleton,
+  RecyclingList,
   Stack,
   usePullToRefresh,
 } from '../../../shared/ui';
@@ -21,8 +21,6 @@ import { HomeRow } from './HomeRow';
 import { useHomeColumns } from './HomeTable';
 
 const NO_HOMES = [];
-// The default would scroll to keep the first visible home in view after a sort or a search.
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 function getHomeId(home) {
   return home.id;
@@ -51,7 +49,7 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
 
   const header = (
     <Stack>
-      <Stack onLayout={(event) => setToolbarOffset(event.nativeEvent.layout.height)}>
+      <Stack onLayout={(event) => setToolbarOffset(event.nativeEvent.layout.height + spacing.sm)}>
         {children}
       </Stack>
       {hasList ? (
@@ -68,7 +66,7 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
   );
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={homes}
       keyExtractor={getHomeId}
@@ -86,8 +84,6 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={hasList ? <NoMatchingHome list={list} /> : null}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingTop: spacing.xs,
         paddingBottom: spacing.xl,

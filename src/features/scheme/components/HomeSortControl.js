@@ -21,7 +21,7 @@ export function HomeSortControl({ list }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const column = t(`sort.keys.${list.sortKey}`);
+  const column = t(`sort.keys.${list.sortKey}`, { context: list.sortOrder });
   const OrderIcon = list.sortOrder === 'ascending' ? ArrowUpIcon : ArrowDownIcon;
 
   function selectKey(key) {

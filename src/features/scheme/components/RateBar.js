@@ -10,7 +10,7 @@ export function RateBar({ rate, color, style }) {
   return (
     <Row style={style}>
       <ProgressBar value={rate} color={color} height={6} style={styles.bar} />
-      <Text weight="semibold" align="right" style={styles.value}>
+      <Text weight="semibold" style={styles.value}>
         {formatPercent(rate)}
       </Text>
     </Row>

@@ -1,8 +1,10 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { SolarPanelIcon } from 'phosphor-react-native/src/icons/SolarPanel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getAllocationState } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
 import { radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
 import {
@@ -64,7 +66,43 @@ function TotalsCard({ totals, periodState }) {
           <Amount key={total.name} total={total} size="small" style={styles.gridCell} />
         ))}
       </View>
+      <TotalsFootnote totals={totals} />
     </Card>
+  );
+}
+
+function TotalsFootnote({ totals }) {
+  const { t } = useTranslation('history');
+  const { formatNumber } = useFormat();
+  const count = totals.missingIntervalCount;
+  const isPartial = getAllocationState(totals) === 'partial';
+  const notes = [
+    isPartial && t('allocation.partial'),
+    count > 0 && t('missingCount', { count, value: formatNumber(count) }),
+  ].filter(Boolean);
+
+  if (notes.length === 0) {
+    return null;
+  }
+  return (
+    <Row gap={spacing.xs} style={styles.footnote}>
+      {isPartial ? <PartialMark aria-hidden /> : null}
+      <Text variant="small" color="textSecondary" style={styles.fill}>
+        {notes.join(' · ')}
+      </Text>
+    </Row>
+  );
+}
+
+// The current period is usually partly pending, and a badge would resize the totals at each step.
+function PartialMark(viewProps) {
+  const { t } = useTranslation('history');
+  const { colors } = useTheme();
+
+  return (
+    <View role="img" aria-label={t('allocation.partial')} {...viewProps}>
+      <ClockIcon size={14} weight="bold" color={colors.link} />
+    </View>
   );
 }
 
@@ -108,7 +146,7 @@ function Amount({ total: { name, seriesKey, wh, allocationState }, size, style }
 
   return (
     <Stack gap={2} style={style}>
-      <Row gap={6}>
+      <Row gap={6} style={styles.name}>
         <SeriesSwatch seriesKey={seriesKey} />
         <Text
           variant={size === 'small' ? 'small' : 'caption'}
@@ -118,11 +156,18 @@ function Amount({ total: { name, seriesKey, wh, allocationState }, size, style }
           {t(`totals.${name}`)}
         </Text>
       </Row>
-      <Row wrap gap={spacing.xs}>
-        {allocationState === 'pending' ? null : (
-          <Figure value={formatKWhValue(wh)} unit={wh !== undefined && 'kWh'} size={size} />
+      <Row gap={6}>
+        {allocationState === 'pending' ? (
+          <AllocationBadge state="pending" />
+        ) : (
+          <Figure
+            value={formatKWhValue(wh)}
+            unit={wh !== undefined && 'kWh'}
+            size={size}
+            style={styles.figure}
+          />
         )}
-        <AllocationBadge state={allocationState} />
+        {allocationState === 'partial' ? <PartialMark /> : null}
       </Row>
     </Stack>
   );
@@ -159,6 +204,9 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   gridCell: { width: '50%', paddingRight: spacing.xs },
+  footnote: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  name: { flexGrow: 1 },
+  figure: { flexShrink: 1 },
   tile: { flex: 1 },
   fill: { flex: 1 },
   skeletonTiles: { flexDirection: 'row' },
