@@ -89,7 +89,7 @@ func (i *installation) countIntervals(condition string, args ...any) int {
 }
 
 func (i *installation) newCommand(args ...string) *exec.Cmd {
-	command := exec.CommandContext(i.tb.Context(), os.Args[0], args...) //nolint:gosec // The test binary itself.
+	command := exec.CommandContext(i.tb.Context(), os.Args[0], args...)
 	command.Env = []string{
 		runMainVariable + "=1",
 		"GORACE=atexit_sleep_ms=0",

@@ -53,6 +53,7 @@ var schema = spreadsheet.Schema{
 		columnStorage: storageNames,
 	},
 	Required: [][]string{{columnLabel}, {columnMeterID}, {columnPeak}},
+	Units:    slices.Concat(peakUnits, batteryUnits),
 }
 
 // appendUnits returns headers such as "puissance kWc" and "puissance en kWc".

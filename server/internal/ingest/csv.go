@@ -13,7 +13,11 @@ import (
 	"voisol/internal/spreadsheet"
 )
 
-const maxFileRejections = 100
+const (
+	maxFileRejections = 100
+	energyUnit        = "Wh"
+	socUnit           = "%"
+)
 
 // fileFormat lists the columns of one kind of record.
 type fileFormat struct {
@@ -40,7 +44,7 @@ var fileFormats = map[Kind]fileFormat{
 }
 
 func (f fileFormat) buildSchema() spreadsheet.Schema {
-	schema := spreadsheet.Schema{Columns: map[string][]string{}}
+	schema := spreadsheet.Schema{Columns: map[string][]string{}, Units: []string{energyUnit, socUnit}}
 	for _, field := range append([]Field{FieldMeterID, FieldHomeID, FieldStart}, f.numbers...) {
 		schema.Columns[field.String()] = nil
 	}
@@ -166,9 +170,9 @@ func (s *fileSource) Read(record *Record) error {
 }
 
 func convertNumber(field Field, cell string) (string, error) {
-	parse, unit := spreadsheet.ParseNumber, "Wh"
+	parse, unit := spreadsheet.ParseNumber, energyUnit
 	if field == FieldSocPct {
-		parse, unit = spreadsheet.ParseSmallNumber, "%"
+		parse, unit = spreadsheet.ParseSmallNumber, socUnit
 	}
 	number, err := parse(cell, unit)
 	return strconv.FormatFloat(number, 'f', -1, 64), err

@@ -28,8 +28,8 @@ func DefaultLimits() Limits {
 		MaxMessageBytes:       4096,
 		AuthenticationTimeout: 5 * time.Second,
 		WriteTimeout:          5 * time.Second,
-		PongTimeout:           75 * time.Second,
-		CheckInterval:         30 * time.Second,
+		PongTimeout:           45 * time.Second,
+		CheckInterval:         10 * time.Second,
 	}
 }
 

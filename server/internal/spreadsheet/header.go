@@ -18,6 +18,8 @@ type Schema struct {
 	Columns map[string][]string
 	// Required lists sets of column names. The header must hold at least one name of each set.
 	Required [][]string
+	// Units lists the columns' units. A row that names any other unit is not skipped.
+	Units []string
 }
 
 type spelling struct {

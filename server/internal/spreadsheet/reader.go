@@ -34,11 +34,12 @@ func newFileError(field, fieldCode, format string, args ...any) *apperror.Error 
 	return apperror.New(apperror.InvalidFile, format, args...).WithField(field, fieldCode)
 }
 
-// Reader streams the data rows of a table. It finds the separator and the header, and skips title
-// rows, empty rows and repeated headers.
+// Reader streams the data rows of a table. It finds the separator and the header, and skips the
+// rows that hold a title, units, totals, the header again or nothing.
 type Reader struct {
 	parser *csv.Reader
 	limit  *rowLimitReader
+	schema Schema
 	header header
 }
 
@@ -68,7 +69,7 @@ func NewReader(text io.Reader, schema Schema) (*Reader, error) {
 	}
 
 	limit := &rowLimitReader{source: buffered}
-	return &Reader{parser: newParser(limit, found.separator), limit: limit, header: found}, nil
+	return &Reader{parser: newParser(limit, found.separator), limit: limit, schema: schema, header: found}, nil
 }
 
 func newParser(text io.Reader, separator rune) *csv.Reader {
@@ -112,8 +113,8 @@ func (r *Reader) Read() (Row, error) {
 		for index, cell := range cells {
 			cells[index] = trimCell(cell)
 		}
-		if hasValue(cells) && !r.repeatsHeader(cells) {
-			return Row{Line: line, cells: cells, header: &r.header}, nil
+		if row := (Row{Line: line, cells: cells, header: &r.header}); !row.isAnnotation(r.schema) {
+			return row, nil
 		}
 	}
 }
@@ -122,12 +123,6 @@ func (r *Reader) Read() (Row, error) {
 func (r *Reader) containsRow(cell string) bool {
 	_, nextLines, isMultiline := strings.Cut(cell, "\n")
 	return isMultiline && strings.Count(nextLines, string(r.header.separator)) >= max(len(r.header.cells)-1, 1)
-}
-
-func (r *Reader) repeatsHeader(cells []string) bool {
-	return slices.EqualFunc(cells, r.header.cells, func(cell, headerCell string) bool {
-		return cell == trimCell(headerCell)
-	})
 }
 
 // GetCell returns the trimmed text of the column name, or "" when the row has no such cell.

@@ -15,6 +15,7 @@ import (
 var schema = spreadsheet.Schema{
 	Columns:  map[string][]string{"meterId": nil, "label": {"libellé"}},
 	Required: [][]string{{"meterId"}, {"label"}},
+	Units:    []string{"Wh"},
 }
 
 type tableRow struct {
@@ -64,6 +65,7 @@ func TestReadsEachFormOfTheSameTable(t *testing.T) {
 		"two spellings":          "meterId,libellé,label\n007,x,Allée 1\n",
 		"spaces around cells":    "meterId, label\n 007 , \"Allée 1\"\n",
 		"trailing empty rows":    "meterId;label\n007;Allée 1\n;\n\n \n",
+		"total row":              "meterId;label;energy\n007;Allée 1;5\nTOTAL :;;5\n",
 		"repeated header":        "meterId;label\n007;Allée 1\nmeterId;label\n",
 		"MS-DOS end of file":     "meterId;label\r\n007;Allée 1\r\n\x1a",
 		"line break in any cell": "meterId;label;note\n007;Allée 1;\"one\ntwo\"\n",
@@ -82,6 +84,27 @@ func TestCountsTitleAndEmptyRowsInLineNumbers(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []tableRow{{5, "007", "A"}}, rows)
+}
+
+func TestSkipsRowOfExpectedUnits(t *testing.T) {
+	rows, err := readTable("meterId;label;energy\n;-;(Wh)\n")
+
+	require.NoError(t, err)
+	assert.Empty(t, rows)
+}
+
+func TestKeepsRowThatNamesAnotherUnit(t *testing.T) {
+	rows, err := readTable("meterId;label;energy\n;;kWh\n")
+
+	require.NoError(t, err)
+	assert.Equal(t, []tableRow{{2, "", ""}}, rows)
+}
+
+func TestKeepsCompleteRowLabelledTotal(t *testing.T) {
+	rows, err := readTable("label;meterId\nTotal;007\n")
+
+	require.NoError(t, err)
+	assert.Equal(t, []tableRow{{2, "007", "Total"}}, rows)
 }
 
 func TestKeepsEmptyCellBetweenTabs(t *testing.T) {

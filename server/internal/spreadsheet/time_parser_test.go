@@ -34,6 +34,7 @@ func TestReadsEachSpellingOfTheSameInstant(t *testing.T) {
 		"2026-06-16 13:15:00+02", "2026-06-16 07:45-03:30", "2026-06-16 11:15:00 UTC",
 		"2026-06-16 13:15", "2026/06/16 13:15:00", "16/06/2026 13:15", "16/6/26 13:15",
 		"16.06.2026 13:15", "16-06-2026 13h15", "16/06/2026 à 13 h 15", "16/06/2026 1:15 PM",
+		"16 Jun 2026 13:15", "16 juin 2026 13:15", "16-JUN-2026 13:15:00",
 	} {
 		assert.Equal(t, []string{"2026-06-16 11:15:00"}, parseColumn(time.DateTime, cell), cell)
 	}
@@ -47,7 +48,8 @@ func TestNamesWhyATimeIsRefused(t *testing.T) {
 	for cell, expected := range map[string]error{
 		"":                    spreadsheet.ErrEmpty,
 		"16/06/2026":          spreadsheet.ErrNotTime,
-		"46189,55":            spreadsheet.ErrNotTime,
+		"16 jui 2026 13:15":   spreadsheet.ErrNotTime,
+		"46189,55":            spreadsheet.ErrDateSerial,
 		"31/06/2026 13:15":    spreadsheet.ErrNotTime,
 		"16/06/2026 24:00":    spreadsheet.ErrNotTime,
 		"16/06/2026 13:75":    spreadsheet.ErrNotTime,

@@ -2,7 +2,9 @@ package spreadsheet
 
 import (
 	"errors"
+	"fmt"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 	"time"
@@ -13,6 +15,7 @@ var (
 	ErrNotTime        = errors.New("is not a date and time such as 2026-06-16T13:15:00+02:00 or 16/06/2026 13:15")
 	ErrMonthFirst     = errors.New("appears to put the month before the day: write dates as 16/06/2026 or 2026-06-16")
 	ErrAmbiguousDate  = errors.New("is ambiguous: the day and the month can be swapped; write dates as 2026-06-16")
+	ErrDateSerial     = errors.New("is a spreadsheet's date serial number: format the column as a date and time, and save again")
 	ErrSkippedTime    = errors.New("does not exist in local time: the clocks go forward over it")
 	ErrRepeatedThrice = errors.New("is in the hour that the clocks repeat, and has already occurred twice: add its UTC offset")
 )
@@ -20,6 +23,15 @@ var (
 var timestampPattern = regexp.MustCompile(`^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})` +
 	`(?:T|,?\pZ+(?:à\pZ)?)(\d{1,2})\pZ?[:hH]\pZ?(\d\d)(?::(\d\d)(?:[.,]0+)?)?` +
 	`\pZ?([AaPp][Mm])?\pZ?(?:(Z|UTC|GMT)?(?:([+-]\d\d):?(\d\d)?)?)$`)
+
+var (
+	serialPattern     = regexp.MustCompile(`^\d{5}([.,]\d+)?$`)
+	namedMonthPattern = regexp.MustCompile(`^(\d{1,2})[ -](\pL+)\.?[ -](\d{4})(.*)$`)
+
+	monthNames = strings.Fields(`
+		january february march april may june july august september october november december
+		janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre`)
+)
 
 // timestamp is a date and time as written, before a time zone applies.
 type timestamp struct {
@@ -42,6 +54,12 @@ func parseTimestamp(cell string) (timestamp, error) {
 		return timestamp{}, ErrEmpty
 	}
 	match := timestampPattern.FindStringSubmatch(cell)
+	if match == nil {
+		match = timestampPattern.FindStringSubmatch(rewriteNamedMonth(cell))
+	}
+	if match == nil && serialPattern.MatchString(cell) {
+		return timestamp{}, ErrDateSerial
+	}
 	if match == nil {
 		return timestamp{}, ErrNotTime
 	}
@@ -77,6 +95,21 @@ func parseTimestamp(cell string) (timestamp, error) {
 	parsed.hasOffset = match[8] != "" || match[9] != ""
 	parsed.offset = parseOffset(match[9], match[10])
 	return parsed, nil
+}
+
+// rewriteNamedMonth turns "16 juin 2026 13:15" into "2026-6-16 13:15", and returns "" for other text.
+func rewriteNamedMonth(cell string) string {
+	match := namedMonthPattern.FindStringSubmatch(cell)
+	if match == nil {
+		return ""
+	}
+	prefix := foldSpelling(match[2])
+	index := slices.IndexFunc(monthNames, func(name string) bool { return strings.HasPrefix(name, prefix) })
+	// "jui" starts both juin and juillet.
+	if index < 0 || len(prefix) < 3 || prefix == "jui" {
+		return ""
+	}
+	return fmt.Sprintf("%s-%d-%s%s", match[3], index%12+1, match[1], match[4])
 }
 
 func parseOffset(signedHours, minutes string) time.Duration {
