@@ -4,8 +4,8 @@ package mail
 import (
 	"context"
 	"crypto/tls"
+	"crypto/x509"
 	"fmt"
-	"net"
 	"net/url"
 	"time"
 
@@ -16,7 +16,7 @@ import (
 	"voisol/internal/openapi"
 )
 
-// deliveryTimeout is below the app's 15 s request timeout, so staff always get the reason.
+// deliveryTimeout is below the app's 15 s request timeout, so staff learn that the relay is unresponsive.
 const deliveryTimeout = 10 * time.Second
 
 // Mailer sends each message over its own SMTP connection.
@@ -24,6 +24,8 @@ type Mailer struct {
 	smtp      config.SMTP
 	publicURL string
 	timeout   time.Duration
+	// rootCAs is nil for the system's certificate authorities.
+	rootCAs *x509.CertPool
 }
 
 // NewMailer returns a mailer whose links start with publicURL.
@@ -66,18 +68,7 @@ func (m *Mailer) send(ctx context.Context, recipient string, content letter) err
 }
 
 func (m *Mailer) deliver(ctx context.Context, message *gomail.Msg) error {
-	ctx, cancel := context.WithTimeout(ctx, m.timeout)
-	defer cancel()
-
-	// go-mail applies ctx to dialling only; closing the connection bounds the whole exchange.
-	dial := func(dialContext context.Context, network, address string) (net.Conn, error) {
-		connection, err := m.dial(dialContext, network, address)
-		if err == nil {
-			context.AfterFunc(ctx, func() { _ = connection.Close() })
-		}
-		return connection, err
-	}
-	client, err := gomail.NewClient(m.smtp.Host, append(m.buildOptions(), gomail.WithDialContextFunc(dial))...)
+	client, err := gomail.NewClient(m.smtp.Host, m.buildOptions()...)
 	if err != nil {
 		return err
 	}
@@ -88,15 +79,12 @@ func (m *Mailer) deliver(ctx context.Context, message *gomail.Msg) error {
 	return err
 }
 
-func (m *Mailer) dial(ctx context.Context, network, address string) (net.Conn, error) {
-	if m.smtp.TLS == config.SMTPImplicitTLS {
-		return new(tls.Dialer).DialContext(ctx, network, address)
-	}
-	return new(net.Dialer).DialContext(ctx, network, address)
-}
-
 func (m *Mailer) buildOptions() []gomail.Option {
-	options := []gomail.Option{gomail.WithPort(int(m.smtp.Port))}
+	options := []gomail.Option{
+		gomail.WithPort(int(m.smtp.Port)),
+		gomail.WithTimeout(m.timeout),
+		gomail.WithTLSConfig(&tls.Config{ServerName: m.smtp.Host, RootCAs: m.rootCAs, MinVersion: tls.VersionTLS12}),
+	}
 	authentication := gomail.SMTPAuthAutoDiscover
 	switch m.smtp.TLS {
 	case config.SMTPImplicitTLS:

@@ -77,6 +77,28 @@ func TestBothLanguagesFillTheSameFields(t *testing.T) {
 	}
 }
 
+func TestTLSModesAuthenticateAndDeliver(t *testing.T) {
+	for _, mode := range []string{config.SMTPStartTLS, config.SMTPImplicitTLS} {
+		server, rootCAs := mailtest.StartWithTLS(t, mode)
+		smtp := server.Config
+		smtp.Username, smtp.Password = "voisol", "secret"
+		mailer := NewMailer(smtp, publicURL)
+		mailer.rootCAs = rootCAs
+
+		require.NoError(t, sendReset(t, mailer), mode)
+
+		assert.Equal(t, "voisol:secret", server.GetLastMessage(t).Login, mode)
+	}
+}
+
+func TestTLSModesRefuseAnUntrustedCertificate(t *testing.T) {
+	for _, mode := range []string{config.SMTPStartTLS, config.SMTPImplicitTLS} {
+		server, _ := mailtest.StartWithTLS(t, mode)
+
+		assert.ErrorContains(t, sendReset(t, NewMailer(server.Config, publicURL)), "failed to verify certificate", mode)
+	}
+}
+
 func TestTLSModesNeverFallBackToPlainText(t *testing.T) {
 	for _, mode := range []string{config.SMTPStartTLS, config.SMTPImplicitTLS} {
 		server := mailtest.Start(t)

@@ -60,7 +60,7 @@ var resetWordings = map[openapi.Locale]wording{
 		Title:   "Mot de passe oublié\u00a0?",
 		Introduction: "Nous avons reçu une demande de réinitialisation du mot de passe de votre compte Voisol. " +
 			"En choisir un nouveau vous déconnecte de tous vos appareils.",
-		Action:   "Choisir un nouveau mot de passe",
+		Action:   "Changer mon mot de passe",
 		Validity: "Ce lien ne sert qu’une fois et expire dans 1\u00a0heure.",
 		LinkHint: frenchLinkHint,
 		Footer:   "Si vous n’avez rien demandé, vous pouvez ignorer ce message. Votre mot de passe reste le même.",

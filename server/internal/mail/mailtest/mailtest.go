@@ -2,8 +2,12 @@
 package mailtest
 
 import (
+	"crypto/tls"
+	"crypto/x509"
 	"io"
+	"log"
 	"net"
+	"net/http/httptest"
 	"net/netip"
 	"regexp"
 	"slices"
@@ -11,6 +15,7 @@ import (
 	"sync/atomic"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/jhillyerd/enmime/v2"
 	"github.com/stretchr/testify/require"
@@ -22,6 +27,8 @@ var tokenPattern = regexp.MustCompile(`\?token=(\w+)`)
 
 // Message is a delivered mail, decoded.
 type Message struct {
+	// Login is the "username:password" of the SMTP session, if it authenticated.
+	Login     string
 	Recipient string
 	Subject   string
 	Text      string
@@ -39,17 +46,44 @@ type Server struct {
 	messages []Message
 }
 
-// Start listens on a free port until the test ends.
+// Start listens on a free port, without TLS, until the test ends.
 func Start(tb testing.TB) *Server {
 	tb.Helper()
 	listener, smtpConfig := Listen(tb)
 	server := &Server{Config: smtpConfig}
+	server.serve(tb, listener, nil)
+	return server
+}
+
+// StartWithTLS is Start for a TLS mode of config.SMTP. It also returns the certificate to trust.
+func StartWithTLS(tb testing.TB, mode string) (*Server, *x509.CertPool) {
+	tb.Helper()
+	// httptest has a certificate for 127.0.0.1.
+	certificateSource := httptest.NewTLSServer(nil)
+	certificateSource.Close()
+	tlsConfig := &tls.Config{Certificates: certificateSource.TLS.Certificates, MinVersion: tls.VersionTLS12}
+	rootCAs := x509.NewCertPool()
+	rootCAs.AddCert(certificateSource.Certificate())
+
+	listener, smtpConfig := Listen(tb)
+	smtpConfig.TLS = mode
+	if mode == config.SMTPImplicitTLS {
+		listener = tls.NewListener(listener, tlsConfig)
+	}
+	server := &Server{Config: smtpConfig}
+	server.serve(tb, listener, tlsConfig)
+	return server, rootCAs
+}
+
+func (s *Server) serve(tb testing.TB, listener net.Listener, tlsConfig *tls.Config) {
+	tb.Helper()
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
+		return &session{server: s}, nil
 	}))
+	smtpServer.TLSConfig = tlsConfig
+	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
 	go func() { _ = smtpServer.Serve(listener) }()
 	tb.Cleanup(func() { _ = smtpServer.Close() })
-	return server
 }
 
 // Listen opens a free port that answers nothing, and returns the configuration that points at it.
@@ -91,12 +125,22 @@ func (s *Server) GetLastToken(tb testing.TB) string {
 
 type session struct {
 	server    *Server
+	login     string
 	recipient string
 }
 
 func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
 func (s *session) Reset()                               {}
 func (s *session) Logout() error                        { return nil }
+
+func (s *session) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *session) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		s.login = username + ":" + password
+		return nil
+	}), nil
+}
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if s.server.IsRefusing.Load() {
@@ -114,6 +158,7 @@ func (s *session) Data(reader io.Reader) error {
 	s.server.mutex.Lock()
 	defer s.server.mutex.Unlock()
 	s.server.messages = append(s.server.messages, Message{
+		Login:     s.login,
 		Recipient: s.recipient,
 		Subject:   envelope.GetHeader("Subject"),
 		Text:      envelope.Text,

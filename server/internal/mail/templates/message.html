@@ -12,7 +12,7 @@
       <td align="center" style="padding:24px 12px;font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif">
         <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:520px;table-layout:fixed">
           <tr>
-            <td style="padding:24px;border-radius:16px 16px 0 0;background-color:#075985;background-image:linear-gradient(135deg,#075985,#0284c7 70%,#38bdf8)">
+            <td style="padding:24px;border-radius:16px 16px 0 0;background-color:#075985;background-image:linear-gradient(135deg,#075985,#0284c7)">
               <span style="display:inline-block;width:26px;height:26px;margin-right:8px;border-radius:13px;background:#fde047;vertical-align:middle"></span>
               <span style="color:#ffffff;font-size:24px;font-weight:800;vertical-align:middle">Voisol</span>
             </td>
@@ -34,7 +34,7 @@
                   </td>
                 </tr>
               </table>
-              <p style="margin:0 0 24px;color:#64748b;font-size:13px;text-align:center">{{.Wording.Validity}}</p>
+              <p style="margin:0 0 24px;color:#64748b;font-size:13px;line-height:20px;text-align:center">{{.Wording.Validity}}</p>
               <p style="margin:0;padding-top:16px;border-top:1px solid #e2e8f0;color:#64748b;font-size:13px;line-height:20px">
                 {{.Wording.LinkHint}}<br>
                 <a href="{{.Link}}" style="color:#0369a1;word-break:break-all">{{.Link}}</a>
