@@ -9,7 +9,6 @@ import (
 const (
 	maxPeriodYears = 3
 	hoursPerDay    = 24
-	monthsPerYear  = 12
 )
 
 // Period is the half-open range [Start, End), in local time. It is empty unless Start is before End.
@@ -111,12 +110,15 @@ func (p Period) LastDay() time.Time {
 	return p.End.AddDate(0, 0, -1)
 }
 
-// Previous returns the period that ends where this one starts: as many calendar months
-// when this one consists of whole months, otherwise as many days.
+// Previous returns the calendar month or year before this one when the period is one,
+// and otherwise as many days just before it.
 func (p Period) Previous() Period {
-	if p.Start.Day() == 1 && p.End.Day() == 1 {
-		monthCount := (p.End.Year()-p.Start.Year())*monthsPerYear + int(p.End.Month()-p.Start.Month())
-		return Period{Start: p.Start.AddDate(0, -monthCount, 0), End: p.Start}
+	switch {
+	case p.Start.Day() == 1 && p.End.Equal(p.Start.AddDate(0, 1, 0)):
+		return Period{Start: p.Start.AddDate(0, -1, 0), End: p.Start}
+	case p.Start.YearDay() == 1 && p.End.Equal(p.Start.AddDate(1, 0, 0)):
+		return Period{Start: p.Start.AddDate(-1, 0, 0), End: p.Start}
+	default:
+		return DaysBefore(p.Start, p.CountDays())
 	}
-	return DaysBefore(p.Start, p.CountDays())
 }

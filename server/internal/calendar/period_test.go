@@ -57,6 +57,7 @@ func TestPreviousPeriod(t *testing.T) {
 		"week with the autumn change": {"2026-10-19", "2026-10-25", "2026-10-12", "2026-10-18"},
 		"month after a shorter month": {"2026-03-01", "2026-03-31", "2026-02-01", "2026-02-28"},
 		"year after a leap year":      {"2025-01-01", "2025-12-31", "2024-01-01", "2024-12-31"},
+		"two whole months":            {"2026-02-01", "2026-03-31", "2025-12-04", "2026-01-31"},
 		"part of a month":             {"2026-03-01", "2026-03-10", "2026-02-19", "2026-02-28"},
 	}
 	for name, test := range tests {
@@ -69,5 +70,12 @@ func TestPreviousPeriod(t *testing.T) {
 			assert.Equal(t, test.expectedFrom, FormatDate(previous.Start))
 			assert.Equal(t, test.expectedTo, FormatDate(previous.LastDay()))
 		})
+	}
+}
+
+// Splitting a period into days would not terminate on a midnight that a historic clock change skipped.
+func TestEveryDayOfTheZoneHistoryEndsAtTheNextMidnight(t *testing.T) {
+	for date := time.Date(1880, time.January, 1, 12, 0, 0, 0, time.UTC); date.Year() < 2040; date = date.AddDate(0, 0, 1) {
+		require.Equal(t, date.AddDate(0, 0, 1).Format(time.DateOnly), FormatDate(DayOf(date).End))
 	}
 }
