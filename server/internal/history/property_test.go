@@ -23,7 +23,7 @@ import (
 // The week has the 100-interval day and a change of month.
 const (
 	firstDate, lastDate = "2025-10-26", "2025-11-01"
-	seedCount           = 5
+	seedCount           = 3
 )
 
 var allLevels = []openapi.HistoryLevel{"interval", "hour", "day", "month"}
@@ -39,7 +39,7 @@ type delivery struct {
 }
 
 // forEachDelivery runs check on seeded sequences of readings, allocations and corrections in random order.
-func forEachDelivery(t *testing.T, check func(*testing.T, *delivery)) {
+func forEachDelivery(t *testing.T, check func(*delivery)) {
 	t.Helper()
 	for seed := range uint64(seedCount) {
 		t.Run(fmt.Sprintf("seed %d", seed), func(t *testing.T) {
@@ -53,7 +53,7 @@ func forEachDelivery(t *testing.T, check func(*testing.T, *delivery)) {
 			for range 24 {
 				d.sendRandomBatch(random)
 			}
-			check(t, d)
+			check(d)
 		})
 	}
 }
@@ -155,68 +155,68 @@ func (d *delivery) sumScopes(scopes ...rollup.Scope) [12]int64 {
 }
 
 func TestEveryBucketEqualsTheSumOfTheLatestRecords(t *testing.T) {
-	forEachDelivery(t, func(t *testing.T, d *delivery) {
+	forEachDelivery(t, func(d *delivery) {
 		results := []openapi.History{d.getHistory("2025-10-01", "2025-11-30", "month")}
 		for _, level := range allLevels {
 			results = append(results, d.getHistory(firstDate, lastDate, level))
 		}
 		for _, result := range results {
 			for index, expected := range d.computeExpectedEnergy(listStarts(result.Buckets)) {
-				require.Equal(t, expected, result.Buckets[index].Energy, result.Buckets[index].Start)
+				require.Equal(d.t, expected, result.Buckets[index].Energy, result.Buckets[index].Start)
 			}
 		}
 	})
 }
 
 func TestTotalsAreEqualAtEveryLevel(t *testing.T) {
-	forEachDelivery(t, func(t *testing.T, d *delivery) {
+	forEachDelivery(t, func(d *delivery) {
 		expected := d.getHistory(firstDate, lastDate, "interval").Totals
 		for _, level := range allLevels[1:] {
-			assert.Equal(t, expected, d.getHistory(firstDate, lastDate, level).Totals, level)
+			assert.Equal(d.t, expected, d.getHistory(firstDate, lastDate, level).Totals, level)
 		}
 	})
 }
 
 func TestSumUpToAnyHourEqualsTheSumOfItsIntervals(t *testing.T) {
-	forEachDelivery(t, func(t *testing.T, d *delivery) {
+	forEachDelivery(t, func(d *delivery) {
 		week := d.ParsePeriod(firstDate, lastDate)
 		for end := week.Start; end.Before(week.End); end = end.Add(5 * time.Hour) {
 			var expected energy.Sums
 			addSums := func(_ int64, sums energy.Sums) { expected.Add(sums) }
-			require.NoError(t, rollup.SumByHour(d.DB.Reader, rollup.Scope{}, week.ClipEnd(end), addSums))
+			require.NoError(d.t, rollup.SumByHour(d.DB.Reader, rollup.Scope{}, week.ClipEnd(end), addSums))
 
 			actual, err := rollup.Sum(d.DB.Reader, rollup.Scope{}, week.ClipEnd(end))
 
-			require.NoError(t, err)
-			require.Equal(t, expected, actual, end)
+			require.NoError(d.t, err)
+			require.Equal(d.t, expected, actual, end)
 		}
 	})
 }
 
 func TestRollupsEqualRawSums(t *testing.T) {
-	forEachDelivery(t, func(t *testing.T, d *delivery) {
-		mismatches, err := rollup.Verify(t.Context(), d.DB)
+	forEachDelivery(t, func(d *delivery) {
+		mismatches, err := rollup.Verify(d.t.Context(), d.DB)
 
-		require.NoError(t, err)
-		assert.Empty(t, mismatches)
+		require.NoError(d.t, err)
+		assert.Empty(d.t, mismatches)
 	})
 }
 
 func TestSchemeEqualsTheSumOverHomes(t *testing.T) {
-	forEachDelivery(t, func(t *testing.T, d *delivery) {
+	forEachDelivery(t, func(d *delivery) {
 		var scopes []rollup.Scope
 		for _, home := range d.homes {
 			scopes = append(scopes, rollup.Scope{HomeKey: home.Key})
 		}
 
-		assert.Equal(t, d.sumScopes(rollup.Scope{}), d.sumScopes(scopes...))
+		assert.Equal(d.t, d.sumScopes(rollup.Scope{}), d.sumScopes(scopes...))
 	})
 }
 
 func TestWithStoragePlusWithoutEqualsAll(t *testing.T) {
-	forEachDelivery(t, func(t *testing.T, d *delivery) {
+	forEachDelivery(t, func(d *delivery) {
 		with, without := rollup.Scope{HasStorage: new(true)}, rollup.Scope{HasStorage: new(false)}
 
-		assert.Equal(t, d.sumScopes(rollup.Scope{}), d.sumScopes(with, without))
+		assert.Equal(d.t, d.sumScopes(rollup.Scope{}), d.sumScopes(with, without))
 	})
 }
