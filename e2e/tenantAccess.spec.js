@@ -7,10 +7,22 @@ import {
   PASSWORD,
   signIn,
   TENANT_EMAIL,
-  test,
+  test as baseTest,
 } from './support/fixtures.js';
 
 const NEXT_TENANT_EMAIL = 'next-tenant@example.org';
+
+/** `openPage` opens a page with its own storage, as a second device would. */
+const test = baseTest.extend({
+  openPage: async ({ browser }, provide) => {
+    const pages = [];
+    await provide(async () => {
+      pages.push(await browser.newPage());
+      return pages.at(-1);
+    });
+    await Promise.all(pages.map((page) => page.close()));
+  },
+});
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -28,28 +40,25 @@ async function inviteFirstTenant(page, home, email = TENANT_EMAIL) {
   await sendInvitation(page, email, /since the readings began/);
 }
 
-/** Opens `link` on a device that has no session, and sets the password. */
-async function acceptInvitation(browser, link) {
-  const page = await browser.newPage();
+async function acceptInvitation(page, link) {
   await page.goto(link);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
   await getButton(page, 'Set my password').click();
   await expect(page).toHaveURL(/\/app\/now$/);
-  return page;
 }
 
 test('acceptance check 2: an invited tenant lands on Home Now for that home only', async ({
   page,
-  browser,
+  openPage,
   backend,
 }) => {
   const home = await backend.createHome();
   const otherHome = await backend.createHome({ label: '2 rue du Port', meterId: 'METER-2' });
   await inviteFirstTenant(page, home);
   const { link } = await backend.smtp.takeMail(TENANT_EMAIL);
-  await acceptInvitation(browser, link);
+  await acceptInvitation(await openPage(), link);
 
-  const tenantPage = await browser.newPage();
+  const tenantPage = await openPage();
   await signIn(tenantPage, TENANT_EMAIL, `homes/${otherHome.id}`);
 
   await expect(tenantPage).toHaveURL(/\/app\/now$/);
@@ -84,10 +93,10 @@ test('a label with markup stays text in the invitation mail', async ({ page, bac
   await expect(page.locator('body')).toContainText("<b>O'Neil</b>");
 });
 
-test('revoking unlinks a tenant whose app is open', async ({ page, browser, backend }) => {
+test('revoking unlinks a tenant whose app is open', async ({ page, openPage, backend }) => {
   const home = await backend.createHome();
   await backend.createTenant(home);
-  const tenantPage = await browser.newPage();
+  const tenantPage = await openPage();
   await signIn(tenantPage, TENANT_EMAIL);
   await expect(tenantPage.getByRole('heading', { name: '12 rue des Lilas' })).toBeVisible();
   await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
@@ -98,7 +107,11 @@ test('revoking unlinks a tenant whose app is open', async ({ page, browser, back
   await expect(tenantPage.getByText(/^Your home is not linked yet/)).toBeVisible();
 });
 
-test('the next tenant sees no reading of the former tenant', async ({ page, browser, backend }) => {
+test('the next tenant sees no reading of the former tenant', async ({
+  page,
+  openPage,
+  backend,
+}) => {
   const home = await backend.createHome();
   const date = addDays(getParisDate(Date.now()), -3);
   await backend.ingest('readings', home, [
@@ -110,7 +123,8 @@ test('the next tenant sees no reading of the former tenant', async ({ page, brow
   await getButton(page, 'Revoke and continue').click();
   await sendInvitation(page, NEXT_TENANT_EMAIL, /Moved in on/);
   const { link } = await backend.smtp.takeMail(NEXT_TENANT_EMAIL);
-  const tenantPage = await acceptInvitation(browser, link);
+  const tenantPage = await openPage();
+  await acceptInvitation(tenantPage, link);
 
   const response = tenantPage.waitForResponse(new RegExp(`/history\\?from=${date}`));
   await tenantPage.goto(`history?period=day&from=${date}&to=${date}`);

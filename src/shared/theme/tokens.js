@@ -50,6 +50,7 @@ export const typography = {
 const commonColors = {
   button: '#0369a1',
   onButton: '#ffffff',
+  switchOff: '#8391a7',
   dangerButton: '#b91c1c',
   onInverse: '#f8fafc',
   inverseLink: '#7dd3fc',

@@ -61,7 +61,7 @@ function SidebarItem({ label, icon: Icon, isActive, onPress }) {
       style={[styles.item, isActive && styles.activeItem]}
     >
       <Icon size={20} weight="duotone" color={color} />
-      <Text weight="semibold" color={color} style={styles.spacer}>
+      <Text weight="semibold" color={color} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -79,6 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   brand: { marginBottom: 20, paddingHorizontal: spacing.md },
   spacer: { flex: 1 },
+  label: { flexShrink: 1 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -122,7 +122,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     width: 48,
     padding: 3,
     borderRadius: radius.pill,
-    backgroundColor: colors.borderStrong,
+    backgroundColor: colors.switchOff,
   },
   switchTrackOn: { alignItems: 'flex-end', backgroundColor: colors.button },
   switchThumb: {

@@ -1,40 +1,45 @@
-import { BatteryMediumIcon } from 'phosphor-react-native/src/icons/BatteryMedium';
-import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { GaugeIcon } from 'phosphor-react-native/src/icons/Gauge';
-import { SolarPanelIcon } from 'phosphor-react-native/src/icons/SolarPanel';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
+import { spacing, useIsWide } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
-import { ListCard, ListRow } from '../../../shared/ui';
+import { Card, Text } from '../../../shared/ui';
 import { useHomeFormat } from '../homeSummary';
 
 export function HomeDetailsCard({ home, style }) {
   const { t } = useTranslation('homes');
   const { formatAge } = useFormat();
   const { formatPeakPower, formatStorage } = useHomeFormat();
+  const isWide = useIsWide();
   const now = useNow();
 
+  const details = {
+    meterId: home.meterId,
+    groupName: home.groupName ?? t('noGroup'),
+    lastReadingAt: home.lastReadingAt ? formatAge(home.lastReadingAt, now) : t('noReading'),
+    peakKWp: formatPeakPower(home.peakKWp),
+    storage: formatStorage(home),
+  };
+
   return (
-    <ListCard style={style}>
-      <ListRow icon={GaugeIcon} title={t('fields.meterId')} value={home.meterId} />
-      <ListRow
-        icon={UsersThreeIcon}
-        title={t('fields.groupName')}
-        value={home.groupName ?? t('noGroup')}
-      />
-      <ListRow
-        icon={SolarPanelIcon}
-        title={t('fields.peakKWp')}
-        value={formatPeakPower(home.peakKWp)}
-      />
-      <ListRow icon={BatteryMediumIcon} title={t('fields.storage')} value={formatStorage(home)} />
-      <ListRow
-        icon={ClockIcon}
-        title={t('fields.lastReadingAt')}
-        value={home.lastReadingAt ? formatAge(home.lastReadingAt, now) : t('noReading')}
-      />
-    </ListCard>
+    <Card style={[styles.card, isWide && styles.wideCard, style]}>
+      {Object.entries(details).map(([name, value]) => (
+        <View key={name} style={styles.detail}>
+          <Text variant="caption" color="textSecondary">
+            {t(`fields.${name}`)}
+          </Text>
+          <Text selectable weight="semibold">
+            {value}
+          </Text>
+        </View>
+      ))}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-around', gap: spacing.md },
+  wideCard: { flexGrow: 1 },
+  detail: { minWidth: 150, maxWidth: '100%' },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, radius, spacing } from '../../../shared/theme';
+import { createStyles, radius, spacing, useIsWide } from '../../../shared/theme';
 import { Card, Text, TextField } from '../../../shared/ui';
 
 export function PasteInput({ text, errorMessage, onChangeText }) {
@@ -10,13 +10,7 @@ export function PasteInput({ text, errorMessage, onChangeText }) {
 
   return (
     <>
-      <Card style={styles.card}>
-        <Text>{t('paste.instructions')}</Text>
-        <ExampleTable />
-        <Text variant="caption" color="textSecondary">
-          {t('paste.rules')}
-        </Text>
-      </Card>
+      <Text>{t('paste.instructions')}</Text>
       <TextField
         multiline
         label={t('paste.rows')}
@@ -29,35 +23,53 @@ export function PasteInput({ text, errorMessage, onChangeText }) {
         autoCorrect={false}
         spellCheck={false}
       />
+      <Card style={styles.card}>
+        <Text role="heading" aria-level={2} variant="subheading">
+          {t('paste.columns')}
+        </Text>
+        <ExampleTable />
+        <Text variant="caption" color="textSecondary">
+          {t('paste.rules')}
+        </Text>
+      </Card>
     </>
   );
 }
 
+/** A header row and one example row, transposed on a phone so that every column fits. */
 function ExampleTable() {
   const { t } = useTranslation('homes');
   const styles = useStyles();
+  const isWide = useIsWide();
   const columns = Object.values(t('paste.example', { returnObjects: true }));
+  const cellStyle = [styles.cell, !isWide && styles.share];
 
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.table} contentContainerStyle={styles.column}>
+    <View style={[styles.table, isWide && styles.row]}>
       {columns.map(({ header, value }) => (
-        <View key={header} style={styles.column}>
-          <Text variant="small" weight="semibold" style={[styles.cell, styles.headerCell]}>
+        <View key={header} style={isWide ? styles.share : styles.row}>
+          <Text variant="small" weight="semibold" style={[cellStyle, styles.headerCell]}>
             {header}
           </Text>
-          <Text variant="small" color="textSecondary" style={styles.cell}>
+          <Text variant="small" color="textSecondary" style={cellStyle}>
             {value}
           </Text>
         </View>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md },
-  table: { flexGrow: 0, borderWidth: 1, borderColor: colors.border, borderRadius: radius.field },
-  column: { flexGrow: 1 },
+  table: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.field,
+  },
+  row: { flexDirection: 'row' },
+  share: { flex: 1 },
   cell: { padding: spacing.sm },
   headerCell: { backgroundColor: colors.track },
 }));

@@ -1,7 +1,8 @@
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../shared/theme';
+import { spacing, useTheme } from '../../../shared/theme';
 import { Badge, Banner, CardList, ListRow, Row, Stack, Text } from '../../../shared/ui';
 import { useHomeSummary } from '../homeSummary';
 
@@ -58,23 +59,40 @@ function PreviewRow({ row }) {
   const details = [t('paste.line', { line: row.line }), row.meterId, describeHome(row)];
 
   return (
-    <ListRow
-      title={row.label || t('paste.noLabel')}
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={<Badge tone={ACTION_TONES[row.action]} label={t(`paste.actions.${row.action}`)} />}
-    >
-      {row.errors.map(({ field, code, value }) => (
-        <Text key={field} variant="caption" weight="medium" color="danger">
-          {t([`paste.errors.${code}`, 'paste.errors.invalid'], {
-            field: t(`fields.${field}`),
-            value,
-          })}
-        </Text>
+    <View>
+      <ListRow
+        title={row.label || t('paste.noLabel')}
+        subtitle={details.filter(Boolean).join(' · ')}
+        trailing={
+          <Badge tone={ACTION_TONES[row.action]} label={t(`paste.actions.${row.action}`)} />
+        }
+      />
+      {row.errors.map((error) => (
+        <RowError key={error.field} {...error} />
       ))}
-    </ListRow>
+    </View>
+  );
+}
+
+function RowError({ field, code, value }) {
+  const { t } = useTranslation('homes');
+  const { colors } = useTheme();
+
+  return (
+    <Row align="flex-start" style={styles.error}>
+      <WarningCircleIcon size={18} color={colors.danger} />
+      <Text variant="caption" color="danger" style={styles.errorText}>
+        {t([`paste.errors.${code}`, 'paste.errors.invalid'], {
+          field: t(`fields.${field}`),
+          value,
+        })}
+      </Text>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { paddingBottom: spacing.md },
+  error: { marginTop: -spacing.xs, paddingBottom: spacing.md },
+  errorText: { flex: 1 },
 });

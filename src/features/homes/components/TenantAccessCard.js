@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsWide } from '../../../shared/theme';
 import { countLocalDays, getParisDate, useToday } from '../../../shared/time';
 import { Badge, Button, Card, Row, Stack, Text } from '../../../shared/ui';
 import { InviteSheet } from './InviteSheet';
@@ -14,13 +14,14 @@ import { TenantAccessBadge } from './TenantAccessBadge';
 
 export function TenantAccessCard({ home, style }) {
   const { t } = useTranslation('homes');
+  const isWide = useIsWide();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const access = home.tenantAccess;
   const isArchived = home.status === 'archived';
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={[styles.card, isWide && styles.wideCard, style]}>
       <Row wrap justify="space-between">
         <Text role="heading" aria-level={2} variant="heading">
           {t('access.title')}
@@ -125,6 +126,7 @@ function AccessActions({ access, onInvite, onRevoke }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  wideCard: { flexGrow: 1 },
   actions: { marginTop: spacing.xs },
   action: { flex: 1 },
 });
