@@ -68,6 +68,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['public/service-worker.js'], languageOptions: { globals: globals.serviceworker } },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: ['dev/**', 'e2e/**', '*.config.{js,mjs}'],

@@ -70,7 +70,7 @@ test('the toast’s Retry loads the figures', async ({ page, backend }) => {
 
 test('a render error shows the recovery screen', async ({ page, backend }) => {
   await createTenantWithData(backend);
-  await page.route(`${backend.apiUrl}/appliances`, (route) => route.fulfill({ json: [null] }));
+  await page.route(`${backend.apiUrl}/appliances`, (route) => route.fulfill({ json: {} }));
 
   await signIn(page, TENANT_EMAIL, 'appliances');
 

@@ -4,7 +4,7 @@ import { renderAppliances } from '../testing/appliances';
 import { pressButton } from '../testing/renderApp';
 
 describe('after a render error', () => {
-  const MALFORMED_RESPONSES = { 'GET /appliances': [null] };
+  const MALFORMED_RESPONSES = { 'GET /appliances': {} };
 
   beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
   afterEach(() => console.error.mockRestore());

@@ -10,18 +10,18 @@ import { useAppliances } from '../features/appliances/hooks';
 import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
 import { ReadView } from '../features/connectivity/components/ReadView';
 import {
-  ApplianceStateBadge,
   ApplianceStateLegend,
-  RecommendedWindowText,
+  CurrentStateBadge,
+  PastStateLine,
+  RecommendedWindowLine,
 } from '../features/live/components/ApplianceAdvice';
 import { SurplusCard } from '../features/live/components/SurplusCard';
 import { useLive } from '../features/live/hooks';
 import { useIsWide } from '../shared/theme';
-import { Columns, ListCard, ListSkeleton, Screen, Stack, useGoBack } from '../shared/ui';
+import { Columns, ListCard, ListSkeleton, Screen, Stack } from '../shared/ui';
 
-export function AppliancesScreen() {
+export function AppliancesScreen({ navigation }) {
   const { t } = useTranslation('appliances');
-  const goBack = useGoBack('HomeNow');
   const isWide = useIsWide();
   const read = useAppliances();
   const live = useLive();
@@ -50,17 +50,18 @@ export function AppliancesScreen() {
     <ApplianceRow
       key={appliance.id}
       appliance={appliance}
-      badge={<ApplianceStateBadge live={live} powerW={appliance.powerW} />}
+      badge={<CurrentStateBadge live={live} powerW={appliance.powerW} />}
       onPress={() => setSheet({ appliance })}
     >
-      <RecommendedWindowText appliance={appliance} />
+      <RecommendedWindowLine appliance={appliance} />
+      <PastStateLine live={live} powerW={appliance.powerW} />
     </ApplianceRow>
   );
 
   return (
     <Screen
       title={t('title')}
-      onBack={goBack}
+      onBack={() => navigation.goBack()}
       onRefresh={() => Promise.all([read.refetch(), live.read.refetch()])}
       footer={!isWide && addButton}
     >

@@ -88,7 +88,9 @@ describe('list', () => {
 
     await addPreset('Dishwasher');
 
-    expect(screen.getByText('Usually best 14:00 – 16:00')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Dishwasher/ })).toHaveTextContent(
+      /Usually best 14:00 – 16:00/,
+    );
   });
 
   test('replaces the add button with the limit at 50 appliances', async () => {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectIsOffline, selectRefreshCount } from './connectivitySlice';
@@ -34,17 +34,4 @@ export function useRead(query) {
   );
 
   return { ...getReadState(query, isOffline), updatedAt: fulfilledTimeStamp, error, refetch };
-}
-
-/** Pull-to-refresh state for several reads. */
-export function useRefresh(reads) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await Promise.all(reads.map((read) => read.refetch()));
-    setIsRefreshing(false);
-  }
-
-  return { isRefreshing, refresh };
 }

@@ -31,7 +31,6 @@ export function ApplianceRow({ appliance, badge, onPress, children }) {
       accessibilityHint={t('form.editTitle')}
       onPress={onPress}
     >
-      {children}
       {isUnsent && (
         <Row gap={spacing.xs}>
           <CloudArrowUpIcon size={15} weight="bold" color={colors.marginal} />
@@ -40,6 +39,7 @@ export function ApplianceRow({ appliance, badge, onPress, children }) {
           </Text>
         </Row>
       )}
+      {children}
     </ListRow>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../shared/api/errors';
 import { spacing } from '../../../shared/theme';
-import { EmptyState, ErrorState } from '../../../shared/ui';
+import { ErrorState } from '../../../shared/ui';
 
 const ICON_BY_STATUS = {
   notCached: WifiSlashIcon,
@@ -23,12 +23,11 @@ export function ReadView({ read, skeleton, notCachedMessage, style, children }) 
   if (status === 'error') return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
   if (status in ICON_BY_STATUS) {
     return (
-      <EmptyState
+      <ErrorState
         icon={ICON_BY_STATUS[status]}
         title={t(`${status}.title`)}
         message={(status === 'notCached' && notCachedMessage) || t(`${status}.message`)}
-        actionLabel={t('retry')}
-        onAction={refetch}
+        onRetry={refetch}
       />
     );
   }

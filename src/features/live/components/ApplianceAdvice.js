@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getApplianceState } from '../../../entities/appliance';
 import { spacing } from '../../../shared/theme';
-import { Badge, ListCard, ListRow, Text } from '../../../shared/ui';
+import { Badge, Card, Row, SectionHeader, Stack, Text } from '../../../shared/ui';
 import { useRecommendedWindow } from '../hooks';
 import { APPLIANCE_STATE_ICONS } from './applianceStates';
 
@@ -15,32 +15,33 @@ function StateBadge({ state, tone = TONE_BY_STATE[state] }) {
   return <Badge label={t(`state.${state}`)} icon={APPLIANCE_STATE_ICONS[state]} tone={tone} />;
 }
 
-/** One appliance's state. It is grey and dated when the snapshot of `live` is not current. */
-export function ApplianceStateBadge({ live, powerW }) {
+export function CurrentStateBadge({ live, powerW }) {
+  return live.isCurrent ? <StateBadge state={getApplianceState(live.snapshot, powerW)} /> : null;
+}
+
+/** The state at a stale or offline snapshot: grey and dated, so that it never reads as present. */
+export function PastStateLine({ live, powerW }) {
   const { t } = useTranslation('live');
 
-  if (!live.snapshot) return null;
-
-  const state = getApplianceState(live.snapshot, powerW);
-  if (live.isCurrent) return <StateBadge state={state} />;
+  if (!live.snapshot || live.isCurrent) return null;
   return (
-    <View style={styles.pastState}>
-      <Text variant="small" color="textSecondary" align="right">
-        {t('asOf', { time: live.readingTime })}
-      </Text>
-      <StateBadge state={state} tone="neutral" />
-    </View>
+    <Row wrap style={styles.pastState}>
+      <StateBadge state={getApplianceState(live.snapshot, powerW)} tone="neutral" />
+      <Caption>{t('asOf', { time: live.readingTime })}</Caption>
+    </Row>
   );
 }
 
-export function RecommendedWindowText({ appliance }) {
+export function RecommendedWindowLine({ appliance }) {
   const recommendedWindow = useRecommendedWindow(appliance);
 
   if (!recommendedWindow) return null;
+  // Two elements, so that a narrow row wraps before the range and not inside it.
   return (
-    <Text variant="caption" color="textSecondary">
-      {recommendedWindow.label} {recommendedWindow.range}
-    </Text>
+    <Row wrap gap={0}>
+      <Caption>{`${recommendedWindow.label}\u00a0`}</Caption>
+      <Caption>{recommendedWindow.range}</Caption>
+    </Row>
   );
 }
 
@@ -48,14 +49,30 @@ export function ApplianceStateLegend() {
   const { t } = useTranslation('appliances');
 
   return (
-    <ListCard>
-      {Object.keys(TONE_BY_STATE).map((state) => (
-        <ListRow key={state} title={t(`legend.${state}`)} trailing={<StateBadge state={state} />} />
-      ))}
-    </ListCard>
+    <Card>
+      <Stack>
+        <SectionHeader variant="heading" title={t('legend.title')} />
+        {Object.keys(TONE_BY_STATE).map((state) => (
+          <Row key={state}>
+            <Row style={styles.legendBadge}>
+              <StateBadge state={state} />
+            </Row>
+            <Text color="textSecondary" style={styles.legendText}>
+              {t(`legend.${state}`)}
+            </Text>
+          </Row>
+        ))}
+      </Stack>
+    </Card>
   );
 }
 
+function Caption(props) {
+  return <Text variant="caption" color="textSecondary" {...props} />;
+}
+
 const styles = StyleSheet.create({
-  pastState: { alignItems: 'flex-end', gap: spacing.xs, maxWidth: 96 },
+  pastState: { marginTop: spacing.xs, rowGap: spacing.xs },
+  legendBadge: { minWidth: 96 },
+  legendText: { flex: 1 },
 });

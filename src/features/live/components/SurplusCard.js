@@ -1,10 +1,11 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
 import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
 import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAvailableSurplusW } from '../../../entities/appliance';
+import { getAvailableSurplusW, isProducing } from '../../../entities/appliance';
 import { useFormat } from '../../../shared/format';
 import { radius, spacing, useTheme } from '../../../shared/theme';
 import {
@@ -47,7 +48,8 @@ export function SurplusCard({ live }) {
 function CurrentSurplus({ live }) {
   const { t } = useTranslation('appliances');
   const { colors } = useTheme();
-  const Icon = live.isDaylight ? SunIcon : MoonStarsIcon;
+  const daylightIcon = isProducing(live.snapshot) ? SunIcon : CloudIcon;
+  const Icon = live.isDaylight ? daylightIcon : MoonStarsIcon;
 
   return (
     <GradientCard
@@ -59,7 +61,7 @@ function CurrentSurplus({ live }) {
         snapshot={live.snapshot}
         color="onSky"
       />
-      <Icon size={52} weight="fill" color={colors.sun} />
+      <Icon size={52} weight="fill" color={Icon === CloudIcon ? colors.onSky : colors.sun} />
     </GradientCard>
   );
 }
