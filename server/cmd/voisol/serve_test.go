@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestServeRefusesAWeakSecretByName(t *testing.T) {
@@ -50,6 +51,6 @@ func TestOnlyConnectionsBeyondTheLimitAreClosed(t *testing.T) {
 	onStateChange(second, http.StateNew)
 	onStateChange(third, http.StateNew)
 
-	assert.NoError(t, second.SetDeadline(time.Time{}))
+	require.NoError(t, second.SetDeadline(time.Time{}))
 	assert.ErrorIs(t, third.SetDeadline(time.Time{}), io.ErrClosedPipe)
 }

@@ -101,10 +101,10 @@ func TestReturningTenantKeepsTheirDateAfterDeletingTheirAccount(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)
 	home := h.createHome("M1")
-	token := h.createTenantFrom(home.ID, testTenantEmail, "2026-03-01")
+	token := h.createTenantFrom(home.ID, formerTenantEmail, "2026-03-01")
 	requireStatus(t, http.StatusNoContent, h.request(http.MethodDelete, "/me", token, nil))
 
-	assert.Equal(t, new("2026-03-01"), h.inviteWithoutDate(home.ID, testTenantEmail))
+	assert.Equal(t, new("2026-03-01"), h.inviteWithoutDate(home.ID, formerTenantEmail))
 }
 
 func TestReturningTenantLosesTheirDateAfterAnotherTenant(t *testing.T) {

@@ -22,7 +22,7 @@ var requiredVariables = map[string]string{
 // loadWith loads the required variables with changes applied, and every other variable empty.
 func loadWith(t *testing.T, changes map[string]string) (Config, error) {
 	t.Helper()
-	for _, name := range strings.Fields(
+	for name := range strings.FieldsSeq(
 		"ADDRESS SMTP_PORT SMTP_USERNAME SMTP_PASSWORD SMTP_TLS WEB_DIRECTORY BACKUP_DIRECTORY ALLOWED_ORIGINS TRUSTED_PROXIES") {
 		t.Setenv("VOISOL_"+name, "")
 	}

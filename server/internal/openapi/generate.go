@@ -1,3 +1,4 @@
+// Package openapi holds the types and the Gin interface that are generated from openapi.yaml.
 package openapi
 
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
