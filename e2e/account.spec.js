@@ -96,7 +96,7 @@ test.describe('an invitation link is explained on opening', () => {
   test('when it was already used', async ({ page, backend }) => {
     const link = await inviteTenant(backend, await backend.createHome());
     await page.goto(link);
-    await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+    await page.getByLabel('New password').fill(PASSWORD);
     await page.getByRole('button', { name: 'Set my password' }).click();
     await expect(page.getByRole('heading', { name: '12 rue des Lilas' })).toBeVisible();
 

@@ -20,7 +20,7 @@ function openLink(responses) {
 }
 
 async function submitPassword(password) {
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  fireEvent.changeText(screen.getByLabelText('New password'), password);
   fireEvent.press(screen.getByRole('button', { name: 'Set my password' }));
   await advanceTime();
   await advanceTime();

@@ -48,8 +48,6 @@ export function useLive() {
     snapshot,
     now,
     sky,
-    isStale,
-    isOffline,
     shouldWarnOfStaleData: isStale && !isOffline && !isRevalidating,
     isCurrent: snapshot !== null && !isStale && !isOffline,
     isDaylight: sky !== 'night',

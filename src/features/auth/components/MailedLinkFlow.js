@@ -67,7 +67,7 @@ function NewPasswordForm({ kind, email, onSavePassword, onLinkUnusable }) {
       <EmailField value={email} readOnly />
       <TextField
         secure
-        label={t(`${kind}.password`)}
+        label={t('newPassword')}
         hint={t('passwordHint')}
         autoComplete="new-password"
         {...form.getFieldProps('password')}
