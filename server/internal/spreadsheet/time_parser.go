@@ -43,7 +43,7 @@ func (p *TimeParser) Observe(cell string) {
 		p.hasMonthFirst = p.hasMonthFirst || errors.Is(err, ErrMonthFirst)
 		return
 	}
-	p.hasDayFirst = p.hasDayFirst || parsed.isDayFirst
+	p.hasDayFirst = p.hasDayFirst || parsed.isDayFirst()
 	if !p.previousClock.IsZero() {
 		p.direction += parsed.clock.Compare(p.previousClock)
 	}
@@ -57,7 +57,7 @@ func (p *TimeParser) Parse(series, cell string) (time.Time, error) {
 	if err != nil {
 		return time.Time{}, err
 	}
-	if parsed.isSwappable && !p.hasDayFirst && (p.hasMonthFirst || parsed.isUSStyle) {
+	if parsed.isSwappable() && !p.hasDayFirst && (p.hasMonthFirst || parsed.isUSStyle) {
 		return time.Time{}, ErrAmbiguousDate
 	}
 	if parsed.hasOffset {

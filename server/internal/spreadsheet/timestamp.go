@@ -35,24 +35,47 @@ var (
 
 // timestamp is a date and time as written, before a time zone applies.
 type timestamp struct {
-	clock     time.Time // the written fields, in UTC
-	offset    time.Duration
-	hasOffset bool
-	// isDayFirst marks a date such as 16/06/2026, which has only that reading.
-	isDayFirst bool
-	// isSwappable marks a date such as 01/06/2026, which has another reading with the month first.
-	isSwappable bool
+	clock          time.Time // the written fields, in UTC
+	offset         time.Duration
+	hasOffset      bool
+	isDateYearLast bool
 	// isUSStyle marks an unpadded date or an AM/PM time, which French spreadsheets never write.
 	isUSStyle bool
 }
 
+// isDayFirst reports a date such as 16/06/2026, which has only that reading.
+func (t timestamp) isDayFirst() bool {
+	return t.isDateYearLast && t.clock.Day() > 12
+}
+
+// isSwappable reports a date such as 01/06/2026, which has another reading with the month first.
+func (t timestamp) isSwappable() bool {
+	return t.isDateYearLast && t.clock.Day() <= 12 && t.clock.Day() != int(t.clock.Month())
+}
+
+// commonLayouts are the local times of French and ISO files. time.Parse reads them several times
+// faster than timestampPattern does.
+var commonLayouts = []string{"02/01/2006 15:04", "02/01/2006 15:04:05", "2006-01-02 15:04", time.DateTime}
+
 func parseTimestamp(cell string) (timestamp, error) {
-	if instant, err := time.Parse(time.RFC3339, cell); err == nil {
-		return timestamp{clock: instant.UTC(), hasOffset: true}, nil
-	}
 	if cell == "" {
 		return timestamp{}, ErrEmpty
 	}
+	for _, layout := range commonLayouts {
+		if len(cell) != len(layout) {
+			continue
+		}
+		if clock, err := time.Parse(layout, cell); err == nil {
+			return timestamp{clock: clock, isDateYearLast: strings.Contains(layout, "/")}, nil
+		}
+	}
+	if instant, err := time.Parse(time.RFC3339, cell); err == nil {
+		return timestamp{clock: instant.UTC(), hasOffset: true}, nil
+	}
+	return matchTimestamp(cell)
+}
+
+func matchTimestamp(cell string) (timestamp, error) {
 	match := timestampPattern.FindStringSubmatch(cell)
 	if match == nil {
 		match = timestampPattern.FindStringSubmatch(rewriteNamedMonth(cell))
@@ -75,8 +98,7 @@ func parseTimestamp(cell string) (timestamp, error) {
 		if month > 12 && month <= 31 && day <= 12 {
 			return timestamp{}, ErrMonthFirst
 		}
-		parsed.isDayFirst = day > 12
-		parsed.isSwappable = day <= 12 && day != month
+		parsed.isDateYearLast = true
 		parsed.isUSStyle = len(first) == 1 || len(second) == 1 || meridiem != ""
 	}
 
