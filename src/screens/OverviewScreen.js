@@ -81,7 +81,7 @@ function EmptyOverview({ scheme }) {
       title={t('title')}
       subtitle={t('summary.empty')}
       actions={!isWide && <OverviewActions />}
-      width="full"
+      width="narrow"
       onRefresh={scheme.refresh}
     >
       <OfflineBanner reads={scheme.reads} />

@@ -167,14 +167,14 @@ describe('data status', () => {
   test('gives the date of the latest allocation', async () => {
     await renderScheme('overview');
 
-    expect(screen.getByText('Allocated up to 15 June')).toBeOnTheScreen();
+    expect(screen.getByText('Allocated up to 15 Jun')).toBeOnTheScreen();
   });
 
   test('warns when the latest allocation is more than 2 days old', async () => {
     const status = { ...HEALTHY_STATUS, latestAllocationAt: '2026-06-12T23:45:00+02:00' };
     await renderScheme('overview', { 'GET /scheme/status': status });
 
-    expect(screen.getByText('No allocation since 12 June')).toBeOnTheScreen();
+    expect(screen.getByText('No allocation since 12 Jun')).toBeOnTheScreen();
   });
 
   test('lists rejected records by meter and reason', async () => {

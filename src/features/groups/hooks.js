@@ -11,9 +11,11 @@ import { filterGroupHomes, filterHomes } from '../scheme/homeFilters';
 import { combineReads, useSchemeHomes } from '../scheme/hooks';
 import {
   useAssignGroupHomesMutation,
+  useCreateGroupMutation,
   useDeleteGroupMutation,
   useListGroupsQuery,
   useListGroupTotalsQuery,
+  useRenameGroupMutation,
 } from './api';
 import { getAssignment, listCandidates } from './assignment';
 
@@ -81,9 +83,17 @@ export function useReturnToGroups() {
   };
 }
 
-/** `saveName` receives the trimmed name, and rejects with an API error. */
-export function useGroupNameForm(initialName, saveName) {
+/** Renames `group`, or creates a group when it is null. */
+export function useGroupNameForm(group, onSaved) {
   const { t } = useTranslation('groups');
+  const [createGroup] = useCreateGroupMutation();
+  const [renameGroup] = useRenameGroupMutation();
+
+  async function saveName(name) {
+    await (group ? renameGroup({ groupId: group.id, name }) : createGroup({ name })).unwrap();
+    showToast({ tone: 'success', message: t(group ? 'rename.done' : 'create.done', { name }) });
+    onSaved();
+  }
 
   function validateName(name) {
     if (name === '') return t('form.required');
@@ -91,7 +101,7 @@ export function useGroupNameForm(initialName, saveName) {
   }
 
   return useForm({
-    initialValues: { name: initialName },
+    initialValues: { name: group?.name ?? '' },
     validate: ({ name }) => ({ name: validateName(name.trim()) }),
     serverMessages: { name: { duplicate: t('form.duplicate') } },
     onSubmit: ({ name }) => saveName(name.trim()),

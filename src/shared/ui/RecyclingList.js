@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 const ItemCountContext = createContext(null);
 
@@ -8,7 +8,7 @@ const ItemCountContext = createContext(null);
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** A FlashList whose `data` may shrink or change order at each keystroke of a search. */
-export function RecyclingList({ data, ...listProps }) {
+export function RecyclingList({ data, keyExtractor, ...listProps }) {
   const itemCountRef = useRef(data.length);
 
   useLayoutEffect(() => {
@@ -19,6 +19,8 @@ export function RecyclingList({ data, ...listProps }) {
     <ItemCountContext value={itemCountRef}>
       <FlashList
         data={data}
+        // A browser's Tab order is the DOM order, which a sort keeps only if cells are keyed by index.
+        keyExtractor={Platform.OS === 'web' ? undefined : keyExtractor}
         CellRendererComponent={Cell}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -2,20 +2,13 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast } from '../../../shared/ui';
-import { useCreateGroupMutation } from '../api';
-import { GroupNameSheet } from './GroupNameSheet';
+import { Button, Sheet } from '../../../shared/ui';
+import { useGroupNameForm } from '../hooks';
+import { GroupNameField } from './GroupNameField';
 
 export function CreateGroupButton(buttonProps) {
   const { t } = useTranslation('groups');
-  const [createGroup] = useCreateGroupMutation();
   const [isOpen, setIsOpen] = useState(false);
-
-  async function saveGroup(name) {
-    await createGroup({ name }).unwrap();
-    showToast({ tone: 'success', message: t('create.done', { name }) });
-    setIsOpen(false);
-  }
 
   return (
     <>
@@ -26,14 +19,26 @@ export function CreateGroupButton(buttonProps) {
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      {isOpen ? (
-        <GroupNameSheet
-          title={t('create.title')}
-          submitLabel={t('create.submit')}
-          onSave={saveGroup}
-          onClose={() => setIsOpen(false)}
-        />
-      ) : null}
+      {isOpen ? <CreateGroupSheet onClose={() => setIsOpen(false)} /> : null}
     </>
+  );
+}
+
+function CreateGroupSheet({ onClose }) {
+  const { t } = useTranslation('groups');
+  const form = useGroupNameForm(null, onClose);
+
+  return (
+    <Sheet
+      visible
+      title={t('create.title')}
+      isDirty={form.isDirty}
+      onClose={onClose}
+      footer={
+        <Button label={t('create.submit')} loading={form.isSubmitting} onPress={form.submit} />
+      }
+    >
+      <GroupNameField form={form} />
+    </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import { spacing, useIsWide } from '../../../shared/theme';
 import { EmptyState, ListCard, ListSkeleton, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { compareLabels } from '../../homes/homeSearch';
+import { useIsExtraWide } from '../../scheme/useIsExtraWide';
 import { CreateGroupButton } from './CreateGroupButton';
 import { GroupRow, GroupTableHeader } from './GroupRow';
 
@@ -40,16 +41,21 @@ export function GroupComparison({ read, periodState }) {
 
 function GroupTable({ groups, periodState }) {
   const { t } = useTranslation('groups');
-  const isWide = useIsWide();
+  const isExtraWide = useIsExtraWide();
   const sortedGroups = [...groups].sort((first, second) => compareLabels(first.name, second.name));
   const hasPendingAllocation = groups.some((group) => group.totals.pendingIntervalCount > 0);
 
   return (
     <>
       <ListCard>
-        {isWide && <GroupTableHeader />}
+        {isExtraWide && <GroupTableHeader />}
         {sortedGroups.map((group) => (
-          <GroupRow key={group.id} group={group} periodState={periodState} />
+          <GroupRow
+            key={group.id}
+            group={group}
+            periodState={periodState}
+            isTableRow={isExtraWide}
+          />
         ))}
       </ListCard>
       {hasPendingAllocation ? (

@@ -6,80 +6,79 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmSheet, Divider, IconButton, ListRow, Sheet, showToast } from '../../../shared/ui';
-import { useRenameGroupMutation } from '../api';
-import { useGroupDeletion } from '../hooks';
+import { Button, ConfirmSheet, Divider, IconButton, ListRow, Sheet } from '../../../shared/ui';
+import { useGroupDeletion, useGroupNameForm } from '../hooks';
 import { AssignHomesSheet } from './AssignHomesSheet';
-import { GroupNameSheet } from './GroupNameSheet';
+import { GroupNameField } from './GroupNameField';
 
 /** A button that opens the actions of `group`: assign homes, rename and delete. */
 export function GroupMenu({ group, onDeleted, ...buttonProps }) {
   const { t } = useTranslation('groups');
-  const [openSheet, setOpenSheet] = useState(null);
-  const close = () => setOpenSheet(null);
-
-  function handleDeleted() {
-    close();
-    onDeleted?.();
-  }
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <IconButton
         icon={DotsThreeIcon}
         label={t('menu', { name: group.name })}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      <Sheet visible={openSheet !== null} title={group.name} onClose={close}>
-        <View>
-          <ListRow
-            icon={ListChecksIcon}
-            title={t('assign.action')}
-            onPress={() => setOpenSheet('assign')}
-          />
-          <Divider />
-          <ListRow
-            icon={PencilSimpleIcon}
-            title={t('rename.action')}
-            onPress={() => setOpenSheet('rename')}
-          />
-          <Divider />
-          <ListRow
-            icon={TrashIcon}
-            title={t('delete.action')}
-            onPress={() => setOpenSheet('delete')}
-          />
-          {/* Nested in the menu, because iOS cannot swap two sibling modals. */}
-          {openSheet === 'assign' ? <AssignHomesSheet group={group} onClose={close} /> : null}
-          {openSheet === 'rename' ? <RenameSheet group={group} onClose={close} /> : null}
-          {openSheet === 'delete' ? (
-            <DeleteSheet group={group} onDeleted={handleDeleted} onClose={close} />
-          ) : null}
-        </View>
-      </Sheet>
+      {isOpen ? (
+        <ActionSheet group={group} onDeleted={onDeleted} onClose={() => setIsOpen(false)} />
+      ) : null}
     </>
   );
 }
 
-function RenameSheet({ group, onClose }) {
+// iOS cannot swap two sibling modals, so an action replaces this sheet's content or nests in it.
+function ActionSheet({ group, onDeleted, onClose }) {
   const { t } = useTranslation('groups');
-  const [renameGroup] = useRenameGroupMutation();
+  const [action, setAction] = useState(null);
+  const form = useGroupNameForm(group, onClose);
 
-  async function saveName(name) {
-    await renameGroup({ groupId: group.id, name }).unwrap();
-    showToast({ tone: 'success', message: t('rename.done', { name }) });
+  function handleDeleted() {
     onClose();
+    onDeleted?.();
   }
 
+  if (action === 'rename') {
+    return (
+      <Sheet
+        visible
+        title={t('rename.title')}
+        isDirty={form.isDirty}
+        onClose={onClose}
+        footer={
+          <Button label={t('rename.submit')} loading={form.isSubmitting} onPress={form.submit} />
+        }
+      >
+        <GroupNameField form={form} />
+      </Sheet>
+    );
+  }
   return (
-    <GroupNameSheet
-      title={t('rename.title')}
-      submitLabel={t('rename.submit')}
-      initialName={group.name}
-      onSave={saveName}
-      onClose={onClose}
-    />
+    <Sheet visible title={group.name} onClose={onClose}>
+      <View>
+        <ListRow
+          icon={ListChecksIcon}
+          title={t('assign.action')}
+          onPress={() => setAction('assign')}
+        />
+        <Divider />
+        <ListRow
+          icon={PencilSimpleIcon}
+          title={t('rename.action')}
+          onPress={() => setAction('rename')}
+        />
+        <Divider />
+        <ListRow icon={TrashIcon} title={t('delete.action')} onPress={() => setAction('delete')} />
+        {action === 'assign' ? <AssignHomesSheet group={group} onClose={onClose} /> : null}
+        {action === 'delete' ? (
+          <DeleteSheet group={group} onDeleted={handleDeleted} onClose={onClose} />
+        ) : null}
+      </View>
+    </Sheet>
   );
 }
 

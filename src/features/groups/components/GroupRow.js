@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
-import { MIN_TARGET_SIZE, radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { MIN_TARGET_SIZE, radius, spacing, useTheme } from '../../../shared/theme';
 import { Row, Stack, Text, Touchable } from '../../../shared/ui';
 import { RateBar } from '../../scheme/components/RateBar';
 import { usePeriodLink } from '../../scheme/hooks';
@@ -27,15 +27,14 @@ export function GroupTableHeader() {
   );
 }
 
-export function GroupRow({ group, periodState }) {
-  const isWide = useIsWide();
+export function GroupRow({ group, periodState, isTableRow }) {
   const cells = useGroupCells(group);
   const linkProps = usePeriodLink('GroupDetail', { groupId: group.id }, periodState);
 
   return (
     <View>
       <Touchable highlight {...linkProps} style={styles.link}>
-        {isWide ? <TableCells cells={cells} /> : <Summary cells={cells} />}
+        {isTableRow ? <TableCells cells={cells} /> : <Summary cells={cells} />}
       </Touchable>
       <GroupMenu group={group} variant="plain" style={styles.menu} />
     </View>

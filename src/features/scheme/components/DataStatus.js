@@ -26,7 +26,7 @@ function useStatusSummary(status) {
   }
   const { latestAllocationAt, rejectedCount } = status;
   const allocationStatus = getAllocationStatus(latestAllocationAt, now);
-  const date = latestAllocationAt && formatDate(getParisDate(latestAllocationAt), 'dayMonth');
+  const date = latestAllocationAt && formatDate(getParisDate(latestAllocationAt), 'shortDayMonth');
   const allocationMessage = t(`status.summary.${allocationStatus}`, { date });
 
   if (rejectedCount > 0) {

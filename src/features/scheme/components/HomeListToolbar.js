@@ -5,6 +5,7 @@ import { useFormat } from '../../../shared/format';
 import { spacing, useTheme } from '../../../shared/theme';
 import { CardSegment, Chip, ChipRow, Row, SearchField, Stack } from '../../../shared/ui';
 import { FLAG_TONES, HOME_FILTERS } from '../homeFilters';
+import { useIsExtraWide } from '../useIsExtraWide';
 import { HomeSortControl } from './HomeSortControl';
 import { HomeTableHeader } from './HomeTable';
 
@@ -13,6 +14,7 @@ const PERMANENT_FILTERS = ['all', 'no_data'];
 /** Search, filters and sorting for `list`, ending with the top segment of the list's card. */
 export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
   const { t } = useTranslation('scheme');
+  const isExtraWide = useIsExtraWide();
   const searchProps = {
     placeholder: t('list.search'),
     value: list.query,
@@ -24,11 +26,10 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
       <CardSegment isFirst>
         <Row gap={spacing.lg} align="flex-start" style={styles.wideControls}>
           <SearchField {...searchProps} style={styles.wideSearch} />
-          <View style={styles.fill}>
-            <FilterChips list={list} />
-          </View>
+          <View style={styles.fill}>{isExtraWide && <FilterChips list={list} />}</View>
           {action}
         </Row>
+        {!isExtraWide && <FilterChips list={list} />}
         <HomeTableHeader columns={columns} list={list} />
       </CardSegment>
     );

@@ -1,28 +1,28 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NO_VALUE, useFormat } from '../../../shared/format';
 import { spacing, useIsWide, useTheme } from '../../../shared/theme';
 import { Row, Text, Touchable } from '../../../shared/ui';
 import { HomeLabel } from '../../homes/components/HomeLabel';
+import { useIsExtraWide } from '../useIsExtraWide';
 import { HomeBadges } from './HomeBadges';
 import { RateBar } from './RateBar';
 
 const ALL_COLUMNS = ['label', 'group', 'production', 'rate', 'lastReading', 'tenant', 'status'];
 const MAIN_COLUMNS = ['label', 'production', 'rate', 'lastReading', 'status'];
-const ALL_COLUMNS_MIN_WIDTH = 1240;
 
 /** Returns the sort keys of the columns that fit the window; null in the phone layout. */
 export function useHomeColumns() {
   const isWide = useIsWide();
-  const { width } = useWindowDimensions();
+  const isExtraWide = useIsExtraWide();
 
   if (!isWide) {
     return null;
   }
-  return width >= ALL_COLUMNS_MIN_WIDTH ? ALL_COLUMNS : MAIN_COLUMNS;
+  return isExtraWide ? ALL_COLUMNS : MAIN_COLUMNS;
 }
 
 export function HomeTableHeader({ columns, list }) {
@@ -84,7 +84,7 @@ const columnStyles = StyleSheet.create({
   rate: { flex: 1.9 },
   lastReading: { flex: 1.4 },
   tenant: { flex: 1 },
-  status: { flex: 1.7 },
+  status: { width: 152 },
 });
 
 const styles = StyleSheet.create({

@@ -6,25 +6,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAllocationState } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
-import { radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
-import {
-  Card,
-  Figure,
-  GradientCard,
-  Row,
-  Skeleton,
-  SkeletonGroup,
-  Stack,
-  Text,
-} from '../../../shared/ui';
+import { spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { Card, Figure, GradientCard, Row, Stack, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { AllocationBadge } from '../../history/components/AllocationBadge';
 import { HistoryCharts } from '../../history/components/HistoryCharts';
 import { SeriesSwatch } from '../../history/components/SeriesSwatch';
 import { getEnergyTotals } from '../energyTotals';
 import { usePeriodLink } from '../hooks';
-
-const TILE_COUNT = 5;
+import { useIsExtraWide } from '../useIsExtraWide';
+import { TotalsSkeleton } from './TotalsSkeleton';
 
 /** Wide: a row of tiles above both charts. Phone: one card, which opens the charts. */
 export function SchemeTotals({ read, periodState }) {
@@ -33,7 +24,7 @@ export function SchemeTotals({ read, periodState }) {
 
   return (
     <>
-      <ReadView read={read} skeleton={<TotalsSkeleton isWide={isWide} />}>
+      <ReadView read={read} skeleton={<TotalsSkeleton />}>
         {({ totals }) =>
           isWide ? (
             <TotalsTiles totals={totals} />
@@ -107,14 +98,18 @@ function PartialMark(viewProps) {
 }
 
 function TotalsTiles({ totals }) {
+  const isExtraWide = useIsExtraWide();
+  const size = isExtraWide ? 'large' : 'small';
+  const tileStyle = [styles.tile, !isExtraWide && styles.compactTile];
+
   return (
     <Row gap={spacing.md} align="stretch">
-      <GradientCard style={styles.tile}>
-        <Production totals={totals} size="large" />
+      <GradientCard style={tileStyle}>
+        <Production totals={totals} size={size} />
       </GradientCard>
       {getEnergyTotals(totals).map((total) => (
-        <Card key={total.name} style={styles.tile}>
-          <Amount total={total} size="large" style={styles.fill} />
+        <Card key={total.name} style={tileStyle}>
+          <Amount total={total} size={size} style={styles.fill} />
         </Card>
       ))}
     </Row>
@@ -127,7 +122,7 @@ function Production({ totals: { energy }, size }) {
 
   return (
     <Stack gap={2} style={styles.fill}>
-      <Text variant="label" color="onSky">
+      <Text variant="label" color="onSky" style={styles.name}>
         {t('totals.production')}
       </Text>
       <Figure
@@ -173,20 +168,6 @@ function Amount({ total: { name, seriesKey, wh, allocationState }, size, style }
   );
 }
 
-function TotalsSkeleton({ isWide }) {
-  return (
-    <SkeletonGroup style={isWide && styles.skeletonTiles}>
-      {isWide ? (
-        Array.from({ length: TILE_COUNT }, (_, index) => (
-          <Skeleton key={index} height={88} radius={radius.card} style={styles.tile} />
-        ))
-      ) : (
-        <Skeleton height={216} radius={radius.card} />
-      )}
-    </SkeletonGroup>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { overflow: 'hidden' },
   banner: {
@@ -208,6 +189,6 @@ const styles = StyleSheet.create({
   name: { flexGrow: 1 },
   figure: { flexShrink: 1 },
   tile: { flex: 1 },
+  compactTile: { paddingHorizontal: spacing.md },
   fill: { flex: 1 },
-  skeletonTiles: { flexDirection: 'row' },
 });

@@ -19,7 +19,7 @@ export function SetupGuide({ groups = [], groupAction }) {
   const groupNames = groups.map((group) => group.name).join(', ');
 
   return (
-    <Stack style={styles.guide}>
+    <Stack>
       <GradientCard style={styles.welcome}>
         <Stack gap={spacing.xs} style={styles.text}>
           <Text role="heading" aria-level={2} variant="title" color="onSky">
@@ -91,7 +91,6 @@ function Step({ number, isDone = false, title, message, children }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  guide: { width: '100%', maxWidth: 560, alignSelf: 'center' },
   welcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1 },
   step: { paddingVertical: spacing.lg },
