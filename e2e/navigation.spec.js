@@ -45,6 +45,17 @@ test('an operator who opens a tenant’s URL gets the Overview', async ({ page }
   await expect(page).toHaveURL(/\/app\/overview$/);
 });
 
+test('the browser’s Back returns to the previous section of the sidebar', async ({ page }) => {
+  await page.setViewportSize({ width: 1400, height: 900 });
+  await signIn(page, OPERATOR_EMAIL, 'settings');
+  await page.getByRole('navigation').getByText('Overview').click();
+  await expect(page).toHaveURL(/\/app\/overview$/);
+
+  await page.goBack();
+
+  await expect(page).toHaveURL(/\/app\/settings$/);
+});
+
 test.describe('in a French browser', () => {
   test.use({ locale: 'fr-FR' });
 

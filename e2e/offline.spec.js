@@ -63,8 +63,9 @@ test('a period that is not cached says so, with no other period’s figures', as
   await expect(getVisibleText(page, CONSUMPTION)).toBeHidden();
 });
 
-test('History opens from the cache after a cold start without the API', async ({
+test('History opens from the cache after a cold start with no network', async ({
   page,
+  context,
   backend,
 }) => {
   const { historyPath } = await createTenantWithData(backend);

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -83,7 +83,7 @@ export function RootNavigator() {
           {role === 'operator' && isWide && (
             <OperatorSidebar
               routeName={lastRoute?.name}
-              onNavigate={(name) => navigationRef.navigate(name, undefined, { pop: true })}
+              onNavigate={(name) => navigationRef.navigate(name)}
             />
           )}
           <View style={styles.stack}>
@@ -95,7 +95,8 @@ export function RootNavigator() {
   );
 }
 
-function RoleStack({ role }) {
+// Memoised because `lastRoute` re-renders the parent after every navigation.
+const RoleStack = memo(function RoleStack({ role }) {
   const { t } = useTranslation('navigation');
 
   return (
@@ -105,7 +106,7 @@ function RoleStack({ role }) {
       ))}
     </Stack.Navigator>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layout: { flex: 1, flexDirection: 'row' },

@@ -33,17 +33,15 @@ async function showRetryToast(_, { condition, dispatch, getState, subscribe, uns
       onAction: () => dispatch(refreshRequested()),
     });
   }
-  // Background polling keeps failing during an outage, which needs no second toast.
-  if (!(await refreshed) && selectIsOffline(getState())) await condition(isRefresh);
+  if (await refreshed) {
+    hideToast();
+  } else if (selectIsOffline(getState())) {
+    // Background polling keeps failing during an outage, which needs no second toast.
+    await condition(isRefresh);
+  }
   subscribe();
 }
 
 export function addConnectivityListeners(startListening) {
   startListening({ predicate: isTransientReadFailure, effect: showRetryToast });
-
-  startListening({
-    predicate: (_, state, previousState) =>
-      selectIsOffline(previousState) && !selectIsOffline(state),
-    effect: () => hideToast(),
-  });
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { baseApi } from '../../shared/api/baseApi';
@@ -180,6 +180,17 @@ describe('server failures', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('Corrected figures')).toBeOnTheScreen();
+  });
+
+  test('hides the toast after the error state’s Retry succeeds', async () => {
+    const { server } = await renderReport({ 'GET /reports/june': reply(500) });
+    server.respond({ 'GET /reports/june': { title: 'June figures' } });
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]);
+    await advanceTime();
+
+    expect(screen.getByText('June figures')).toBeOnTheScreen();
+    expect(screen.queryByText(TOAST)).toBeNull();
   });
 
   test('shows one toast for requests that fail at different times', async () => {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { getApplianceState } from '../../../entities/appliance';
 import { spacing } from '../../../shared/theme';
-import { Badge, Card, Row, SectionHeader, Stack, Text } from '../../../shared/ui';
+import { Badge, Card, Row, Stack, Text } from '../../../shared/ui';
 import { useRecommendedWindow } from '../hooks';
 import { APPLIANCE_STATE_ICONS } from './applianceStates';
 
@@ -51,7 +51,9 @@ export function ApplianceStateLegend() {
   return (
     <Card>
       <Stack>
-        <SectionHeader variant="heading" title={t('legend.title')} />
+        <Text role="heading" aria-level={2} variant="heading">
+          {t('legend.title')}
+        </Text>
         {Object.keys(TONE_BY_STATE).map((state) => (
           <Row key={state}>
             <Row style={styles.legendBadge}>
