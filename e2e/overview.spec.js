@@ -18,15 +18,9 @@ const MAY = 'period=month&from=2026-05-01';
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getHomeRows = (page) => page.getByRole('link', { name: /^\d+ rue/ });
 
-/** FlashList recycles its rows, so only their position on the page gives their order. */
 async function expectHomeOrder(page, expectedLabels) {
-  const listLabels = () =>
-    getHomeRows(page).evaluateAll((rows) =>
-      rows
-        .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((row) => row.innerText.split('\n')[0]),
-    );
-  await expect.poll(listLabels).toEqual(expectedLabels);
+  await expect(getHomeRows(page)).toContainText(expectedLabels);
+  await expect(getHomeRows(page)).toHaveCount(expectedLabels.length);
 }
 
 test.describe('a scheme of three homes', () => {
@@ -144,6 +138,18 @@ test.describe('a scheme of three homes', () => {
     );
   });
 
+  test('a rejected record of a known meter opens its home', async ({ page, backend }) => {
+    const reading = createReading(MAY_NOON, { directSelfWh: 90_000 });
+    await backend.sendRecords('readings', [{ meterId: 'FR-0042', ...reading }]);
+    await signIn(page, OPERATOR_EMAIL, 'overview');
+    await page.getByRole('button', { name: /1 record rejected/ }).click();
+
+    await page.getByRole('button', { name: /FR-0042/ }).click();
+
+    await expect(page.getByRole('heading', { name: '12 rue des Lilas' })).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
   test('the data status warns of an old allocation', async ({ page, backend }) => {
     await backend.ingest('allocations', homes.lilas, [
       { start: MAY_NOON, sharedReceivedWh: 0, sharedGivenWh: 500 },
@@ -178,6 +184,38 @@ test('a low-yield home is listed first and explained', async ({ page, backend })
   await expect(
     page.getByText('This roof produced 34 % of what similar roofs did over the last 3 days.'),
   ).toBeVisible();
+});
+
+test.describe('a scheme of 1,230 homes', () => {
+  test.beforeEach(async ({ page, backend }) => {
+    const rows = Array.from({ length: 1230 }, (_, index) => `${index + 1} rue Haute;M${index};3`);
+    const text = ['Label;Meter id;Peak kWp', ...rows].join('\n');
+    await backend.operator('POST', '/homes/import', { text, dryRun: false });
+    await signIn(page, OPERATOR_EMAIL, 'overview');
+    await expect(page.getByText('1,230 homes')).toBeVisible();
+  });
+
+  test('a covered Overview mounts only a window of its rows', async ({ page }) => {
+    await getHomeRows(page).first().click();
+    await expect(page.getByRole('heading', { name: 'Tenant access' })).toBeVisible();
+
+    expect(await page.getByText(/^\d+ rue Haute$/).count()).toBeLessThan(60);
+  });
+
+  test('Back returns to the same scroll position', async ({ page }) => {
+    const row = page.getByRole('link', { name: /^30 rue Haute/ });
+    await page.getByRole('searchbox').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 300);
+      await expect(row).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [100] });
+    await row.click();
+    await expect(page.getByRole('heading', { name: 'Tenant access' })).toBeVisible();
+
+    await page.goBack();
+
+    await expect(row).toBeInViewport();
+  });
 });
 
 test('the guide of an empty scheme records the first group', async ({ page }) => {

@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { Activity, createContext, useContext, useLayoutEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
+
+const IS_WEB = Platform.OS === 'web';
 
 const ItemCountContext = createContext(null);
 
@@ -10,23 +13,28 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 /** A FlashList whose `data` may shrink or change order at each keystroke of a search. */
 export function RecyclingList({ data, keyExtractor, ...listProps }) {
   const itemCountRef = useRef(data.length);
+  const isFocused = useIsFocused();
 
   useLayoutEffect(() => {
     itemCountRef.current = data.length;
   }, [data.length]);
 
+  // A browser hides a covered screen with `display: none`. Unless it is paused, FlashList then
+  // measures every row as 0 px high, mounts all of them and loses its scroll position.
   return (
-    <ItemCountContext value={itemCountRef}>
-      <FlashList
-        data={data}
-        // A browser's Tab order is the DOM order, which a sort keeps only if cells are keyed by index.
-        keyExtractor={Platform.OS === 'web' ? undefined : keyExtractor}
-        CellRendererComponent={Cell}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        {...listProps}
-      />
-    </ItemCountContext>
+    <Activity mode={IS_WEB && !isFocused ? 'hidden' : 'visible'}>
+      <ItemCountContext value={itemCountRef}>
+        <FlashList
+          data={data}
+          // A browser's Tab order is the DOM order, which a sort keeps only if cells are keyed by index.
+          keyExtractor={IS_WEB ? undefined : keyExtractor}
+          CellRendererComponent={Cell}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+          {...listProps}
+        />
+      </ItemCountContext>
+    </Activity>
   );
 }
 

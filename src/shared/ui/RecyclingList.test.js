@@ -1,10 +1,17 @@
+import { NavigationContext } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { RecyclingList } from './RecyclingList';
 
+const FOCUSED_SCREEN = { isFocused: () => true, addListener: () => () => {} };
+
 function createList(data) {
-  return <RecyclingList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
+  return (
+    <NavigationContext value={FOCUSED_SCREEN}>
+      <RecyclingList data={data} renderItem={({ item }) => <Text>{item}</Text>} />
+    </NavigationContext>
+  );
 }
 
 function findLayoutHandler(element) {
