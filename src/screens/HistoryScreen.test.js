@@ -27,6 +27,13 @@ async function press(role, name) {
   await advanceTime();
 }
 
+async function applyTypedRange(from, to) {
+  await press('radio', 'Custom');
+  fireEvent.changeText(screen.getByLabelText('Start date'), from);
+  fireEvent.changeText(screen.getByLabelText('End date'), to);
+  await press('button', 'Apply');
+}
+
 function getRequestedParams(server) {
   return server.getRequests(HISTORY_ROUTE).map(({ params }) => params);
 }
@@ -89,13 +96,6 @@ describe('period', () => {
 });
 
 describe('custom range', () => {
-  async function applyTypedRange(from, to) {
-    await press('radio', 'Custom');
-    fireEvent.changeText(screen.getByLabelText('Start date'), from);
-    fireEvent.changeText(screen.getByLabelText('End date'), to);
-    await press('button', 'Apply');
-  }
-
   test('applies a range picked on the calendar', async () => {
     await renderHistory();
 
@@ -189,6 +189,20 @@ describe('offline', () => {
 
     expect(screen.getByText(/^This period is not saved on this device/)).toBeOnTheScreen();
     expect(screen.queryByText('116 kWh')).toBeNull();
+  });
+
+  test('keeps an opened period in the offline cache ahead of later prefetches', async () => {
+    const app = await renderHistory();
+    await press('button', 'Previous period');
+    // With their prefetches, these 11 periods add 22 reads to a cache that keeps 20.
+    for (let year = 2015; year <= 2025; year += 1) {
+      await applyTypedRange(`10/06/${year}`, `10/06/${year}`);
+    }
+    await setDeviceOnline(false);
+
+    await app.restart('history?period=day&from=2026-06-15');
+
+    expect(screen.getByText('115 kWh')).toBeOnTheScreen();
   });
 
   test('shows the last history under a banner after a cold start', async () => {

@@ -22,13 +22,17 @@ export function SchemeChartsScreen({ navigation }) {
       title={t('schemeTitle')}
       width="full"
       onBack={() => navigation.goBack()}
-      actions={isWide && selector}
+      actions={
+        <>
+          {isWide && selector}
+          <ExportButton source={SCHEME} period={periodState.period} isIconOnly />
+        </>
+      }
       onRefresh={read.refetch}
     >
       <OfflineBanner reads={[read]} />
       {!isWide && selector}
       <HistoryReport read={read} audience="operator" onDrillDown={periodState.drillDown} />
-      <ExportButton source={SCHEME} period={periodState.period} />
     </Screen>
   );
 }

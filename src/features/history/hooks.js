@@ -32,7 +32,7 @@ import { historyApi, useCreateExportMutation, useGetHistoryQuery } from './api';
 /** Reads and changes the period in the current route's params. */
 export function usePeriod(defaultType = 'day') {
   const navigation = useNavigation();
-  const { name: routeName, params } = useRoute();
+  const { key: routeKey, params } = useRoute();
   const today = useToday();
 
   const period = useMemo(
@@ -45,10 +45,14 @@ export function usePeriod(defaultType = 'day') {
     [navigation, today],
   );
 
-  // A new stack entry, so that Back returns to the previous level on every platform.
+  // A new stack entry, so that Back returns to the previous level on every platform. The
+  // params are read on the call, so that a period change does not change this function.
   const drillDown = useCallback(
-    (nextPeriod) => navigation.push(routeName, { ...params, ...toPeriodParams(nextPeriod) }),
-    [navigation, routeName, params],
+    (nextPeriod) => {
+      const route = navigation.getState().routes.find(({ key }) => key === routeKey);
+      navigation.push(route.name, { ...route.params, ...toPeriodParams(nextPeriod) });
+    },
+    [navigation, routeKey],
   );
 
   return { period, today, setPeriod, drillDown };

@@ -1,5 +1,4 @@
 import { getRangePeriod, shiftPeriod } from '../../entities/period';
-import { countLocalDays } from '../../shared/time';
 
 function getYear(localDate) {
   return localDate.slice(0, 4);
@@ -35,6 +34,5 @@ export function getComparisonLabel(range, t, { formatDate }) {
   return t(`comparison.${period.type}`, {
     month: formatDate(previousStart, 'month'),
     year: getYear(previousStart),
-    dayCount: countLocalDays(period.from, period.to),
   });
 }

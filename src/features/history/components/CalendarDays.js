@@ -36,6 +36,7 @@ export function CalendarDays({ monthStart, from, to, today, minDate, maxDate, on
         <Touchable
           aria-label={formatDate(date, 'weekdayYear')}
           aria-pressed={isEndpoint}
+          accessibilityState={{ selected: isEndpoint }}
           disabled={date < minDate || date > maxDate}
           highlight={!isEndpoint}
           onPress={() => onSelect(date)}

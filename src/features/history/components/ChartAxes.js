@@ -1,82 +1,89 @@
-import { memo } from 'react';
-import { Text as SvgText } from 'react-native-svg';
+import { Line, Text as SvgText } from 'react-native-svg';
 import { VictoryAxis } from 'victory-native/lib/components/victory-axis';
 
 import { fonts, useTheme } from '../../../shared/theme';
 
 const LABEL_SIZE = 11;
 const LABEL_PADDING = 6;
+const BASELINE_OFFSETS = { start: LABEL_SIZE - 1, middle: 4 };
+const AXIS_STYLE = {
+  ticks: { size: 0, stroke: 'none' },
+  grid: { stroke: 'none' },
+  tickLabels: { padding: LABEL_PADDING },
+};
 
-// victory-native draws a line even when it is transparent; an empty component skips it.
-function Nothing() {
+// Victory positions these primitives. Its own render several nodes each, and pass native-only
+// accessibility props to the DOM.
+function AxisLabel({ x, y, text, textAnchor, verticalAnchor, fontFamily = fonts.regular }) {
+  const { colors } = useTheme();
+
+  return (
+    <SvgText
+      x={x}
+      y={y + BASELINE_OFFSETS[verticalAnchor]}
+      textAnchor={textAnchor}
+      fill={colors.textSecondary}
+      fontFamily={fontFamily}
+      fontSize={LABEL_SIZE}
+    >
+      {text}
+    </SvgText>
+  );
+}
+
+function GridLine({ x1, x2, y1, y2, style }) {
+  return <Line x1={x1} x2={x2} y1={y1} y2={y2} stroke={style.stroke} />;
+}
+
+function HiddenLine() {
   return null;
 }
 
-function getAxisProps({ width, height, padding }) {
-  return {
-    standalone: false,
-    width,
-    height,
-    padding,
-    axisComponent: <Nothing />,
-    tickComponent: <Nothing />,
-  };
-}
+const AXIS_PROPS = {
+  standalone: false,
+  style: AXIS_STYLE,
+  axisComponent: <HiddenLine />,
+  tickLabelComponent: <AxisLabel />,
+};
 
-function getLabelStyle(colors) {
-  return {
-    fill: colors.textSecondary,
-    fontFamily: fonts.regular,
-    fontSize: LABEL_SIZE,
-    padding: LABEL_PADDING,
-  };
-}
-
-export const ValueAxis = memo(function ValueAxis({ frame, ticks, unit }) {
+export function ValueAxis({ frame, ticks, unit }) {
   const { colors } = useTheme();
 
   return (
     <>
-      <SvgText
+      <AxisLabel
         x={frame.padding.left - LABEL_PADDING}
-        y={LABEL_SIZE}
+        y={1}
+        text={unit}
         textAnchor="end"
-        fill={colors.textSecondary}
+        verticalAnchor="start"
         fontFamily={fonts.semibold}
-        fontSize={LABEL_SIZE}
-      >
-        {unit}
-      </SvgText>
+      />
       <VictoryAxis
-        {...getAxisProps(frame)}
+        {...AXIS_PROPS}
+        {...frame}
         dependentAxis
         crossAxis={false}
+        style={{ ...AXIS_STYLE, grid: { stroke: colors.border } }}
+        gridComponent={<GridLine />}
         offsetX={frame.padding.left}
         domain={[0, ticks.at(-1).value]}
         tickValues={ticks.map(({ value }) => value)}
         tickFormat={ticks.map(({ label }) => label)}
-        style={{
-          grid: { stroke: colors.border, strokeWidth: 1, strokeDasharray: 'none' },
-          ticks: { size: 0 },
-          tickLabels: getLabelStyle(colors),
-        }}
       />
     </>
   );
-});
+}
 
 export function TimeAxis({ frame, ticks, barCount }) {
-  const { colors } = useTheme();
-
   return (
     <VictoryAxis
-      {...getAxisProps(frame)}
-      gridComponent={<Nothing />}
+      {...AXIS_PROPS}
+      {...frame}
       offsetY={frame.padding.bottom}
       domain={[0, barCount]}
       tickValues={ticks.map(({ index }) => index + 0.5)}
       tickFormat={ticks.map(({ label }) => label)}
-      style={{ ticks: { size: 0 }, tickLabels: getLabelStyle(colors) }}
     />
   );
 }

@@ -9,13 +9,14 @@ import { getChartPaths } from '../chart/paths';
 import { TimeAxis, ValueAxis } from './ChartAxes';
 import { HatchPattern } from './HatchPattern';
 
-/** Draws the axes and bars of a chart. Touch targets and spoken labels are BarTarget's. */
-export const ChartPlot = memo(function ChartPlot({ history, bars, frame, valueTicks, unit }) {
+/** Draws the axes and bars of a chart. Touch targets and spoken labels are ChartOverlay's. */
+export const ChartPlot = memo(function ChartPlot({ chart }) {
   const { colors } = useTheme();
   const format = useFormat();
   const outlineId = useId();
   const hatchId = useId();
 
+  const { history, bars, frame, valueTicks, unit } = chart;
   const { width, height, padding } = frame;
   const plot = {
     left: padding.left,

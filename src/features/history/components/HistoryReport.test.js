@@ -166,6 +166,14 @@ describe('bars', () => {
     expect(svgTexts.slice(0, 4)).toEqual(['kWh', '0', '4', '8']);
   });
 
+  test('draws a grid line at each tick of the value axis', async () => {
+    await renderReport();
+
+    layOutCharts();
+
+    expect(screen.UNSAFE_getAllByType('RNSVGLine')).toHaveLength(6);
+  });
+
   test('shows the tooltip of an hour on a tap', async () => {
     await renderReport();
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -21,7 +21,13 @@ import { Stepper } from './Stepper';
  * Takes the result of usePeriod. `minDate` stops the previous arrow, and `isInline` lays the
  * selector out in one row for a wide header.
  */
-export function PeriodSelector({ period, today, setPeriod, minDate, isInline = false }) {
+export const PeriodSelector = memo(function PeriodSelector({
+  period,
+  today,
+  setPeriod,
+  minDate,
+  isInline = false,
+}) {
   const { t } = useTranslation('history');
   const format = useFormat();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
@@ -72,7 +78,7 @@ export function PeriodSelector({ period, today, setPeriod, minDate, isInline = f
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stacked: { gap: spacing.md },

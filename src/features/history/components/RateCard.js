@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isRateProvisional } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
-import { spacing, useTheme } from '../../../shared/theme';
+import { spacing, useIsWide, useTheme } from '../../../shared/theme';
 import { Card, Figure, Text } from '../../../shared/ui';
 import { ExplanationSheet } from './ExplanationSheet';
 import { RateRing } from './RateRing';
@@ -16,6 +16,7 @@ export function RateCard({ rateName, totals, isRow }) {
   const { t } = useTranslation('history');
   const { formatPercent, formatPercentValue } = useFormat();
   const { colors } = useTheme();
+  const isWide = useIsWide();
   const [isExplaining, setIsExplaining] = useState(false);
 
   const rate = totals[`${rateName}Rate`];
@@ -41,8 +42,8 @@ export function RateCard({ rateName, totals, isRow }) {
   );
   const titles = (
     <View style={isRow && styles.rowTitles}>
-      <Text variant="label">{name}</Text>
-      <Text variant="small" color="textSecondary">
+      <Text variant={isWide ? 'subheading' : 'label'}>{name}</Text>
+      <Text variant={isWide ? 'caption' : 'small'} color="textSecondary">
         {caption}
       </Text>
     </View>
