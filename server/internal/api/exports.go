@@ -8,7 +8,7 @@ import (
 
 	"voisol/internal/apperror"
 	"voisol/internal/calendar"
-"voisol/internal/export"
+	"voisol/internal/export"
 	"voisol/internal/homes"
 	"voisol/internal/openapi"
 )
@@ -36,9 +36,7 @@ func (s *Server) DownloadExport(c *gin.Context, params openapi.DownloadExportPar
 		return
 	}
 	c.Header("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": file.Name}))
-	c.Header("Content-Type", "text/csv; charset=utf-8")
-	// c.Data sets Content-Length, with which gin-contrib/gzip labels a short, uncompressed body as gzip.
-	c.String(http.StatusOK, "%s", file.Content)
+	c.Data(http.StatusOK, "text/csv; charset=utf-8", file.Content)
 }
 
 func (s *Server) parseExportInput(c *gin.Context, input openapi.ExportInput) (export.Request, error) {

@@ -40,8 +40,7 @@ func limitRequest(c *gin.Context) {
 
 	if accessByRoute[route] == accessIngest {
 		controller, deadline := http.NewResponseController(c.Writer), time.Now().Add(ingestTimeout)
-		err := errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline))
-		if err != nil && !errors.Is(err, http.ErrNotSupported) {
+		if err := errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline)); err != nil {
 			respondError(c, err)
 		}
 	}

@@ -9,8 +9,9 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 )
 
 const minCompressedBytes = 1400
@@ -64,6 +65,13 @@ func (s *Server) newCORSMiddleware() gin.HandlerFunc {
 	})
 }
 
-func newGzipMiddleware() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes))
+// compressResponses uses gzhttp, which takes a compressor only while it writes. A Gin middleware
+// would hold one for the whole of every request, so memory would grow whenever requests queue.
+func compressResponses(handler http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, err
+	}
+	return wrap(handler), nil
 }

@@ -2,6 +2,7 @@ package api
 
 import (
 	"fmt"
+	"net/http"
 
 	"github.com/gin-gonic/gin"
 
@@ -14,7 +15,7 @@ func init() {
 }
 
 // NewRouter returns the handler of every route.
-func (s *Server) NewRouter() (*gin.Engine, error) {
+func (s *Server) NewRouter() (http.Handler, error) {
 	router := gin.New()
 	router.HandleMethodNotAllowed = true
 	router.RedirectTrailingSlash = false
@@ -31,14 +32,17 @@ func (s *Server) NewRouter() (*gin.Engine, error) {
 	})
 
 	// Group middleware runs before the generated code validates parameters, so a refusal for
-	// access always comes first. recoverPanic follows gzip, which would answer 200 to a panic.
-	operations := router.Group("", s.checkAccess, limitRequest, newGzipMiddleware(), recoverPanic)
+	// access always comes first.
+	operations := router.Group("", s.checkAccess, limitRequest)
 	openapi.RegisterHandlersWithOptions(operations, s, openapi.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) {
 			respondError(c, apperror.New(apperror.InvalidRequest, "%v", err))
 		},
 	})
-	return router, s.registerWebApp(router)
+	if err := s.registerWebApp(router); err != nil {
+		return nil, err
+	}
+	return compressResponses(router)
 }
 
 // getRoute returns the method and path pattern of the request, such as "GET /homes/:id".
