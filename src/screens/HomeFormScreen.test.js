@@ -136,6 +136,15 @@ test('keeps the unedited fields of an edited home', async () => {
   });
 });
 
+test('shows the group of the home when the group list fails to load', async () => {
+  await renderScreen('?homeId=home-1', {
+    'GET /groups': reply(500, { code: 'internal' }),
+    'GET /homes/home-1': createHome({ groupId: 'group-1', groupName: 'North' }),
+  });
+
+  expect(screen.getByRole('button', { name: 'North' })).toBeSelected();
+});
+
 test('asks before Back discards typed text', async () => {
   await renderScreen();
   fillField('Label', '2 rue du Port');

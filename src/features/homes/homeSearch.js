@@ -1,7 +1,7 @@
 const NUMBER_WIDTH = 12;
 
 /** Lower case, without accents, and with one form of apostrophe and of the œ ligature. */
-export function normalizeText(text) {
+function normalizeText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

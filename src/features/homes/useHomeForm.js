@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../shared/format';
 import { showToast, useDiscardGuard, useForm } from '../../shared/ui';
+import { useRead } from '../connectivity/hooks';
 import { useCreateGroupMutation, useListGroupsQuery } from '../groups/api';
 import { useCreateHomeMutation, useUpdateHomeMutation } from './api';
 import { NEW_GROUP_ID, toFormValues, toHomeInput, validateHomeForm } from './homeForm';
@@ -10,7 +11,9 @@ import { NEW_GROUP_ID, toFormValues, toHomeInput, validateHomeForm } from './hom
 export function useHomeForm(home) {
   const { t } = useTranslation('homes');
   const { formatNumber } = useFormat();
-  const { data: groups = [] } = useListGroupsQuery();
+  // Until the list is loaded, the home's own group is the only one known.
+  const ownGroups = home?.groupId ? [{ id: home.groupId, name: home.groupName }] : [];
+  const groups = useRead(useListGroupsQuery()).data ?? ownGroups;
   const [createGroup] = useCreateGroupMutation();
   const [createHome] = useCreateHomeMutation();
   const [updateHome] = useUpdateHomeMutation();

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 
 import { createStyles, radius, spacing } from '../theme';
 import { Divider } from './layout';
+import { RecyclingList } from './RecyclingList';
 
 /** One horizontal part of a card whose parts are separate items of a virtualized list. */
 export function CardSegment({ isFirst = false, isLast = false, style, ...viewProps }) {
@@ -18,7 +18,7 @@ export function CardSegment({ isFirst = false, isLast = false, style, ...viewPro
 
 /**
  * A virtualized ListCard. `tableHeader` is drawn inside the card, above the first row; other
- * props go to FlashList.
+ * props go to RecyclingList.
  */
 export function CardList({ data, renderRow, tableHeader, ...listProps }) {
   const styles = useStyles();
@@ -32,11 +32,9 @@ export function CardList({ data, renderRow, tableHeader, ...listProps }) {
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={data}
       renderItem={renderItem}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       {...listProps}
     />

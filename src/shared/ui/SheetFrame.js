@@ -38,7 +38,7 @@ export function SheetFrame({ title, onClose, footer, scroll = true, nestedSheet,
               { transform: [{ translateY }] },
             ]}
           >
-            <View {...(!isWide && panHandlers)}>
+            <View style={styles.dragArea} {...(!isWide && panHandlers)}>
               {isWide ? null : <View style={styles.handle} />}
               <View style={styles.header}>
                 <Text role="heading" aria-level={2} variant="title" style={styles.title}>
@@ -103,6 +103,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     ...shadows.floating,
   },
   tallPanel: { height: 720 },
+  dragArea: { userSelect: 'none' },
   handle: {
     alignSelf: 'center',
     width: 40,

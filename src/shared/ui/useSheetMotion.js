@@ -4,7 +4,6 @@ import { Animated, Easing, PanResponder } from 'react-native';
 import { HAS_NATIVE_DRIVER, useReducedMotion } from '../theme';
 
 const ENTRY_OFFSET = 48;
-const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 80;
 
 function animateToRest(translateY) {
@@ -31,7 +30,8 @@ export function useSheetMotion(onDismiss) {
   const panResponder = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
+        // On a phone, Modal takes any touch that no child claims when it starts.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
         onPanResponderTerminate: () => animateToRest(translateY),
         onPanResponderRelease: (_event, { dy }) => {

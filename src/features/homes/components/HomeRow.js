@@ -56,7 +56,7 @@ export function HomeRow({ home, onOpen, onEdit }) {
 function SummaryLines({ home }) {
   const { t } = useTranslation('homes');
   const describeHome = useHomeSummary();
-  const { status } = home.tenantAccess;
+  const tenantText = t(`manage.tenant.${home.tenantAccess.status}`);
 
   return (
     <View>
@@ -65,7 +65,7 @@ function SummaryLines({ home }) {
         {describeHome(home)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {`${home.meterId} · ${t(`manage.tenant.${status}`)}`}
+        {home.status === 'archived' ? home.meterId : `${home.meterId} · ${tenantText}`}
       </Text>
     </View>
   );

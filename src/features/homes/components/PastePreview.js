@@ -56,7 +56,11 @@ function PreviewSummary({ preview: { rows, counts, changeCount, newGroupNames } 
 function PreviewRow({ row }) {
   const { t } = useTranslation('homes');
   const describeHome = useHomeSummary();
-  const details = [t('paste.line', { line: row.line }), row.meterId, describeHome(row)];
+  const details = [
+    t('paste.line', { line: row.line }),
+    row.meterId,
+    row.action !== 'error' && describeHome(row),
+  ];
 
   return (
     <View>
