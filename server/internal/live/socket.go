@@ -90,7 +90,7 @@ func (h *Hub) Serve(writer http.ResponseWriter, request *http.Request, homeID st
 
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
-		return nil //nolint:nilerr // Upgrade has already answered with an HTTP error.
+		return nil // Upgrade has already answered with an HTTP error.
 	}
 	client := &socket{
 		hub:          h,
