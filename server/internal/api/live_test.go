@@ -27,7 +27,8 @@ func (h *harness) getLiveSnapshot(homeID, token string) *openapi.LiveSnapshot {
 func (h *harness) openSocket(homeID, token string) *websocket.Conn {
 	h.t.Helper()
 	url := strings.Replace(h.server.URL, "http", "ws", 1) + "/homes/" + homeID + "/live"
-	socket, handshake, err := websocket.DefaultDialer.Dial(url, nil)
+	browserHeader := http.Header{"Accept-Encoding": {"gzip"}, "Origin": {testPublicURL}}
+	socket, handshake, err := websocket.DefaultDialer.Dial(url, browserHeader)
 	require.NoError(h.t, err)
 	require.NoError(h.t, handshake.Body.Close())
 	h.t.Cleanup(func() { _ = socket.Close() })

@@ -186,9 +186,8 @@ func (s *socket) sendPendingSnapshot(ctx context.Context) error {
 	// A revocation that was signalled before this snapshot must take effect first.
 	select {
 	case <-s.subscriber.reauthorize:
-		if err := s.authorize(ctx); err != nil {
-			return err
-		}
+		notify(s.subscriber.updated) // The next iteration sends whichever snapshot is newest by then.
+		return s.authorize(ctx)
 	default:
 	}
 	if s.grant.Filter(&snapshot) == nil || snapshot.At.Before(s.lastSentAt) {
