@@ -49,9 +49,13 @@ export function containsDate(period, localDate) {
   return period.from <= localDate && localDate <= period.to;
 }
 
-/** Returns the period of another `type` around today if `period` contains it, else at its start. */
-export function changePeriodType(period, type, today) {
-  return getPeriod(type, containsDate(period, today) ? today : period.from);
+/**
+ * Returns the period of another `type`: around today if `period` contains it, else at the start of
+ * `period` but not before `minDate`.
+ */
+export function changePeriodType(period, type, today, minDate = MIN_DATE) {
+  const start = containsDate(period, minDate) ? minDate : period.from;
+  return getPeriod(type, containsDate(period, today) ? today : start);
 }
 
 function getMaxRangeEnd(from) {

@@ -45,6 +45,12 @@ test('goes to the start of a past period when its type changes', () => {
   expect(changePeriodType(getPeriod('month', '2026-03-20'), 'day', TODAY).from).toBe('2026-03-01');
 });
 
+test('goes to minDate when a past period starts before it', () => {
+  const year = getPeriod('year', '2025-01-01');
+
+  expect(changePeriodType(year, 'day', TODAY, '2025-04-12').from).toBe('2025-04-12');
+});
+
 test.each([
   ['2023-06-16', '2026-06-15', null],
   ['2023-06-16', '2026-06-16', 'tooLong'],

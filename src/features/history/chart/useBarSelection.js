@@ -9,20 +9,22 @@ function findAdjacentIndex(indexes, index, step) {
 /**
  * Tracks which bar shows its tooltip: by hover, keyboard focus, tap, or hold and slide.
  *
+ * @param {string} rangeKey Identifies the charted range. The selection ends when it changes.
  * @param {number[]} readableIndexes The bars that have a tooltip, in order.
  * @param {number} columnWidth
  * @param {(index: number) => void} [onOpen] Handles a tap. Without it, a tap shows the tooltip.
  */
-export function useBarSelection(readableIndexes, columnWidth, onOpen) {
+export function useBarSelection(rangeKey, readableIndexes, columnWidth, onOpen) {
   const [selection, setSelection] = useState(null);
   const slideOrigin = useRef(null);
   const barElements = useRef([]);
 
-  // A selection made in another period no longer applies.
-  const activeIndex = selection?.readableIndexes === readableIndexes ? selection.index : null;
+  const isSelectionValid =
+    selection?.rangeKey === rangeKey && readableIndexes.includes(selection.index);
+  const activeIndex = isSelectionValid ? selection.index : null;
 
   const handlers = useMemo(() => {
-    const selectBar = (index) => setSelection({ index, readableIndexes });
+    const selectBar = (index) => setSelection({ index, rangeKey });
     const clearSelection = () => setSelection(null);
 
     function endSlide() {
@@ -85,7 +87,7 @@ export function useBarSelection(readableIndexes, columnWidth, onOpen) {
     };
 
     return { barHandlers, plotHandlers };
-  }, [readableIndexes, columnWidth, onOpen]);
+  }, [rangeKey, readableIndexes, columnWidth, onOpen]);
 
   return { activeIndex, ...handlers };
 }

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   nameText: { flexShrink: 1 },
-  percentage: { minWidth: 34 },
+  percentage: { minWidth: 38 },
 });

@@ -29,23 +29,23 @@ export const ChartCard = memo(function ChartCard({ history, chartName, showsRate
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" aria-level={2} variant="label" color="textSecondary">
-        {t(`${chartName}.title`)}
-      </Text>
-      <View style={styles.summary}>
-        <Figure value={formatKWhValue(totals.energy[totalField])} unit="kWh" />
-        <View style={styles.notes}>
-          {showsRate && (
-            <Text variant="caption" color="textSecondary">
-              {t(`${rateName}.name`)}{' '}
-              <Text variant="label" color="textSecondary">
-                {formatPercent(totals[`${rateName}Rate`])}
-              </Text>
-              {isRateProvisional(rateName, totals) && ` (${t('provisional.mark')})`}
+      <View style={[styles.line, styles.titleLine]}>
+        <Text role="heading" aria-level={2} variant="label" color="textSecondary">
+          {t(`${chartName}.title`)}
+        </Text>
+        {showsRate && (
+          <Text variant="caption" color="textSecondary">
+            {t(`${rateName}.name`)}{' '}
+            <Text variant="label" color="textSecondary">
+              {formatPercent(totals[`${rateName}Rate`])}
             </Text>
-          )}
-          <Comparison history={history} totalField={totalField} />
-        </View>
+            {isRateProvisional(rateName, totals) && ` (${t('provisional.mark')})`}
+          </Text>
+        )}
+      </View>
+      <View style={styles.line}>
+        <Figure value={formatKWhValue(totals.energy[totalField])} unit="kWh" />
+        <Comparison history={history} totalField={totalField} />
       </View>
       <Touchable
         aria-label={t(`${chartName}.about`)}
@@ -75,17 +75,17 @@ export const ChartCard = memo(function ChartCard({ history, chartName, showsRate
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  summary: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'flex-end',
+    alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingBottom: 3 },
+  titleLine: { paddingRight: spacing.xl },
   infoButton: {
     position: 'absolute',
-    top: 2,
+    top: 3,
     right: 2,
     width: 44,
     alignItems: 'center',

@@ -32,6 +32,7 @@ export const ChartOverlay = memo(function ChartOverlay({ chart, label, onDrillDo
     [history, onDrillDown],
   );
   const { activeIndex, barHandlers, plotHandlers } = useBarSelection(
+    `${history.from}/${history.to}/${history.level}`,
     readableIndexes,
     (frame.width - left) / bars.length,
     canDrillDown(history.level) ? openBar : undefined,

@@ -182,6 +182,15 @@ describe('bars', () => {
     expect(screen.getByText('12:00–13:00 · 8.0 kWh', HIDDEN)).toBeOnTheScreen();
   });
 
+  test('keeps the tooltip when the chart is resized', async () => {
+    await renderReport();
+    fireEvent.press(screen.getByRole('button', { name: /^12:00–13:00, 8\.0 kWh/ }));
+
+    layOutCharts();
+
+    expect(screen.getByText('12:00–13:00 · 8.0 kWh', HIDDEN)).toBeOnTheScreen();
+  });
+
   test('moves the tooltip with a finger that holds and slides', async () => {
     await renderReport({ buckets: twoHours });
     layOutCharts();

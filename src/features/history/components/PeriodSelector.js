@@ -38,7 +38,7 @@ export const PeriodSelector = memo(function PeriodSelector({
     if (type === 'custom') {
       setIsChoosingRange(true);
     } else {
-      setPeriod(changePeriodType(period, type, today));
+      setPeriod(changePeriodType(period, type, today, firstDate));
     }
   }
 

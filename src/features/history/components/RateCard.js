@@ -54,7 +54,7 @@ export function RateCard({ rateName, totals, isRow }) {
       <Card
         aria-label={`${name} ${formatPercent(rate)} ${caption}${spokenMark}`}
         onPress={() => setIsExplaining(true)}
-        style={isRow ? styles.rowCard : styles.card}
+        style={[isRow ? styles.rowCard : styles.card, isWide && styles.wideCard]}
       >
         {isRow ? (
           <>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: 10,
   },
+  wideCard: { paddingHorizontal: spacing.lg },
   rowTitles: { flex: 1, minWidth: '45%' },
   rowValue: { alignItems: 'flex-end' },
   mark: { marginTop: -spacing.xs },
