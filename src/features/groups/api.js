@@ -4,7 +4,7 @@ function getGroupUrl(groupId) {
   return `/groups/${encodeURIComponent(groupId)}`;
 }
 
-export const groupsApi = baseApi.injectEndpoints({
+const groupsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listGroups: build.query({
       query: () => ({ url: '/groups' }),

@@ -1,6 +1,6 @@
 import { baseApi } from '../../shared/api/baseApi';
 
-export const schemeApi = baseApi.injectEndpoints({
+const schemeApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listSchemeHomes: build.query({
       query: ({ from, to }) => ({ url: '/scheme/homes', params: { from, to } }),

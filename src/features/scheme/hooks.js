@@ -1,5 +1,5 @@
 import { useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toPeriodParams } from '../../entities/period';
@@ -100,6 +100,7 @@ export function useSchemeSummary(homes) {
 /** Searches, filters and sorts `homes`. The filter and the sort are in the route's parameters. */
 export function useHomeList(homes) {
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   const [filter, setFilter] = useRouteChoice('filter', HOME_FILTERS);
   const [sortKey, setSortKey] = useRouteChoice('sort', SORT_KEYS);
   const [sortOrder, setSortOrder] = useRouteChoice('order', SORT_ORDERS);
@@ -108,7 +109,10 @@ export function useHomeList(homes) {
     () => sortHomes(homes ?? [], sortKey, sortOrder),
     [homes, sortKey, sortOrder],
   );
-  const matchingHomes = useMemo(() => searchHomes(sortedHomes, query), [sortedHomes, query]);
+  const matchingHomes = useMemo(
+    () => searchHomes(sortedHomes, deferredQuery),
+    [sortedHomes, deferredQuery],
+  );
   const visibleHomes = useMemo(() => filterHomes(matchingHomes, filter), [matchingHomes, filter]);
 
   /** Selecting the current key reverses the order. */

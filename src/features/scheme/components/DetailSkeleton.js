@@ -1,16 +1,16 @@
 import { MIN_TARGET_SIZE, radius } from '../../../shared/theme';
-import { Columns, Skeleton, SkeletonGroup } from '../../../shared/ui';
+import { Skeleton, SkeletonGroup } from '../../../shared/ui';
+import { HistorySkeleton } from '../../history/components/HistorySkeleton';
 
 /** The outline of Home Detail and Group Detail. */
 export function DetailSkeleton() {
   return (
-    <SkeletonGroup>
-      <Skeleton height={120} radius={radius.card} />
-      <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
-      <Columns>
-        <Skeleton height={330} radius={radius.card} />
-        <Skeleton height={330} radius={radius.card} />
-      </Columns>
-    </SkeletonGroup>
+    <>
+      <SkeletonGroup>
+        <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
+        <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
+      </SkeletonGroup>
+      <HistorySkeleton hasRates />
+    </>
   );
 }

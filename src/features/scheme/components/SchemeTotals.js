@@ -17,6 +17,9 @@ import { usePeriodLink } from '../hooks';
 import { useIsExtraWide } from '../useIsExtraWide';
 import { TotalsSkeleton } from './TotalsSkeleton';
 
+// A pending badge is shorter than the figure that it replaces.
+const FIGURE_HEIGHTS = { small: 26, large: 34 };
+
 /** Wide: a row of tiles above both charts. Phone: one card, which opens the charts. */
 export function SchemeTotals({ read, periodState }) {
   const isWide = useIsWide();
@@ -151,7 +154,7 @@ function Amount({ total: { name, seriesKey, wh, allocationState }, size, style }
           {t(`totals.${name}`)}
         </Text>
       </Row>
-      <Row gap={6}>
+      <Row gap={6} style={{ minHeight: FIGURE_HEIGHTS[size] }}>
         {allocationState === 'pending' ? (
           <AllocationBadge state="pending" />
         ) : (
