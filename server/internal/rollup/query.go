@@ -85,16 +85,20 @@ func SumByMonth(tx *gorm.DB, scope Scope, period calendar.Period, visit Visitor)
 
 func sumSegments(tx *gorm.DB, scope Scope, segments []segment, group grouping, visit Visitor) error {
 	condition, scopeArgs := scope.buildCondition()
-	key, suffix := string(group), " GROUP BY 1"
-	if group == ungrouped {
-		key, suffix = "0", " HAVING count(*) > 0"
+	columns, suffix := string(group)+", "+sumColumns, " GROUP BY 1"
+	switch {
+	case group == ungrouped:
+		columns, suffix = "0, "+sumColumns, " HAVING count(*) > 0"
+	case group == byStart && scope.HomeKey != 0:
+		// One home has one row for each start, so there is nothing to aggregate.
+		columns, suffix = "start, "+flowColumns, ""
 	}
 	for _, part := range segments {
 		if part.period.IsEmpty() {
 			continue
 		}
 		// CROSS JOIN makes homes the outer loop: one primary key range per home instead of a full scan.
-		statement := "SELECT " + key + ", " + sumColumns + " FROM homes CROSS JOIN " + part.table +
+		statement := "SELECT " + columns + " FROM homes CROSS JOIN " + part.table +
 			" ON home_key = homes.key AND start >= +? AND start < +? WHERE " + condition + suffix
 		args := append([]any{part.period.Start.Unix(), part.period.End.Unix()}, scopeArgs...)
 		if err := scanSums(tx.Raw(statement, args...), visit); err != nil {

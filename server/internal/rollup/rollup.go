@@ -21,12 +21,17 @@ const (
 	monthlyTable  = "monthly_rollups"
 )
 
-// sumColumns lists the aggregates in the order of the rollup tables' columns and of scanSums.
-const sumColumns = `sum(reading_count), sum(pending_count),
-	sum(direct_self_wh), sum(battery_charge_wh), sum(battery_discharge_wh), sum(grid_import_wh),
-	sum(shared_received_wh), sum(shared_given_wh), sum(surplus_wh), sum(pending_export_wh)`
+// Both lists are in the order of the rollup tables' columns and of scanSums.
+const (
+	flowColumns = `reading_count, pending_count,
+		direct_self_wh, battery_charge_wh, battery_discharge_wh, grid_import_wh,
+		shared_received_wh, shared_given_wh, surplus_wh, pending_export_wh`
+	sumColumns = `sum(reading_count), sum(pending_count),
+		sum(direct_self_wh), sum(battery_charge_wh), sum(battery_discharge_wh), sum(grid_import_wh),
+		sum(shared_received_wh), sum(shared_given_wh), sum(surplus_wh), sum(pending_export_wh)`
+)
 
-// scanSums runs a query that selects a grouping key and sumColumns, and passes each row to visit.
+// scanSums runs a query that selects a key and either list of columns, and passes each row to visit.
 func scanSums(query *gorm.DB, visit func(key int64, sums energy.Sums)) error {
 	var key int64
 	var sums energy.Sums

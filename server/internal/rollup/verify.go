@@ -141,7 +141,7 @@ func sumIntervals(tx *gorm.DB, homeKey int64) (daily, monthly sumsByStart, err e
 
 func compareTable(tx *gorm.DB, home homes.Home, table string, expected sumsByStart) ([]Mismatch, error) {
 	stored := sumsByStart{}
-	query := tx.Raw("SELECT start, "+sumColumns+" FROM "+table+" WHERE home_key = ? GROUP BY start", home.Key)
+	query := tx.Raw("SELECT start, "+flowColumns+" FROM "+table+" WHERE home_key = ?", home.Key)
 	if err := scanSums(query, stored.add); err != nil {
 		return nil, err
 	}
