@@ -730,13 +730,16 @@ components:
         user: { $ref: '#/components/schemas/User' }
     User:
       type: object
-      required: [id, email, role, homeId, locale, createdAt, home]
+      required: [id, email, role, homeId, locale, isLocaleChosen, createdAt, home]
       properties:
         id: { type: string }
         email: { type: string }
         role: { $ref: '#/components/schemas/Role' }
         homeId: { type: string, nullable: true }
         locale: { $ref: '#/components/schemas/Locale' }
+        isLocaleChosen:
+          type: boolean
+          description: Whether the user chose `locale`. Until then, the app follows the device.
         createdAt: { type: string, format: date-time }
         home:
           nullable: true
@@ -746,6 +749,9 @@ components:
       required: [locale]
       properties:
         locale: { $ref: '#/components/schemas/Locale' }
+        isDeviceLocale:
+          type: boolean
+          description: Marks `locale` as the device's default, which never replaces a chosen one.
     TenantHome:
       type: object
       required: [id, label, groupName, hasStorage, batteryCapacityKWh, peakKWp, historyFrom]

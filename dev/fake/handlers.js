@@ -54,7 +54,8 @@ function createAccountHandlers({ users }) {
     requestPasswordReset: () => null,
     confirmPasswordReset: () => null,
     getCurrentUser: ({ user }) => user,
-    updateCurrentUser: ({ user, body }) => Object.assign(user, { locale: body.locale }),
+    updateCurrentUser: ({ user, body }) =>
+      Object.assign(user, { locale: body.locale, isLocaleChosen: !body.isDeviceLocale }),
     deleteCurrentUser: ({ user }) => removeById(users, user.id),
   };
 }

@@ -15,6 +15,7 @@ export const TENANT = {
   homeId: HOME.id,
   home: HOME,
   locale: 'en',
+  isLocaleChosen: false,
   createdAt: '2026-01-05T09:00:00Z',
 };
 
@@ -25,6 +26,7 @@ export const OPERATOR = {
   homeId: null,
   home: null,
   locale: 'en',
+  isLocaleChosen: false,
   createdAt: '2026-01-05T09:00:00Z',
 };
 

@@ -20,7 +20,7 @@ func (s *Server) UpdateCurrentUser(c *gin.Context) {
 	if !bindJSON(c, &input) {
 		return
 	}
-	user, err := s.Auth.UpdateLocale(c.Request.Context(), getCaller(c).UserID, input.Locale)
+	user, err := s.Auth.UpdateLocale(c.Request.Context(), getCaller(c).UserID, input)
 	respond(c, http.StatusOK, user, err)
 }
 

@@ -47,6 +47,36 @@ func TestLocaleIsSavedToTheAccount(t *testing.T) {
 	assert.Equal(t, openapi.LocaleEn, decodeJSON[openapi.User](t, h.getCurrentUser(h.operatorToken)).Locale)
 }
 
+func TestSavedLocaleIsMarkedAsChosen(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+
+	result := h.request(http.MethodPatch, "/me", h.operatorToken, object{"locale": "en"})
+
+	assert.True(t, decodeJSON[openapi.User](t, result).IsLocaleChosen)
+}
+
+func TestDeviceLocaleIsSavedWithoutBeingChosen(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+
+	result := h.request(http.MethodPatch, "/me", h.operatorToken, object{"locale": "en", "isDeviceLocale": true})
+
+	user := decodeJSON[openapi.User](t, result)
+	assert.Equal(t, openapi.LocaleEn, user.Locale)
+	assert.False(t, user.IsLocaleChosen)
+}
+
+func TestDeviceLocaleDoesNotReplaceAChosenLocale(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	requireStatus(t, http.StatusOK, h.request(http.MethodPatch, "/me", h.operatorToken, object{"locale": "en"}))
+
+	result := h.request(http.MethodPatch, "/me", h.operatorToken, object{"locale": "fr", "isDeviceLocale": true})
+
+	assert.Equal(t, openapi.LocaleEn, decodeJSON[openapi.User](t, result).Locale)
+}
+
 func TestUnsupportedLocaleIsRefused(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)

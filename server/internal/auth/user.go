@@ -13,12 +13,13 @@ import (
 
 // User is a row of the users table.
 type User struct {
-	ID           string
-	Email        string
-	PasswordHash string
-	Role         openapi.Role
-	Locale       openapi.Locale
-	CreatedAt    int64 `gorm:"autoCreateTime:false"`
+	ID             string
+	Email          string
+	PasswordHash   string
+	Role           openapi.Role
+	Locale         openapi.Locale
+	IsLocaleChosen bool
+	CreatedAt      int64 `gorm:"autoCreateTime:false"`
 }
 
 // FindUserByEmail returns the account with the given address, and whether there is one.
@@ -87,12 +88,18 @@ func (s *Service) GetUser(ctx context.Context, userID string) (openapi.User, err
 	return describeUser(s.db.Read(ctx), userID)
 }
 
-// UpdateLocale saves the user's language and returns the user.
-func (s *Service) UpdateLocale(ctx context.Context, userID string, locale openapi.Locale) (openapi.User, error) {
-	if err := ValidateLocale(locale); err != nil {
+// UpdateLocale saves the user's language and returns the user. A device's default never replaces
+// a chosen language.
+func (s *Service) UpdateLocale(ctx context.Context, userID string, input openapi.UserInput) (openapi.User, error) {
+	if err := ValidateLocale(input.Locale); err != nil {
 		return openapi.User{}, err
 	}
-	if err := s.db.Writer.WithContext(ctx).Model(&User{ID: userID}).Update("locale", locale).Error; err != nil {
+	isChosen := input.IsDeviceLocale == nil || !*input.IsDeviceLocale
+	query := s.db.Writer.WithContext(ctx).Model(&User{ID: userID})
+	if !isChosen {
+		query = query.Where("NOT is_locale_chosen")
+	}
+	if err := query.Updates(User{Locale: input.Locale, IsLocaleChosen: isChosen}).Error; err != nil {
 		return openapi.User{}, err
 	}
 	return s.GetUser(ctx, userID)
@@ -116,11 +123,12 @@ func describeUser(tx *gorm.DB, userID string) (openapi.User, error) {
 		return openapi.User{}, newSessionError()
 	}
 	description := openapi.User{
-		ID:        user.ID,
-		Email:     user.Email,
-		Role:      user.Role,
-		Locale:    user.Locale,
-		CreatedAt: time.Unix(user.CreatedAt, 0).UTC(),
+		ID:             user.ID,
+		Email:          user.Email,
+		Role:           user.Role,
+		Locale:         user.Locale,
+		IsLocaleChosen: user.IsLocaleChosen,
+		CreatedAt:      time.Unix(user.CreatedAt, 0).UTC(),
 	}
 
 	var home openapi.TenantHome
