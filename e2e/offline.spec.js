@@ -111,3 +111,19 @@ test('the offline banner follows a server that stops and starts again', async ({
 
   await expect(getVisibleText(page, OFFLINE_BANNER)).toBeHidden({ timeout: 20_000 });
 });
+
+test('the service worker caches only the app’s own files', async ({ page, backend }) => {
+  await page.goto('reset-password?token=mailed-token');
+  await waitForServiceWorker(page);
+  await createTenantWithData(backend);
+  await signIn(page, TENANT_EMAIL, 'appliances');
+  await expect(getVisibleText(page, 'Washer')).toBeVisible();
+
+  const cachedUrls = await page.evaluate(async () => {
+    const [cacheName] = await caches.keys();
+    return (await (await caches.open(cacheName)).keys()).map(({ url }) => url);
+  });
+
+  const otherUrls = cachedUrls.filter((url) => !/\/app\/(_expo|assets)\//.test(url));
+  expect(otherUrls).toEqual([`${backend.apiUrl}/app/`]);
+});

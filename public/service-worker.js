@@ -3,15 +3,13 @@
 const { scope } = self.registration;
 
 async function fetchOrReadCache(request) {
-  try {
-    return await fetch(request);
-  } catch {
-    // Every page under the scope is the same index.html.
-    const response = await caches.match(request.mode === 'navigate' ? scope : request.url, {
-      ignoreVary: true,
-    });
-    return response ?? Response.error();
-  }
+  const response = await fetch(request).catch(() => Response.error());
+  // A reverse proxy answers 502 while the server is down.
+  if (response.type !== 'error' && response.status < 500) return response;
+
+  // Every page under the scope is the same index.html.
+  const cacheKey = request.mode === 'navigate' ? scope : request.url;
+  return (await caches.match(cacheKey, { ignoreVary: true })) ?? response;
 }
 
 self.addEventListener('install', () => self.skipWaiting());

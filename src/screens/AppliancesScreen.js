@@ -18,7 +18,7 @@ import {
 import { SurplusCard } from '../features/live/components/SurplusCard';
 import { useLive } from '../features/live/hooks';
 import { useIsWide } from '../shared/theme';
-import { Columns, ListCard, ListSkeleton, Screen, Stack } from '../shared/ui';
+import { Banner, Columns, ListCard, ListSkeleton, Screen, Stack } from '../shared/ui';
 
 export function AppliancesScreen({ navigation }) {
   const { t } = useTranslation('appliances');
@@ -29,9 +29,10 @@ export function AppliancesScreen({ navigation }) {
   const [sheet, setSheet] = useState(null);
 
   const openEmptySheet = () => setSheet({ appliance: null });
-  const addButton = read.data?.length > 0 && (
-    <AddApplianceButton applianceCount={read.data.length} onPress={openEmptySheet} />
-  );
+  const applianceCount = read.data?.length ?? 0;
+  const addButton = <AddApplianceButton applianceCount={applianceCount} onPress={openEmptySheet} />;
+  // The queue accepts a new appliance even when the list cannot load.
+  const isListUnavailable = ['notCached', 'error'].includes(read.status);
 
   const renderBesideSurplus = (list) => (
     <Columns>
@@ -41,7 +42,7 @@ export function AppliancesScreen({ navigation }) {
       </Stack>
       <Stack>
         {list}
-        {isWide && addButton}
+        {isWide && applianceCount > 0 && addButton}
       </Stack>
     </Columns>
   );
@@ -63,11 +64,13 @@ export function AppliancesScreen({ navigation }) {
       title={t('title')}
       onBack={() => navigation.goBack()}
       onRefresh={() => Promise.all([read.refetch(), live.read.refetch()])}
-      footer={!isWide && addButton}
+      footer={(isListUnavailable || (!isWide && applianceCount > 0)) && addButton}
     >
       <OfflineBanner reads={[read, live.read]} />
+      {read.isPartial && <Banner tone="info" message={t('partialList')} />}
       <ReadView
         read={read}
+        notCachedMessage={t('notCached')}
         skeleton={renderBesideSurplus(<ListSkeleton rowCount={3} />)}
         style={styles.content}
       >

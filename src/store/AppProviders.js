@@ -8,7 +8,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { useCurrentUserSync } from '../features/auth/sessionHooks';
 import { startConnectivityMonitor } from '../features/connectivity/connectivityMonitor';
 import { LiveConnection } from '../features/live/components/LiveConnection';
-import { usePreferences } from '../features/preferences/hooks';
+import { useLanguage, usePreferences } from '../features/preferences/hooks';
 import { i18n } from '../shared/i18n';
 import { createStyles, ThemeProvider, useTheme } from '../shared/theme';
 import { ToastHost } from '../shared/ui';
@@ -28,7 +28,8 @@ export function AppProviders({ store, persistor, onLayout, children }) {
 
 function RestoredApp({ children }) {
   const dispatch = useDispatch();
-  const { language, theme } = usePreferences();
+  const { language } = useLanguage();
+  const { theme } = usePreferences();
 
   useCurrentUserSync();
   useEffect(() => startConnectivityMonitor(dispatch), [dispatch]);

@@ -5,9 +5,11 @@ import { addEditQueueListeners } from '../features/appliances/editQueueListeners
 import { addSessionListeners } from '../features/auth/sessionListeners';
 import { selectToken, sessionEnded } from '../features/auth/sessionSlice';
 import { addConnectivityListeners } from '../features/connectivity/connectivityListeners';
+import { addLanguageListeners } from '../features/preferences/languageListeners';
 import { baseApi } from '../shared/api/baseApi';
 import { createHttpClient } from '../shared/api/httpClient';
 import { createRootReducer } from './rootReducer';
+import { tabSyncMiddleware } from './tabSyncMiddleware';
 
 /** `httpAdapter` is an axios adapter; by default, requests go to the network. */
 export function createAppStore({ httpAdapter } = {}) {
@@ -21,6 +23,7 @@ export function createAppStore({ httpAdapter } = {}) {
   addSessionListeners(listeners.startListening);
   addConnectivityListeners(listeners.startListening);
   addEditQueueListeners(listeners.startListening);
+  addLanguageListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: createRootReducer(),
@@ -32,7 +35,7 @@ export function createAppStore({ httpAdapter } = {}) {
         serializableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(baseApi.middleware),
+        .concat(baseApi.middleware, tabSyncMiddleware),
   });
 
   return { store, persistor: persistStore(store) };

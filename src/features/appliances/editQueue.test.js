@@ -172,6 +172,40 @@ test('discards unsent edits at sign-out', async () => {
   expect(getEditMethods(app.server)).toEqual([]);
 });
 
+describe('a device that never loaded the list', () => {
+  async function addWithoutList(listResponse) {
+    const app = await renderAppliances({ responses: { 'GET /appliances': listResponse } });
+    await setDeviceOnline(false);
+    await addPreset('Oven');
+    return app;
+  }
+
+  test.each([
+    ['no network', NETWORK_ERROR],
+    ['a 500', reply(500)],
+  ])('queues a new appliance after %s', async (_, listResponse) => {
+    await addWithoutList(listResponse);
+
+    expect(screen.getByText('Waiting to sync')).toBeOnTheScreen();
+  });
+
+  test('says that the list is incomplete', async () => {
+    await addWithoutList(NETWORK_ERROR);
+
+    expect(screen.getByText(/^Only the appliances that you just added/)).toBeOnTheScreen();
+  });
+
+  test('shows the whole list once the appliance is saved', async () => {
+    const { server, rows } = await addWithoutList(NETWORK_ERROR);
+    rows.set(WASHER.id, WASHER);
+    server.respond({ 'GET /appliances': () => [...rows.values()] });
+
+    await reconnect();
+
+    expect(screen.getAllByText(/^(Washer|Oven)$/)).toHaveLength(2);
+  });
+});
+
 describe('a second user on the same device', () => {
   async function leaveUnsentEdit() {
     const app = await renderAppliances({ appliances: [WASHER] });

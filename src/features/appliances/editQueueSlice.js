@@ -20,6 +20,7 @@ export const editQueueSlice = createSlice({
         editsByUserId[userId] = [...(editsByUserId[userId] ?? []), edit];
       },
     },
+    /** The payload's `savedEdit` is the edit as the server stored it, or null after a refusal. */
     editSettled: ({ editsByUserId }, { payload: { userId, editId } }) => {
       const remainingEdits = editsByUserId[userId]?.filter((edit) => edit.editId !== editId);
       if (remainingEdits?.length) editsByUserId[userId] = remainingEdits;

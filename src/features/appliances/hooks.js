@@ -8,13 +8,17 @@ import { useListAppliancesQuery } from './api';
 import { editQueued, selectUnsentEdits } from './editQueueSlice';
 import { applyQueuedEdits } from './edits';
 
-/** Returns the read of the tenant's appliances, in creation order, with unsent edits applied. */
+/**
+ * Returns the read of the tenant's appliances, in creation order, with unsent edits applied. While
+ * the server's list has never loaded, `isPartial` is true and `data` holds the unsent appliances.
+ */
 export function useAppliances() {
   const read = useRead(useListAppliancesQuery());
   const edits = useSelector(selectUnsentEdits);
-  const data = useMemo(() => read.data && applyQueuedEdits(read.data, edits), [read.data, edits]);
+  const data = useMemo(() => applyQueuedEdits(read.data ?? [], edits), [read.data, edits]);
 
-  return { ...read, data };
+  if (read.data) return { ...read, data };
+  return data.length > 0 ? { ...read, status: 'ready', data, isPartial: true } : read;
 }
 
 export function useUnsentEditCount() {

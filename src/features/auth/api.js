@@ -2,7 +2,7 @@ import { baseApi } from '../../shared/api/baseApi';
 
 const post = (url) => (data) => ({ url, method: 'POST', data });
 
-export const authApi = baseApi.injectEndpoints({
+const authApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     signIn: build.mutation({ query: post('/auth/sign-in') }),
     requestPasswordReset: build.mutation({ query: post('/auth/reset') }),
@@ -10,10 +10,6 @@ export const authApi = baseApi.injectEndpoints({
     acceptInvitation: build.mutation({ query: post('/auth/accept-invite') }),
     // Not a query: queries are persisted with their argument, which here is the link's token.
     inspectLink: build.mutation({ query: post('/auth/link') }),
-    updateMe: build.mutation({
-      query: (data) => ({ url: '/me', method: 'PATCH', data }),
-      invalidatesTags: (user) => (user ? ['Me'] : []),
-    }),
     deleteMe: build.mutation({ query: () => ({ url: '/me', method: 'DELETE' }) }),
   }),
 });
@@ -25,5 +21,4 @@ export const {
   useInspectLinkMutation,
   useRequestPasswordResetMutation,
   useSignInMutation,
-  useUpdateMeMutation,
 } = authApi;

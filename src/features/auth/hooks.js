@@ -5,7 +5,6 @@ import { useDispatch } from 'react-redux';
 
 import { useForm } from '../../shared/ui';
 import {
-  authApi,
   useAcceptInvitationMutation,
   useConfirmPasswordResetMutation,
   useInspectLinkMutation,
@@ -99,16 +98,10 @@ export function useNewPasswordForm(savePassword, onLinkUnusable) {
 
 export function useAcceptInvitation(token) {
   const dispatch = useDispatch();
-  const { i18n } = useTranslation();
   const [acceptInvitation] = useAcceptInvitationMutation();
 
   return async function savePassword(password) {
-    const session = await acceptInvitation({ token, password }).unwrap();
-    dispatch(sessionStarted(session));
-    // The account starts in the invitation's language, which staff chose.
-    if (session.user.locale !== i18n.language) {
-      dispatch(authApi.endpoints.updateMe.initiate({ locale: i18n.language }));
-    }
+    dispatch(sessionStarted(await acceptInvitation({ token, password }).unwrap()));
   };
 }
 

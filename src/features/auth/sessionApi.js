@@ -6,6 +6,7 @@ const SIGN_OUT_TIMEOUT_MS = 3000;
 export const sessionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getMe: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
+    updateMe: build.mutation({ query: (data) => ({ url: '/me', method: 'PATCH', data }) }),
     signOut: build.mutation({
       query: () => ({ url: '/auth/sign-out', method: 'POST', timeout: SIGN_OUT_TIMEOUT_MS }),
     }),

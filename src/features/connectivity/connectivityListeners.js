@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { isRejectedWithValue } from '@reduxjs/toolkit';
+import { isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 
 import { isTransientError } from '../../shared/api/errors';
 import { i18n } from '../../shared/i18n';
-import { hideToast, showToast } from '../../shared/ui';
+import { showToast } from '../../shared/ui';
+import { sessionEnded } from '../auth/sessionSlice';
 import { refreshRequested, selectIsOffline, selectRefreshCount } from './connectivitySlice';
 
 // The requests of one screen fail at different times; failures within this window share a toast.
@@ -19,29 +20,40 @@ export function isRefresh(_, state, previousState) {
   return selectRefreshCount(state) !== selectRefreshCount(previousState);
 }
 
-async function showRetryToast(_, { condition, dispatch, getState, subscribe, unsubscribe }) {
+function showRetryToast(dispatch) {
+  return showToast({
+    tone: 'error',
+    message: i18n.t('connectivity:toast'),
+    actionLabel: i18n.t('ui:retry'),
+    onAction: () => dispatch(refreshRequested()),
+  });
+}
+
+async function reportReadFailure(failure, listenerApi) {
+  const { condition, dispatch, getState, subscribe, unsubscribe } = listenerApi;
+
+  function isFailureObsolete(action, state, previousState) {
+    return (
+      isRefresh(action, state, previousState) ||
+      sessionEnded.match(action) ||
+      (isFulfilled(action) && action.meta.arg.queryCacheKey === failure.meta.arg.queryCacheKey)
+    );
+  }
+
   unsubscribe();
-  const refreshed = condition(isRefresh, TOAST_WINDOW_MS);
+  const becameObsolete = condition(isFailureObsolete, TOAST_WINDOW_MS);
   // This also starts the health check, which repeats until an unreachable server is back.
   const { isConnected } = await NetInfo.refresh();
   // Without a network, a retry cannot succeed and the offline banner gives the reason.
-  if (isConnected !== false) {
-    showToast({
-      tone: 'error',
-      message: i18n.t('connectivity:toast'),
-      actionLabel: i18n.t('connectivity:retry'),
-      onAction: () => dispatch(refreshRequested()),
-    });
-  }
-  if (await refreshed) {
-    hideToast();
-  } else if (selectIsOffline(getState())) {
-    // Background polling keeps failing during an outage, which needs no second toast.
-    await condition(isRefresh);
-  }
+  const dismissToast = isConnected === false ? null : showRetryToast(dispatch);
+
+  const isObsolete = await becameObsolete;
+  dismissToast?.();
+  // Background polling keeps failing during an outage, which needs no second toast.
+  if (!isObsolete && selectIsOffline(getState())) await condition(isRefresh);
   subscribe();
 }
 
 export function addConnectivityListeners(startListening) {
-  startListening({ predicate: isTransientReadFailure, effect: showRetryToast });
+  startListening({ predicate: isTransientReadFailure, effect: reportReadFailure });
 }

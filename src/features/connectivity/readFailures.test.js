@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { baseApi } from '../../shared/api/baseApi';
-import { Button, Text } from '../../shared/ui';
+import { Button, showToast, Text } from '../../shared/ui';
 import { setAppState, setDeviceOnline, setServerReachable } from '../../testing/device';
 import { advanceTime, pressButton, renderWithProviders } from '../../testing/renderWithProviders';
 import { reply, TIMEOUT } from '../../testing/stubServer';
@@ -26,6 +26,7 @@ function Report() {
     <>
       <Button label="May" onPress={() => setMonth('may')} />
       <Button label="April" onPress={() => setMonth('april')} />
+      <Button label="Refresh" onPress={read.refetch} />
       <OfflineBanner reads={[read]} />
       <ReadView read={read} skeleton={<Text>Loading</Text>}>
         {({ title }) => <Text>{title}</Text>}
@@ -191,6 +192,34 @@ describe('server failures', () => {
 
     expect(screen.getByText('June figures')).toBeOnTheScreen();
     expect(screen.queryByText(TOAST)).toBeNull();
+  });
+
+  test('hides the toast when the failed read succeeds by itself', async () => {
+    const { server } = await renderReport({ 'GET /reports/june': reply(500) });
+    server.respond({ 'GET /reports/june': { title: 'June figures' } });
+
+    await pressButton('Refresh');
+
+    expect(screen.queryByText(TOAST)).toBeNull();
+  });
+
+  test('hides the toast when the session ends', async () => {
+    const { server } = await renderReport({ 'GET /me': reply(500) });
+    server.respond({ 'GET /reports/june': reply(401) });
+
+    await pressButton('Refresh');
+
+    expect(screen.queryByText(TOAST)).toBeNull();
+  });
+
+  test('leaves an unrelated toast after a recovery', async () => {
+    const { server } = await renderReport({ 'GET /reports/june': reply(500) });
+    server.respond({ 'GET /reports/june': { title: 'June figures' } });
+    await act(async () => showToast({ message: 'Saved' }));
+
+    await returnToForeground();
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
   test('shows one toast for requests that fail at different times', async () => {

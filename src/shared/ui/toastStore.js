@@ -17,12 +17,15 @@ export function getToastState() {
 }
 
 /**
- * Shows a toast, replacing the current one.
+ * Shows a toast, replacing the current one. Returns a function that hides this toast only.
  * @param {{ message: string, tone?: 'error' | 'success' | 'info', actionLabel?: string,
  *   onAction?: () => void }} toast
  */
 export function showToast(toast) {
   updateState({ toast });
+  return function dismissToast() {
+    if (state.toast === toast) hideToast();
+  };
 }
 
 export function hideToast() {

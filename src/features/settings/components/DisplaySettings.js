@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ListCard, ListRow, SectionHeader, SegmentedControl } from '../../../shared/ui';
-import { usePreferences } from '../../preferences/hooks';
-import { useChangeLanguage } from '../hooks';
+import { useLanguage, usePreferences } from '../../preferences/hooks';
 
 const LANGUAGE_OPTIONS = [
   { value: 'fr', label: 'Français' },
@@ -17,8 +16,8 @@ const THEMES = ['auto', 'light', 'dark'];
 
 export function DisplaySettings() {
   const { t } = useTranslation('settings');
-  const { language, chartUnit, theme, setPreferences } = usePreferences();
-  const changeLanguage = useChangeLanguage();
+  const { chartUnit, theme, setPreferences } = usePreferences();
+  const { language, chooseLanguage } = useLanguage();
 
   return (
     <>
@@ -29,7 +28,7 @@ export function DisplaySettings() {
           label={t('language')}
           options={LANGUAGE_OPTIONS}
           value={language}
-          onChange={changeLanguage}
+          onChange={chooseLanguage}
         />
         <ChoiceRow
           icon={RulerIcon}
