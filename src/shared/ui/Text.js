@@ -1,20 +1,20 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { fonts, typography, useTheme } from '../theme';
+import { createStyles, fonts, typography } from '../theme';
 
 const MAX_FONT_SCALE = 2;
 
 /** `color` is a key of the theme's colors or a color value; `weight` is a key of `fonts`. */
 export function Text({ variant = 'body', color = 'text', weight, align, style, ...textProps }) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        { color: colors[color] ?? color },
-        weight && { fontFamily: fonts[weight] },
+        variantStyles[variant],
+        colorStyles[color] ?? { color },
+        weight && weightStyles[weight],
         align && { textAlign: align },
         style,
       ]}
@@ -22,3 +22,16 @@ export function Text({ variant = 'body', color = 'text', weight, align, style, .
     />
   );
 }
+
+function mapToStyles(values, propertyName) {
+  return Object.fromEntries(
+    Object.entries(values)
+      .filter(([, value]) => typeof value === 'string')
+      .map(([key, value]) => [key, { [propertyName]: value }]),
+  );
+}
+
+// react-native-web compiles a registered style once, and an inline style on every render.
+const variantStyles = StyleSheet.create(typography);
+const weightStyles = StyleSheet.create(mapToStyles(fonts, 'fontFamily'));
+const useColorStyles = createStyles(({ colors }) => mapToStyles(colors, 'color'));

@@ -1,5 +1,5 @@
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,13 +15,23 @@ import { ChartLegend } from './ChartLegend';
 import { Comparison } from './Comparison';
 import { StackedChart } from './StackedChart';
 
+const InfoButton = memo(function InfoButton({ label, onPress }) {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.infoButton}>
+      <InfoIcon size={20} color={colors.textSecondary} />
+    </Touchable>
+  );
+});
+
 /** One of CHARTS with its total, comparison and legend. `showsRate` adds its rate to the header. */
 export const ChartCard = memo(function ChartCard({ history, chartName, showsRate, onDrillDown }) {
   const { t } = useTranslation('history');
   const { formatKWhValue, formatPercent } = useFormat();
-  const { colors } = useTheme();
   const { chartUnit } = usePreferences();
   const [isExplaining, setIsExplaining] = useState(false);
+  const explainChart = useCallback(() => setIsExplaining(true), []);
 
   const { totals, hasStorage, level } = history;
   const { getSeries, totalField, rateName } = CHARTS[chartName];
@@ -47,20 +57,14 @@ export const ChartCard = memo(function ChartCard({ history, chartName, showsRate
         <Figure value={formatKWhValue(totals.energy[totalField])} unit="kWh" />
         <Comparison history={history} totalField={totalField} />
       </View>
-      <Touchable
-        aria-label={t(`${chartName}.about`)}
-        onPress={() => setIsExplaining(true)}
-        style={styles.infoButton}
-      >
-        <InfoIcon size={20} color={colors.textSecondary} />
-      </Touchable>
+      <InfoButton label={t(`${chartName}.about`)} onPress={explainChart} />
       <StackedChart
         history={history}
         chartName={chartName}
         unit={chartUnit}
         onDrillDown={onDrillDown}
       />
-      <ChartLegend rows={legendRows} onPress={() => setIsExplaining(true)} />
+      <ChartLegend rows={legendRows} onPress={explainChart} />
       {isExplaining && (
         <ChartExplanationSheet
           chartName={chartName}

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import Svg, { Defs, Rect } from 'react-native-svg';
 
 import { SERIES_COLOR_NAMES } from '../../../entities/energy';
@@ -8,7 +8,7 @@ import { HatchPattern } from './HatchPattern';
 
 const SIZE = 10;
 
-export function SeriesSwatch({ seriesKey }) {
+export const SeriesSwatch = memo(function SeriesSwatch({ seriesKey }) {
   const { colors } = useTheme();
   const patternId = useId();
 
@@ -23,4 +23,4 @@ export function SeriesSwatch({ seriesKey }) {
       <Rect width={SIZE} height={SIZE} rx={3} fill={`url(#${patternId})`} />
     </Svg>
   );
-}
+});
