@@ -11,7 +11,6 @@ import (
 	"time"
 
 	"github.com/spf13/cobra"
-	"golang.org/x/text/encoding/htmlindex"
 
 	"voisol/internal/database"
 	"voisol/internal/ingest"
@@ -23,7 +22,6 @@ const progressStepPercent = 5
 type importOptions struct {
 	kind     ingest.Kind
 	path     string
-	charset  string
 	isDryRun bool
 }
 
@@ -47,24 +45,15 @@ func newImportCommand() *cobra.Command {
 		},
 	}
 	command.Flags().BoolVar(&options.isDryRun, "dry-run", false, "validate the file and store nothing")
-	command.Flags().StringVar(&options.charset, "charset", "", "the file's encoding, such as utf-8 or windows-1252")
 	return command
 }
 
 func importFile(ctx context.Context, db *database.DB, options importOptions, progress io.Writer) (openapi.IngestResult, error) {
-	var file ingest.File
-	if options.charset != "" {
-		if _, err := htmlindex.Get(options.charset); err != nil {
-			return openapi.IngestResult{}, fmt.Errorf("--charset %q is not a known encoding", options.charset)
-		}
-		file.ContentType = "text/csv; charset=" + options.charset
-	}
 	content, err := os.Open(filepath.Clean(options.path))
 	if err != nil {
 		return openapi.IngestResult{}, err
 	}
-	file.Content = content
-
+	file := ingest.File{Content: content}
 	result, err := ingest.NewService(db, time.Now, nil).IngestFile(ctx, options.kind, file, ingest.FileOptions{
 		DryRun:     options.isDryRun,
 		OnProgress: newProgressPrinter(progress),

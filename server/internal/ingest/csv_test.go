@@ -71,6 +71,23 @@ func TestFileInEachNotationStoresTheSameReading(t *testing.T) {
 	}
 }
 
+func TestUTF8FileWithoutMarkReadsSpacesAfterAnASCIIKilobyte(t *testing.T) {
+	nightRows := strings.Repeat("007;16/06/2026 03:00;0;0;35;55\n", 50)
+	for name, row := range map[string]string{
+		"no-break space":        "007;16/06/2026 13:15;1\u00A0250;250\u00A0;0;55,5\u00A0%",
+		"narrow no-break space": "007;16/06/2026 13:15;1\u202F250;250\u202FWh;0;55,5\u202F%",
+		"thin space":            "007;16/06/2026 13:15;1\u2009250;250;0;55,5",
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := newFileFixture(t)
+
+			f.ingestReadings("meterId;start;productionWh;exportWh;gridImportWh;socPct\n" + nightRows + row)
+
+			assert.Contains(t, f.listIntervals("production_wh, export_wh, soc_pct"), "2026-06-16 11:15:00 1250 250 55.5")
+		})
+	}
+}
+
 func TestFileOfAllocationsIsStored(t *testing.T) {
 	f := newFileFixture(t)
 
@@ -150,8 +167,8 @@ func TestFileProgressCountsRowsOfTheWholeFile(t *testing.T) {
 		progress = append(progress, [2]int{processedCount, rowCount})
 	}}
 
-	_, err := newFileFixture(t).ingestFile(ingest.KindReadings, readingsHeader+strings.Repeat("007;;;;\n", 20_001), options)
+	_, err := newFileFixture(t).ingestFile(ingest.KindReadings, readingsHeader+strings.Repeat("007;;;;\n", 50_001), options)
 
 	require.NoError(t, err)
-	assert.Equal(t, [][2]int{{20_000, 20_001}}, progress)
+	assert.Equal(t, [][2]int{{50_000, 50_001}}, progress)
 }

@@ -19,7 +19,12 @@ var (
 var (
 	missingValueMarkers = []string{"", "-", "–", "—", "na", "n/a", "#n/a", "nan", "null", "none"}
 
-	numberCharacters = strings.NewReplacer("\u00A0", " ", "\u202F", " ", "\u2009", " ", "'", " ", "’", " ", "−", "-")
+	numberCharacters = strings.NewReplacer(
+		"\u00A0", " ", "\u202F", " ", "\u2009", " ", "'", " ", "’", " ", "−", "-",
+		// Decode takes UTF-8 for Windows-1252 when the first kilobyte is ASCII. U+00A0 then
+		// gains a leading Â, and U+202F and U+2009 become three characters each.
+		"Â", "", "â€¯", " ", "â€‰", " ",
+	)
 
 	plainNumber     = regexp.MustCompile(`^[+-]?(\d+[.,]?\d*|[.,]\d+)([eE][+-]?\d{1,2})?$`)
 	ambiguousNumber = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}[.,]\d{3}$`)
