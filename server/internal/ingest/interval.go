@@ -103,19 +103,23 @@ func buildUpsert(columns []string, rowCount int) string {
 
 // refreshRollups expects rows in key order.
 func refreshRollups[Row intervalRow](tx *gorm.DB, rows []Row) error {
-	var days []calendar.Period
+	var changes []calendar.Period
+	var day calendar.Period
 	for index, row := range rows {
 		key := row.getKey()
-		if len(days) == 0 || key.start >= days[len(days)-1].End.Unix() {
-			days = append(days, calendar.DayOf(calendar.FromUnix(key.start)))
+		start := calendar.FromUnix(key.start)
+		if len(changes) == 0 || !day.Contains(start) {
+			day = calendar.DayOf(start)
+			changes = append(changes, calendar.Period{Start: start})
 		}
+		changes[len(changes)-1].End = start.Add(calendar.IntervalLength)
 		if index+1 < len(rows) && rows[index+1].getKey().homeKey == key.homeKey {
 			continue
 		}
-		if err := rollup.Refresh(tx, key.homeKey, days); err != nil {
+		if err := rollup.Refresh(tx, key.homeKey, changes); err != nil {
 			return err
 		}
-		days = days[:0]
+		changes = changes[:0]
 	}
 	return nil
 }

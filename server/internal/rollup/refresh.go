@@ -34,19 +34,19 @@ const (
 				max(last_allocation_start, excluded.last_allocation_start), last_allocation_start, excluded.last_allocation_start)`
 )
 
-// Refresh recomputes everything derived from a home's intervals on the given days, which must be
-// distinct and ascending. Call it in the transaction that changed those intervals.
+// Refresh recomputes everything derived from a home's intervals in changes, which are ascending
+// and lie each within a different day. Call it in the transaction that changed those intervals.
 // Recomputing, unlike adding differences, gives the same result for any order of delivery.
-func Refresh(tx *gorm.DB, homeKey int64, days []calendar.Period) error {
-	for index, day := range days {
-		if err := execOverPeriod(tx, refreshDayStatement, homeKey, day); err != nil {
+func Refresh(tx *gorm.DB, homeKey int64, changes []calendar.Period) error {
+	for index, change := range changes {
+		if err := execOverPeriod(tx, widenBoundsStatement, homeKey, change); err != nil {
 			return err
 		}
-		if err := execOverPeriod(tx, widenBoundsStatement, homeKey, day); err != nil {
+		if err := execOverPeriod(tx, refreshDayStatement, homeKey, calendar.DayOf(change.Start)); err != nil {
 			return err
 		}
-		month := calendar.MonthOf(day.Start)
-		if index+1 < len(days) && month.Contains(days[index+1].Start) {
+		month := calendar.MonthOf(change.Start)
+		if index+1 < len(changes) && month.Contains(changes[index+1].Start) {
 			continue
 		}
 		if err := execOverPeriod(tx, refreshMonthStatement, homeKey, month); err != nil {
