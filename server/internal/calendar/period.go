@@ -30,10 +30,19 @@ func ParsePeriod(from, to string) (Period, error) {
 		return Period{}, apperror.New(apperror.InvalidRequest, "to %s is earlier than from %s", to, from).
 			WithField("to", apperror.FieldTooEarly)
 	}
-	if !lastDay.Before(firstDay.AddDate(maxPeriodYears, 0, 0)) {
+	if !lastDay.Before(addYears(firstDay, maxPeriodYears)) {
 		return Period{}, apperror.New(apperror.RangeTooLong, "to %s must be earlier than from %s plus %d years", to, from, maxPeriodYears)
 	}
 	return Period{Start: firstDay, End: lastDay.AddDate(0, 0, 1)}, nil
+}
+
+// addYears moves 29 February to 28 February, as the app does. AddDate alone gives 1 March.
+func addYears(date time.Time, yearCount int) time.Time {
+	result := date.AddDate(yearCount, 0, 0)
+	if result.Month() != date.Month() {
+		return result.AddDate(0, 0, -1)
+	}
+	return result
 }
 
 func parseDateField(name, value string) (time.Time, error) {

@@ -32,12 +32,20 @@ func TestParsePeriodAcceptsThreeYearsLessADay(t *testing.T) {
 	assert.Equal(t, 1096, period.CountDays())
 }
 
+func TestParsePeriodFrom29FebruaryReaches27February(t *testing.T) {
+	period, err := ParsePeriod("2024-02-29", "2027-02-27")
+
+	require.NoError(t, err)
+	assert.Equal(t, 1095, period.CountDays())
+}
+
 func TestParsePeriodRefusesInvalidRanges(t *testing.T) {
 	tests := map[string]struct {
 		from, to string
 		expected apperror.Code
 	}{
 		"exactly three years later": {"2023-06-16", "2026-06-16", apperror.RangeTooLong},
+		"28 February after a 29th":  {"2024-02-29", "2027-02-28", apperror.RangeTooLong},
 		"reversed":                  {"2026-06-16", "2026-06-15", apperror.InvalidRequest},
 		"nonexistent date":          {"2026-02-30", "2026-03-05", apperror.InvalidRequest},
 		"timestamp":                 {"2026-06-16", "2026-06-16T00:00:00Z", apperror.InvalidRequest},
