@@ -2,6 +2,7 @@ package main
 
 import (
 	"bytes"
+	"os"
 	"path/filepath"
 	"strings"
 	"testing"
@@ -11,7 +12,6 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"voisol/internal/auth"
-	"voisol/internal/config"
 	"voisol/internal/database"
 	"voisol/internal/openapi"
 )
@@ -42,7 +42,7 @@ func createOperator(t *testing.T, input string) error {
 
 func listUsers(t *testing.T) (users []auth.User) {
 	t.Helper()
-	require.NoError(t, withDatabase(t.Context(), func(db *database.DB, _ config.Storage) error {
+	require.NoError(t, withExistingDatabase(t.Context(), func(db *database.DB) error {
 		return db.Reader.Find(&users).Error
 	}))
 	return users
@@ -85,8 +85,18 @@ func TestRemoveUserDeletesTheAccount(t *testing.T) {
 
 func TestRemoveUserRefusesAnUnknownAddress(t *testing.T) {
 	useTemporaryDatabase(t)
+	require.NoError(t, createOperator(t, "a long passphrase"))
 
 	_, err := executeCommand(t, "", "remove-user", "--email", "unknown@example.org")
 
 	assert.EqualError(t, err, `no account has email "unknown@example.org"`)
+}
+
+func TestRemoveUserDoesNotCreateAbsentDatabase(t *testing.T) {
+	useTemporaryDatabase(t)
+
+	_, err := executeCommand(t, "", "remove-user", "--email", "operator@example.org")
+
+	require.ErrorContains(t, err, "VOISOL_DATABASE_PATH")
+	assert.NoFileExists(t, os.Getenv("VOISOL_DATABASE_PATH"))
 }

@@ -28,8 +28,12 @@ func newCreateOperatorCommand() *cobra.Command {
 		Short: "Create a staff account, with the password read from standard input",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
+			storage, err := config.LoadStorage()
+			if err != nil {
+				return err
+			}
 			ctx := command.Context()
-			return withDatabase(ctx, func(db *database.DB, _ config.Storage) error {
+			return withDatabase(ctx, storage.DatabasePath, func(db *database.DB) error {
 				password, err := readPassword(command)
 				if err != nil {
 					return fmt.Errorf("read password: %w", err)

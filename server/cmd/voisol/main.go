@@ -44,20 +44,17 @@ func newRootCommand() *cobra.Command {
 	return root
 }
 
-// withDatabase opens the database that VOISOL_DATABASE_PATH names, runs operation and closes it.
-func withDatabase(ctx context.Context, operation func(db *database.DB, storage config.Storage) error) error {
-	storage, err := config.LoadStorage()
+// withDatabase opens the database at path, which it creates if absent, runs operation and closes it.
+func withDatabase(ctx context.Context, path string, operation func(db *database.DB) error) error {
+	db, err := database.Open(ctx, path)
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, storage.DatabasePath)
-	if err != nil {
-		return err
-	}
-	return errors.Join(operation(db, storage), db.Close())
+	return errors.Join(operation(db), db.Close())
 }
 
-// withExistingDatabase is withDatabase for a command that must not create an empty database at a mistyped path.
+// withExistingDatabase is withDatabase on VOISOL_DATABASE_PATH, for a command that must not create
+// an empty database at a mistyped path.
 func withExistingDatabase(ctx context.Context, operation func(db *database.DB) error) error {
 	storage, err := config.LoadStorage()
 	if err != nil {
@@ -66,5 +63,5 @@ func withExistingDatabase(ctx context.Context, operation func(db *database.DB) e
 	if _, err := os.Stat(storage.DatabasePath); err != nil {
 		return fmt.Errorf("VOISOL_DATABASE_PATH: %w", err)
 	}
-	return withDatabase(ctx, func(db *database.DB, _ config.Storage) error { return operation(db) })
+	return withDatabase(ctx, storage.DatabasePath, operation)
 }

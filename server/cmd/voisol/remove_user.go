@@ -7,7 +7,6 @@ import (
 	"github.com/spf13/cobra"
 
 	"voisol/internal/auth"
-	"voisol/internal/config"
 	"voisol/internal/database"
 	"voisol/internal/tenancy"
 )
@@ -20,7 +19,7 @@ func newRemoveUserCommand() *cobra.Command {
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			ctx := command.Context()
-			return withDatabase(ctx, func(db *database.DB, _ config.Storage) error {
+			return withExistingDatabase(ctx, func(db *database.DB) error {
 				user, found, err := auth.FindUserByEmail(db.Read(ctx), email)
 				if err != nil {
 					return err

@@ -33,7 +33,7 @@ func newServeCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			return withDatabase(command.Context(), func(db *database.DB, _ config.Storage) error {
+			return withDatabase(command.Context(), settings.DatabasePath, func(db *database.DB) error {
 				return runServer(command.Context(), db, settings)
 			})
 		},

@@ -121,13 +121,3 @@ CREATE TABLE rejection_counts (
     last_at      INTEGER NOT NULL,
     PRIMARY KEY (hour_start, meter_id, code)
 ) STRICT, WITHOUT ROWID;
-
--- +goose Down
-DROP TABLE rejection_counts;
-DROP VIEW home_activity;
-DROP TABLE snapshots;
-DROP TABLE interval_bounds;
-DROP TABLE monthly_rollups;
-DROP TABLE daily_rollups;
-DROP VIEW interval_flows;
-DROP TABLE intervals;
