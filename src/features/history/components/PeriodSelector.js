@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   changePeriodType,
@@ -11,7 +11,7 @@ import {
   shiftPeriod,
 } from '../../../entities/period';
 import { useFormat } from '../../../shared/format';
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsExtraWide } from '../../../shared/theme';
 import { SegmentedControl, Text } from '../../../shared/ui';
 import { getPeriodLabel } from '../periodLabels';
 import { CustomRangeSheet } from './CustomRangeSheet';
@@ -31,7 +31,7 @@ export const PeriodSelector = memo(function PeriodSelector({
   const { t } = useTranslation('history');
   const format = useFormat();
   const [isChoosingRange, setIsChoosingRange] = useState(false);
-  const hasRoomForLongLabel = useWindowDimensions().width >= 1280;
+  const isExtraWide = useIsExtraWide();
   const firstDate = minDate ?? MIN_DATE;
 
   function selectType(type) {
@@ -54,7 +54,7 @@ export const PeriodSelector = memo(function PeriodSelector({
         options={PERIOD_TYPES.map((type) => ({ value: type, label: t(`period.${type}`) }))}
         value={period.type}
         onChange={selectType}
-        style={isInline && styles.inlineTypes}
+        style={isInline && (isExtraWide ? styles.longTypes : styles.inlineTypes)}
       />
       <Stepper
         previousLabel={t('period.previous')}
@@ -62,7 +62,7 @@ export const PeriodSelector = memo(function PeriodSelector({
         hasPrevious={hasPreviousPeriod(period, firstDate)}
         hasNext={hasNextPeriod(period, today)}
         onStep={(direction) => setPeriod(shiftPeriod(period, direction))}
-        style={isInline && (hasRoomForLongLabel ? styles.longStepper : styles.inlineStepper)}
+        style={isInline && (isExtraWide ? styles.longStepper : styles.inlineStepper)}
       >
         <Text variant="subheading" weight="bold" align="center" aria-live="polite">
           {getPeriodLabel(period, today, format)}
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   inlineTypes: { width: 340 },
   inlineStepper: { width: 250 },
+  longTypes: { width: 380 },
   longStepper: { width: 310 },
 });
