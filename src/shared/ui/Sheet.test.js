@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { pressButton, renderWithProviders } from '../../testing/renderWithProviders';
 import { Sheet } from './Sheet';
@@ -34,4 +34,12 @@ test('closes when the user discards the input', async () => {
   await pressButton('Discard');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('presents a nested sheet without a second Modal on iOS', async () => {
+  await renderSheet({ isDirty: true });
+
+  await pressButton('Close');
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength({ ios: 1, android: 2 }[Platform.OS]);
 });

@@ -1,10 +1,11 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing, useIsWide, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -18,15 +19,7 @@ export function SheetFrame({ title, onClose, footer, scroll = true, nestedSheet,
   const { translateY, panHandlers } = useSheetMotion(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.viewport, isWide && styles.wideViewport, { marginTop: insets.top }]}>
           <Animated.View
@@ -71,7 +64,7 @@ export function SheetFrame({ title, onClose, footer, scroll = true, nestedSheet,
         </View>
       </KeyboardAvoidingView>
       {nestedSheet}
-    </Modal>
+    </SheetModal>
   );
 }
 
