@@ -82,8 +82,8 @@ export function RootNavigator() {
         <View style={styles.layout}>
           {role === 'operator' && isWide && (
             <OperatorSidebar
-              routeName={lastRoute?.name}
-              onNavigate={(name) => navigationRef.navigate(name)}
+              route={lastRoute}
+              onNavigate={(name, params) => navigationRef.navigate(name, params)}
             />
           )}
           <View style={styles.stack}>

@@ -7,7 +7,7 @@ import { GroupFilters, GroupReport, NoGroupHomes } from '../features/groups/comp
 import { useGroupDetail, useGroupSummary, useReturnToGroups } from '../features/groups/hooks';
 import { usePeriod } from '../features/history/hooks';
 import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
-import { HomeList } from '../features/scheme/components/HomeList';
+import { SchemeHomeList } from '../features/scheme/components/SchemeHomeList';
 import { STORAGE_FILTERS } from '../features/scheme/homeFilters';
 import { usePageTitle, useRouteChoice } from '../features/scheme/hooks';
 import { Screen } from '../shared/ui';
@@ -45,7 +45,7 @@ export function GroupDetailScreen({ navigation, route }) {
       padded={false}
       onBack={() => navigation.goBack()}
     >
-      <HomeList
+      <SchemeHomeList
         read={homesRead}
         periodState={periodState}
         substitute={hasNoHomes && <NoGroupHomes group={group} storage={storage} />}
@@ -60,7 +60,7 @@ export function GroupDetailScreen({ navigation, route }) {
             onDrillDown={periodState.drillDown}
           />
         )}
-      </HomeList>
+      </SchemeHomeList>
     </Screen>
   );
 }

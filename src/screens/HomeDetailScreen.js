@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
 import { ReadView } from '../features/connectivity/components/ReadView';
 import { usePeriod } from '../features/history/hooks';
-import { useHomeSummary } from '../features/homes/homeSummary';
+import { useHomeFormat } from '../features/homes/useHomeFormat';
 import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
 import { HomeDetail } from '../features/scheme/components/HomeDetail';
 import { useHomeDetail, usePageTitle } from '../features/scheme/hooks';
@@ -13,7 +13,7 @@ import { IconButton, Screen } from '../shared/ui';
 export function HomeDetailScreen({ navigation, route }) {
   const { t } = useTranslation(['scheme', 'navigation']);
   const { homeId } = route.params;
-  const describeHome = useHomeSummary();
+  const { formatSummary } = useHomeFormat();
   const periodState = usePeriod('month');
   const { homeRead, historyRead, schemeHome, refresh } = useHomeDetail(homeId, periodState.period);
   const home = homeRead.data;
@@ -30,7 +30,7 @@ export function HomeDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={home?.label ?? t('navigation:HomeDetail')}
-      subtitle={home && describeHome(home)}
+      subtitle={home && formatSummary(home)}
       actions={home && editButton}
       width="full"
       onBack={() => navigation.goBack()}

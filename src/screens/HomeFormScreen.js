@@ -7,7 +7,7 @@ import { ListSkeleton, Screen } from '../shared/ui';
 
 export function HomeFormScreen({ navigation, route }) {
   const { t } = useTranslation('homes');
-  const homeId = route.params?.homeId;
+  const { homeId, rejectedMeterId } = route.params ?? {};
   const read = useHome(homeId);
   const goBack = () => navigation.goBack();
 
@@ -18,5 +18,12 @@ export function HomeFormScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <HomeForm key={homeId} home={homeId ? read.data : undefined} onBack={goBack} />;
+  return (
+    <HomeForm
+      key={homeId}
+      home={homeId ? read.data : undefined}
+      rejectedMeterId={rejectedMeterId}
+      onBack={goBack}
+    />
+  );
 }

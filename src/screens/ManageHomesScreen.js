@@ -8,7 +8,7 @@ import {
   NoHomesState,
   PasteHomesButton,
 } from '../features/homes/components/AddHomeActions';
-import { HomeList } from '../features/homes/components/HomeList';
+import { ManagedHomeList } from '../features/homes/components/ManagedHomeList';
 import { useHomes } from '../features/homes/hooks';
 import { useIsWide } from '../shared/theme';
 import { ListSkeleton, Screen } from '../shared/ui';
@@ -42,12 +42,7 @@ export function ManageHomesScreen({ navigation }) {
       <ReadView read={read} skeleton={<ListSkeleton rowCount={7} />} style={styles.content}>
         {(homes) =>
           hasHomes ? (
-            <HomeList
-              homes={homes}
-              onOpen={(homeId) => navigation.navigate('HomeDetail', { homeId })}
-              onEdit={(homeId) => navigation.navigate('HomeForm', { homeId })}
-              onRefresh={read.refetch}
-            />
+            <ManagedHomeList homes={homes} onRefresh={read.refetch} />
           ) : (
             <NoHomesState onAdd={addHome} onPaste={pasteHomes} />
           )

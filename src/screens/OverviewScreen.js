@@ -8,7 +8,7 @@ import { ExportButton } from '../features/history/components/ExportButton';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
 import { usePeriod } from '../features/history/hooks';
 import { DataStatus } from '../features/scheme/components/DataStatus';
-import { HomeList } from '../features/scheme/components/HomeList';
+import { SchemeHomeList } from '../features/scheme/components/SchemeHomeList';
 import { OverviewActions } from '../features/scheme/components/OverviewActions';
 import { OVERVIEW_TABS, OverviewTabs } from '../features/scheme/components/OverviewTabs';
 import { SchemeTotals } from '../features/scheme/components/SchemeTotals';
@@ -51,10 +51,12 @@ function Overview({ scheme, periodState }) {
       scroll={false}
       padded={false}
     >
-      <HomeList
+      <SchemeHomeList
         read={scheme.homesRead}
         periodState={periodState}
-        action={<ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly />}
+        action={
+          <ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly={!isWide} />
+        }
         substitute={showsGroups && <GroupComparison read={groupsRead} periodState={periodState} />}
         onRefresh={() => Promise.all([scheme.refresh(), groupsRead.refetch()])}
       >
@@ -63,10 +65,10 @@ function Overview({ scheme, periodState }) {
         {!scheme.hasFailed && (
           <>
             <SchemeTotals read={scheme.historyRead} periodState={periodState} />
-            <OverviewTabs tab={tab} onChange={setTab} statusRead={scheme.statusRead} />
+            <OverviewTabs tab={tab} onChange={setTab} scheme={scheme} />
           </>
         )}
-      </HomeList>
+      </SchemeHomeList>
     </Screen>
   );
 }
@@ -85,7 +87,7 @@ function EmptyOverview({ scheme }) {
       onRefresh={scheme.refresh}
     >
       <OfflineBanner reads={scheme.reads} />
-      {scheme.statusRead.data?.rejectedCount > 0 && <DataStatus read={scheme.statusRead} />}
+      {scheme.statusRead.data?.rejectedCount > 0 && <DataStatus scheme={scheme} />}
       <SetupGuide
         groups={groups}
         groupAction={<CreateGroupButton variant={groups?.length ? 'secondary' : 'primary'} />}

@@ -164,6 +164,22 @@ describe('list of homes', () => {
 });
 
 describe('data status', () => {
+  async function openRejection(overrides) {
+    const rejection = {
+      homeId: null,
+      homeLabel: null,
+      code: 'unknown_meter',
+      count: 96,
+      lastAt: '2026-06-16T13:30:00+02:00',
+      ...overrides,
+    };
+    await renderScheme('overview', {
+      'GET /scheme/homes': HOMES,
+      'GET /scheme/status': { ...HEALTHY_STATUS, rejectedCount: 96, rejections: [rejection] },
+    });
+    await press('button', /96 records rejected/);
+  }
+
   test('gives the date of the latest allocation', async () => {
     await renderScheme('overview');
 
@@ -178,22 +194,31 @@ describe('data status', () => {
   });
 
   test('lists rejected records by meter and reason', async () => {
-    const rejection = {
-      meterId: 'FR-OO42',
-      homeId: null,
-      homeLabel: null,
-      code: 'unknown_meter',
-      count: 96,
-      lastAt: '2026-06-16T13:30:00+02:00',
-    };
-    const status = { ...HEALTHY_STATUS, rejectedCount: 96, rejections: [rejection] };
-    await renderScheme('overview', { 'GET /scheme/status': status });
-
-    await press('button', /96 records rejected/);
+    await openRejection({ meterId: 'FR-OO42' });
 
     expect(screen.getByRole('button', { name: /FR-OO42/ })).toHaveTextContent(
-      /No home has this meter id.*96 records/,
+      /96 records.*No home has this meter id/,
     );
+  });
+
+  test('suggests the home without data that has a similar meter id', async () => {
+    await openRejection({ meterId: 'METRE' });
+
+    expect(screen.getByText('Did you mean 30 rue du Moulin (METER)?')).toBeOnTheScreen();
+  });
+
+  test('opens a new home for a meter id that resembles no other', async () => {
+    await openRejection({ meterId: 'FR-9999' });
+
+    await press('button', /Add a home with this meter id/);
+
+    expect(screen.getByLabelText('Meter id')).toHaveDisplayValue('FR-9999');
+  });
+
+  test('stops calling a meter id unknown once a home has it', async () => {
+    await openRejection({ meterId: 'FR-0042', homeId: 'home-1', homeLabel: '12 rue des Lilas' });
+
+    expect(screen.getByText(/This home has the meter id now/)).toBeOnTheScreen();
   });
 });
 

@@ -1,9 +1,9 @@
+import { sortNaturally } from '../homes/homeSearch';
 import { filterHomes } from '../scheme/homeFilters';
-import { sortHomes } from '../scheme/homeSort';
 
 /** Returns the active homes in natural label order, with the members of `groupId` first. */
 export function listCandidates(homes, groupId) {
-  const activeHomes = sortHomes(filterHomes(homes, 'all'), 'label', 'ascending');
+  const activeHomes = sortNaturally(filterHomes(homes, 'all'), 'label');
 
   return [
     ...activeHomes.filter((home) => home.groupId === groupId),

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../shared/api/errors';
-import { showToast, useForm } from '../../shared/ui';
+import { showToast, useForm, useMutationAction } from '../../shared/ui';
 import { useRead } from '../connectivity/hooks';
 import { useHistory } from '../history/hooks';
 import { useHomes } from '../homes/hooks';
@@ -18,8 +17,7 @@ import {
   useRenameGroupMutation,
 } from './api';
 import { getAssignment, listCandidates } from './assignment';
-
-const MAX_NAME_LENGTH = 60;
+import { validateGroupName } from './groupName';
 
 export function useGroups() {
   return useRead(useListGroupsQuery());
@@ -83,7 +81,7 @@ export function useReturnToGroups() {
   };
 }
 
-/** Renames `group`, or creates a group when it is null. */
+/** Renames `group`, or creates a group when it is undefined. */
 export function useGroupNameForm(group, onSaved) {
   const { t } = useTranslation('groups');
   const [createGroup] = useCreateGroupMutation();
@@ -95,14 +93,9 @@ export function useGroupNameForm(group, onSaved) {
     onSaved();
   }
 
-  function validateName(name) {
-    if (name === '') return t('form.required');
-    return [...name].length > MAX_NAME_LENGTH ? t('form.tooLong', { max: MAX_NAME_LENGTH }) : null;
-  }
-
   return useForm({
     initialValues: { name: group?.name ?? '' },
-    validate: ({ name }) => ({ name: validateName(name.trim()) }),
+    validate: ({ name }) => ({ name: validateGroupName(name, t) }),
     serverMessages: { name: { duplicate: t('form.duplicate') } },
     onSubmit: ({ name }) => saveName(name.trim()),
   });
@@ -110,24 +103,18 @@ export function useGroupNameForm(group, onSaved) {
 
 export function useGroupDeletion(group, onDeleted) {
   const { t } = useTranslation('groups');
-  const [deleteGroup, { isLoading, error }] = useDeleteGroupMutation();
 
-  async function confirmDeletion() {
-    const result = await deleteGroup(group.id);
-    if (!result.error) {
-      showToast({ tone: 'success', message: t('delete.done', { name: group.name }) });
-      onDeleted();
-    }
-  }
-
-  return { confirmDeletion, isDeleting: isLoading, errorMessage: error && getErrorMessage(error) };
+  return useMutationAction(useDeleteGroupMutation(), {
+    argument: group.id,
+    successMessage: t('delete.done', { name: group.name }),
+    onSuccess: onDeleted,
+  });
 }
 
 /** The selection is stored as overrides, so a refetch neither loses it nor leaves it stale. */
 export function useHomeAssignment(group, onSaved) {
   const { t } = useTranslation('groups');
   const read = useHomes();
-  const [assignHomes, { isLoading, error }] = useAssignGroupHomesMutation();
   const [overrides, setOverrides] = useState({});
   const candidates = useMemo(
     () => listCandidates(read.data ?? [], group.id),
@@ -140,22 +127,11 @@ export function useHomeAssignment(group, onSaved) {
     setOverrides((current) => ({ ...current, ...changes }));
   }
 
-  async function saveAssignment() {
-    const result = await assignHomes({ groupId: group.id, homeIds: [...assignment.selectedIds] });
-    if (!result.error) {
-      const message = t('assign.done', { name: group.name, count: assignment.selectedIds.size });
-      showToast({ tone: 'success', message });
-      onSaved();
-    }
-  }
+  const saveAction = useMutationAction(useAssignGroupHomesMutation(), {
+    argument: { groupId: group.id, homeIds: [...assignment.selectedIds] },
+    successMessage: t('assign.done', { name: group.name, count: assignment.selectedIds.size }),
+    onSuccess: onSaved,
+  });
 
-  return {
-    ...assignment,
-    read,
-    candidates,
-    setSelected,
-    saveAssignment,
-    isSaving: isLoading,
-    errorMessage: error && getErrorMessage(error),
-  };
+  return { ...assignment, read, candidates, setSelected, saveAction };
 }

@@ -1,8 +1,9 @@
 import { parseDecimal } from '../../shared/format';
+import { validateGroupName } from '../groups/groupName';
 
 export const NEW_GROUP_ID = 'new';
 
-const MAX_LENGTHS = { label: 80, meterId: 64, newGroupName: 60 };
+const MAX_LENGTHS = { label: 80, meterId: 64 };
 const MIN_QUANTITY = 0.1;
 const MAX_QUANTITY = 100;
 
@@ -10,12 +11,12 @@ export function toFormValues(home, formatNumber) {
   const formatQuantity = (value) => (value == null ? '' : formatNumber(value, 6));
 
   return {
-    label: home?.label ?? '',
-    meterId: home?.meterId ?? '',
-    peakKWp: formatQuantity(home?.peakKWp),
-    hasStorage: home?.hasStorage ?? false,
-    batteryCapacityKWh: formatQuantity(home?.batteryCapacityKWh),
-    groupId: home?.groupId ?? null,
+    label: home.label ?? '',
+    meterId: home.meterId ?? '',
+    peakKWp: formatQuantity(home.peakKWp),
+    hasStorage: home.hasStorage ?? false,
+    batteryCapacityKWh: formatQuantity(home.batteryCapacityKWh),
+    groupId: home.groupId ?? null,
     newGroupName: '',
   };
 }
@@ -52,7 +53,7 @@ export function validateHomeForm(values, t) {
   return {
     label: validateText('label'),
     meterId: validateText('meterId'),
-    newGroupName: values.groupId === NEW_GROUP_ID && validateText('newGroupName'),
+    newGroupName: values.groupId === NEW_GROUP_ID && validateGroupName(values.newGroupName, t),
     peakKWp: validateQuantity('peakKWp'),
     batteryCapacityKWh: hasCapacity && validateQuantity('batteryCapacityKWh'),
   };

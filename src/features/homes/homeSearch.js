@@ -26,12 +26,10 @@ export function getSortKey(label) {
   return normalizeText(label).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
 }
 
-/** Natural order: "2 rue" sorts before "12 rue". */
-export function compareLabels(leftLabel, rightLabel) {
-  const leftKey = getSortKey(leftLabel);
-  const rightKey = getSortKey(rightLabel);
-  if (leftKey === rightKey) {
-    return 0;
-  }
-  return leftKey < rightKey ? -1 : 1;
+/** Returns a copy of `items` sorted by the text in `propertyName`: "2 rue" before "12 rue". */
+export function sortNaturally(items, propertyName) {
+  return items
+    .map((item) => ({ item, key: getSortKey(item[propertyName]) }))
+    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .map(({ item }) => item);
 }

@@ -1,4 +1,4 @@
-import { compareLabels, searchHomes } from './homeSearch';
+import { searchHomes, sortNaturally } from './homeSearch';
 
 const HOMES = [
   { label: '3 allée des Tilleuls', meterId: '0041250' },
@@ -21,8 +21,10 @@ test('searchHomes returns every home for a blank query', () => {
   expect(searchHomes(HOMES, '  ')).toEqual(HOMES);
 });
 
-test('compareLabels orders numbers by value', () => {
-  expect(['12 rue A', '100 rue A', '2 rue A'].sort(compareLabels)).toEqual([
+test('sortNaturally orders numbers by value', () => {
+  const homes = [{ label: '12 rue A' }, { label: '100 rue A' }, { label: '2 rue A' }];
+
+  expect(sortNaturally(homes, 'label').map((home) => home.label)).toEqual([
     '2 rue A',
     '12 rue A',
     '100 rue A',

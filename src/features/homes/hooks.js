@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../shared/api/errors';
-import { showToast } from '../../shared/ui';
+import { showToast, useMutationAction } from '../../shared/ui';
 import { useRead } from '../connectivity/hooks';
 import {
   useArchiveHomeMutation,
@@ -20,32 +20,27 @@ export function useHome(homeId) {
   return useRead(useGetHomeQuery(homeId, { skip: !homeId }));
 }
 
-/** `run` resolves to whether the mutation succeeded; a failure is exposed as `errorMessage`. */
-function useHomeAction([mutate, { isLoading, error }], homeId, successMessage) {
-  const run = async () => {
-    const result = await mutate(homeId);
-    if (!result.error) {
-      showToast({ tone: 'success', message: successMessage });
-    }
-    return !result.error;
-  };
-
-  return { run, isLoading, errorMessage: error && getErrorMessage(error) };
-}
-
-export function useArchiveHome(home) {
+export function useArchiveHome(home, onArchived) {
   const { t } = useTranslation('homes');
 
-  return useHomeAction(useArchiveHomeMutation(), home.id, t('archive.done', { label: home.label }));
+  return useMutationAction(useArchiveHomeMutation(), {
+    argument: home.id,
+    successMessage: t('archive.done', { label: home.label }),
+    onSuccess: onArchived,
+  });
 }
 
-export function useRevokeTenant(home) {
+export function useRevokeTenant(home, onRevoked) {
   const { t } = useTranslation('homes');
-  const successMessage = t(`revoke.${home.tenantAccess.status}.done`);
 
-  return useHomeAction(useRevokeTenantMutation(), home.id, successMessage);
+  return useMutationAction(useRevokeTenantMutation(), {
+    argument: home.id,
+    successMessage: t(`revoke.${home.tenantAccess.status}.done`),
+    onSuccess: onRevoked,
+  });
 }
 
+/** Restoring has no sheet in which to show a failure, so a toast reports it. */
 export function useRestoreHome(home) {
   const { t } = useTranslation('homes');
   const [mutate, { isLoading }] = useRestoreHomeMutation();

@@ -7,8 +7,8 @@ import { useCreateGroupMutation, useListGroupsQuery } from '../groups/api';
 import { useCreateHomeMutation, useUpdateHomeMutation } from './api';
 import { NEW_GROUP_ID, toFormValues, toHomeInput, validateHomeForm } from './homeForm';
 
-/** The state of the form that edits `home`, or creates a home when it is undefined. */
-export function useHomeForm(home) {
+/** The state of the form that edits `home`, or without `home` creates one for `rejectedMeterId`. */
+export function useHomeForm(home, rejectedMeterId) {
   const { t } = useTranslation('homes');
   const { formatNumber } = useFormat();
   // Until the list is loaded, the home's own group is the only one known.
@@ -19,7 +19,7 @@ export function useHomeForm(home) {
   const [updateHome] = useUpdateHomeMutation();
 
   const form = useForm({
-    initialValues: toFormValues(home, formatNumber),
+    initialValues: toFormValues(home ?? { meterId: rejectedMeterId }, formatNumber),
     validate: (values) => validateHomeForm(values, t),
     serverMessages: { meterId: { duplicate: t('form.duplicateMeterId') } },
     onSubmit: saveHome,

@@ -1,15 +1,13 @@
 import { useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toPeriodParams } from '../../entities/period';
 import { useRead } from '../connectivity/hooks';
 import { useHistory } from '../history/hooks';
 import { useHome } from '../homes/hooks';
-import { searchHomes } from '../homes/homeSearch';
 import { useGetSchemeStatusQuery, useListSchemeHomesQuery } from './api';
-import { countHomesByFilter, filterHomes, HOME_FILTERS } from './homeFilters';
-import { SORT_KEYS, SORT_ORDERS, sortHomes } from './homeSort';
+import { countHomesByFilter } from './homeFilters';
 
 export const SCHEME_SOURCE = { scope: 'scheme' };
 
@@ -37,16 +35,12 @@ export function useSchemeHomes({ from, to }) {
   return useRead(useListSchemeHomesQuery({ from, to }));
 }
 
-/**
- * Returns the named `reads`, their list as `reads`, and `refresh`, which refetches all of them.
- * The first read decides whether the screen shows an error, so its Retry refetches all of them too.
- */
+/** Returns `namedReads`, their list as `reads`, and `refresh`, which refetches all of them. */
 export function combineReads(namedReads) {
   const reads = Object.values(namedReads);
   const refresh = () => Promise.all(reads.map((read) => read.refetch()));
-  const [firstName] = Object.keys(namedReads);
 
-  return { ...namedReads, [firstName]: { ...reads[0], refetch: refresh }, reads, refresh };
+  return { ...namedReads, reads, refresh };
 }
 
 export function useScheme(period) {
@@ -95,48 +89,4 @@ export function useSchemeSummary(homes) {
     t('summary.homes', { count: counts.all }),
     t('summary.reporting', { count: counts.all - counts.no_data }),
   ].join(' · ');
-}
-
-/** Searches, filters and sorts `homes`. The filter and the sort are in the route's parameters. */
-export function useHomeList(homes) {
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const [filter, setFilter] = useRouteChoice('filter', HOME_FILTERS);
-  const [sortKey, setSortKey] = useRouteChoice('sort', SORT_KEYS);
-  const [sortOrder, setSortOrder] = useRouteChoice('order', SORT_ORDERS);
-
-  const sortedHomes = useMemo(
-    () => sortHomes(homes ?? [], sortKey, sortOrder),
-    [homes, sortKey, sortOrder],
-  );
-  const matchingHomes = useMemo(
-    () => searchHomes(sortedHomes, deferredQuery),
-    [sortedHomes, deferredQuery],
-  );
-  const visibleHomes = useMemo(() => filterHomes(matchingHomes, filter), [matchingHomes, filter]);
-
-  /** Selecting the current key reverses the order. */
-  function sortBy(key) {
-    setSortKey(key);
-    setSortOrder(key === sortKey && sortOrder === 'ascending' ? 'descending' : 'ascending');
-  }
-
-  function clearCriteria() {
-    setQuery('');
-    setFilter('all');
-  }
-
-  return {
-    visibleHomes,
-    counts: countHomesByFilter(matchingHomes),
-    hasCriteria: query !== '' || filter !== 'all',
-    query,
-    filter,
-    sortKey,
-    sortOrder,
-    setQuery,
-    setFilter,
-    sortBy,
-    clearCriteria,
-  };
 }

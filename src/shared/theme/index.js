@@ -1,6 +1,6 @@
+export { useIsExtraWide, useIsWide } from './breakpoints';
 export { createStyles } from './createStyles';
 export { fontAssets } from './fontAssets';
 export { HAS_NATIVE_DRIVER, useReducedMotion } from './motion';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { fonts, MIN_TARGET_SIZE, radius, spacing, typography } from './tokens';
-export { useIsWide } from './useIsWide';

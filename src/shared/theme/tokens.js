@@ -4,8 +4,6 @@ export const radius = { field: 10, button: 12, card: 16, sheet: 24, pill: 999 };
 
 export const MIN_TARGET_SIZE = 44;
 
-export const WIDE_LAYOUT_MIN_WIDTH = 1024;
-
 // Android ignores fontWeight on a bundled font, so each weight is a separate family.
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { createStyles, radius, spacing } from '../theme';
 import { Divider } from './layout';
-import { RecyclingList } from './RecyclingList';
+import { VirtualList } from './VirtualList';
 
 /** One horizontal part of a card whose parts are separate items of a virtualized list. */
 export function CardSegment({ isFirst = false, isLast = false, style, ...viewProps }) {
@@ -18,7 +18,7 @@ export function CardSegment({ isFirst = false, isLast = false, style, ...viewPro
 
 /**
  * A virtualized ListCard. `tableHeader` is drawn inside the card, above the first row; other
- * props go to RecyclingList.
+ * props go to VirtualList.
  */
 export function CardList({ data, renderRow, tableHeader, ...listProps }) {
   const styles = useStyles();
@@ -32,7 +32,7 @@ export function CardList({ data, renderRow, tableHeader, ...listProps }) {
   );
 
   return (
-    <RecyclingList
+    <VirtualList
       data={data}
       renderItem={renderItem}
       contentContainerStyle={styles.content}

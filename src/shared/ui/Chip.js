@@ -5,15 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A toggle when `selected` is a boolean, a plain button when it is undefined. */
-export function Chip({
-  label,
-  selected,
-  icon: Icon,
-  trailingIcon: TrailingIcon,
-  dotColor,
-  style,
-  ...touchableProps
-}) {
+export function Chip({ label, selected, icon: Icon, dotColor, style, ...touchableProps }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = selected ? colors.onButton : colors.text;
@@ -34,7 +26,6 @@ export function Chip({
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {TrailingIcon ? <TrailingIcon size={14} weight="bold" color={color} /> : null}
       </View>
     </Touchable>
   );

@@ -15,10 +15,11 @@ const INDEX_OFFSET_BY_KEY = {
 const CHARACTER_WIDTH_EM = 0.6;
 const MIN_FONT_SIZE = 11;
 const TRACK_INSET = 2;
+const LABEL_MARGIN = 4;
 
 function getFontSize(options, controlWidth) {
   const characterCount = Math.max(...options.map((option) => option.label.length));
-  const labelWidth = controlWidth / options.length - 2 * TRACK_INSET;
+  const labelWidth = controlWidth / options.length - 2 * LABEL_MARGIN;
   const fittedSize = Math.floor(labelWidth / (characterCount * CHARACTER_WIDTH_EM));
   return Math.max(MIN_FONT_SIZE, Math.min(typography.label.fontSize, fittedSize));
 }

@@ -5,7 +5,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, spacing, useTheme } from '../theme';
+import { createStyles, spacing, useIsWide, useTheme } from '../theme';
 import { Text } from './Text';
 import { getToastState, hideToast, subscribeToToastState } from './toastStore';
 import { Touchable } from './Touchable';
@@ -22,6 +22,7 @@ export function ToastHost() {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const { toast, footerHeight } = useSyncExternalStore(subscribeToToastState, getToastState);
 
   useEffect(() => hideToast, []);
@@ -46,7 +47,13 @@ export function ToastHost() {
   };
 
   return (
-    <View style={[styles.host, { bottom: Math.max(footerHeight, insets.bottom) + spacing.lg }]}>
+    <View
+      style={[
+        styles.host,
+        isWide && styles.wideHost,
+        { bottom: Math.max(footerHeight, insets.bottom) + spacing.lg },
+      ]}
+    >
       <View style={styles.toast}>
         <Icon size={22} weight="fill" color={colors[iconColor]} />
         <Text role="alert" color="onInverse" style={styles.message}>
@@ -72,6 +79,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  wideHost: { right: spacing.xl, alignItems: 'flex-end' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

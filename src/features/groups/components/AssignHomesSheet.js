@@ -1,6 +1,5 @@
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useMemo, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,14 +11,15 @@ import {
   CheckboxRow,
   EmptyState,
   ListSkeleton,
-  RecyclingList,
   Row,
   SearchField,
   Sheet,
   Text,
+  VirtualList,
 } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
-import { searchHomes } from '../../homes/homeSearch';
+import { NoMatchingHome } from '../../homes/components/NoMatchingHome';
+import { useHomeSearch } from '../../homes/useHomeSearch';
 import { getMembershipChange } from '../assignment';
 import { useHomeAssignment } from '../hooks';
 
@@ -28,19 +28,19 @@ const CHANGE_TONES = { add: 'success', move: 'warning', remove: 'neutral' };
 export function AssignHomesSheet({ group, onClose }) {
   const { t } = useTranslation('groups');
   const assignment = useHomeAssignment(group, onClose);
-  const { read, candidates, moveCount, isDirty, errorMessage } = assignment;
+  const { read, candidates, moveCount, isDirty, saveAction } = assignment;
 
   const footer = (
     <>
       {moveCount > 0 ? (
         <Banner tone="warning" message={t('assign.moveCount', { count: moveCount })} />
       ) : null}
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      {saveAction.errorMessage ? <Banner tone="danger" message={saveAction.errorMessage} /> : null}
       <Button
         label={t('assign.submit')}
         disabled={!isDirty}
-        loading={assignment.isSaving}
-        onPress={assignment.saveAssignment}
+        loading={saveAction.isLoading}
+        onPress={saveAction.run}
       />
     </>
   );
@@ -72,20 +72,19 @@ export function AssignHomesSheet({ group, onClose }) {
 }
 
 function CandidateList({ groupId, assignment: { candidates, selectedIds, setSelected } }) {
-  const { t } = useTranslation(['groups', 'scheme']);
+  const { t } = useTranslation('groups');
   const listRef = useRef(null);
-  const [query, setQuery] = useState('');
-  const homes = useMemo(() => searchHomes(candidates, query), [candidates, query]);
+  const { query, setQuery, matchingHomes: homes } = useHomeSearch(candidates);
   const areAllSelected = homes.every((home) => selectedIds.has(home.id));
 
   function changeQuery(text) {
     setQuery(text);
-    listRef.current.scrollToTop();
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
     <>
-      <SearchField placeholder={t('scheme:list.search')} value={query} onChangeText={changeQuery} />
+      <SearchField placeholder={t('homes:search')} value={query} onChangeText={changeQuery} />
       <Row justify="space-between">
         <Text variant="label" color="textSecondary" aria-live="polite" style={styles.shrink}>
           {t('assign.selectedCount', { count: selectedIds.size })}
@@ -98,7 +97,7 @@ function CandidateList({ groupId, assignment: { candidates, selectedIds, setSele
           style={styles.shrink}
         />
       </Row>
-      <RecyclingList
+      <VirtualList
         ref={listRef}
         data={homes}
         keyExtractor={(home) => home.id}
@@ -110,13 +109,7 @@ function CandidateList({ groupId, assignment: { candidates, selectedIds, setSele
             onChange={(isSelected) => setSelected([home], isSelected)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon={MagnifyingGlassIcon}
-            title={t('scheme:list.noMatch.title')}
-            message={t('scheme:list.noMatch.search')}
-          />
-        }
+        ListEmptyComponent={<NoMatchingHome />}
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />
@@ -130,7 +123,7 @@ function CandidateRow({ home, groupId, isSelected, onChange }) {
   const membership =
     change === 'move'
       ? t('assign.leaves', { name: home.groupName })
-      : (home.groupName ?? t('assign.noGroup'));
+      : (home.groupName ?? t('homes:noGroup'));
 
   return (
     <CheckboxRow

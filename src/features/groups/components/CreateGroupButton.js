@@ -2,9 +2,8 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet } from '../../../shared/ui';
-import { useGroupNameForm } from '../hooks';
-import { GroupNameField } from './GroupNameField';
+import { Button } from '../../../shared/ui';
+import { GroupNameSheet } from './GroupNameSheet';
 
 export function CreateGroupButton(buttonProps) {
   const { t } = useTranslation('groups');
@@ -19,26 +18,7 @@ export function CreateGroupButton(buttonProps) {
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      {isOpen ? <CreateGroupSheet onClose={() => setIsOpen(false)} /> : null}
+      {isOpen ? <GroupNameSheet onClose={() => setIsOpen(false)} /> : null}
     </>
-  );
-}
-
-function CreateGroupSheet({ onClose }) {
-  const { t } = useTranslation('groups');
-  const form = useGroupNameForm(null, onClose);
-
-  return (
-    <Sheet
-      visible
-      title={t('create.title')}
-      isDirty={form.isDirty}
-      onClose={onClose}
-      footer={
-        <Button label={t('create.submit')} loading={form.isSubmitting} onPress={form.submit} />
-      }
-    >
-      <GroupNameField form={form} />
-    </Sheet>
   );
 }

@@ -2,11 +2,10 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing, useIsWide } from '../../../shared/theme';
+import { spacing, useIsExtraWide, useIsWide } from '../../../shared/theme';
 import { EmptyState, ListCard, ListSkeleton, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
-import { compareLabels } from '../../homes/homeSearch';
-import { useIsExtraWide } from '../../scheme/useIsExtraWide';
+import { sortNaturally } from '../../homes/homeSearch';
 import { CreateGroupButton } from './CreateGroupButton';
 import { GroupRow, GroupTableHeader } from './GroupRow';
 
@@ -42,7 +41,7 @@ export function GroupComparison({ read, periodState }) {
 function GroupTable({ groups, periodState }) {
   const { t } = useTranslation('groups');
   const isExtraWide = useIsExtraWide();
-  const sortedGroups = [...groups].sort((first, second) => compareLabels(first.name, second.name));
+  const sortedGroups = sortNaturally(groups, 'name');
   const hasPendingAllocation = groups.some((group) => group.totals.pendingIntervalCount > 0);
 
   return (

@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet, Divider, IconButton, ListRow, Sheet } from '../../../shared/ui';
-import { useGroupDeletion, useGroupNameForm } from '../hooks';
+import { ConfirmSheet, Divider, IconButton, ListRow, Sheet } from '../../../shared/ui';
+import { useGroupDeletion } from '../hooks';
 import { AssignHomesSheet } from './AssignHomesSheet';
-import { GroupNameField } from './GroupNameField';
+import { GroupNameSheet } from './GroupNameSheet';
 
 /** A button that opens the actions of `group`: assign homes, rename and delete. */
 export function GroupMenu({ group, onDeleted, ...buttonProps }) {
@@ -31,32 +31,16 @@ export function GroupMenu({ group, onDeleted, ...buttonProps }) {
   );
 }
 
-// iOS cannot swap two sibling modals, so an action replaces this sheet's content or nests in it.
+// iOS cannot swap two sibling modals, so the sheet of each action is nested in this one.
 function ActionSheet({ group, onDeleted, onClose }) {
   const { t } = useTranslation('groups');
   const [action, setAction] = useState(null);
-  const form = useGroupNameForm(group, onClose);
 
   function handleDeleted() {
     onClose();
     onDeleted?.();
   }
 
-  if (action === 'rename') {
-    return (
-      <Sheet
-        visible
-        title={t('rename.title')}
-        isDirty={form.isDirty}
-        onClose={onClose}
-        footer={
-          <Button label={t('rename.submit')} loading={form.isSubmitting} onPress={form.submit} />
-        }
-      >
-        <GroupNameField form={form} />
-      </Sheet>
-    );
-  }
   return (
     <Sheet visible title={group.name} onClose={onClose}>
       <View>
@@ -74,6 +58,7 @@ function ActionSheet({ group, onDeleted, onClose }) {
         <Divider />
         <ListRow icon={TrashIcon} title={t('delete.action')} onPress={() => setAction('delete')} />
         {action === 'assign' ? <AssignHomesSheet group={group} onClose={onClose} /> : null}
+        {action === 'rename' ? <GroupNameSheet group={group} onClose={onClose} /> : null}
         {action === 'delete' ? (
           <DeleteSheet group={group} onDeleted={handleDeleted} onClose={onClose} />
         ) : null}
@@ -84,7 +69,7 @@ function ActionSheet({ group, onDeleted, onClose }) {
 
 function DeleteSheet({ group, onDeleted, onClose }) {
   const { t } = useTranslation('groups');
-  const { confirmDeletion, isDeleting, errorMessage } = useGroupDeletion(group, onDeleted);
+  const deletion = useGroupDeletion(group, onDeleted);
 
   return (
     <ConfirmSheet
@@ -93,9 +78,9 @@ function DeleteSheet({ group, onDeleted, onClose }) {
       title={t('delete.title', { name: group.name })}
       message={t('delete.message', { count: group.homeCount })}
       confirmLabel={t('delete.confirm')}
-      loading={isDeleting}
-      error={errorMessage}
-      onConfirm={confirmDeletion}
+      loading={deletion.isLoading}
+      error={deletion.errorMessage}
+      onConfirm={deletion.run}
       onClose={onClose}
     />
   );

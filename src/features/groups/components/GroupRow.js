@@ -4,26 +4,31 @@ import { StyleSheet, View } from 'react-native';
 import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
 import { MIN_TARGET_SIZE, radius, spacing, useTheme } from '../../../shared/theme';
-import { Row, Stack, Text, Touchable } from '../../../shared/ui';
+import { Row, Stack, TableHeader, TableRow, Text, Touchable } from '../../../shared/ui';
 import { RateBar } from '../../scheme/components/RateBar';
 import { usePeriodLink } from '../../scheme/hooks';
 import { GroupMenu } from './GroupMenu';
 
 const AMOUNT_COLUMNS = ['production', 'direct', 'indirect'];
 const RATE_COLUMNS = ['selfConsumption', 'selfSufficiency'];
-const COLUMNS = ['name', ...AMOUNT_COLUMNS, ...RATE_COLUMNS];
+const COLUMNS = {
+  name: { flex: 1.9 },
+  production: { flex: 1.2 },
+  direct: { flex: 1.2 },
+  indirect: { flex: 1.2 },
+  selfConsumption: { flex: 1.6, marginRight: spacing.md },
+  selfSufficiency: { flex: 1.6 },
+};
 
 export function GroupTableHeader() {
   const { t } = useTranslation('groups');
 
   return (
-    <Row gap={spacing.md} style={[styles.header, styles.beforeMenu]}>
-      {COLUMNS.map((column) => (
-        <Text key={column} variant="label" color="textSecondary" style={columnStyles[column]}>
-          {t(`comparison.${column}`)}
-        </Text>
-      ))}
-    </Row>
+    <TableHeader
+      columns={COLUMNS}
+      getTitle={(name) => t(`comparison.${name}`)}
+      style={styles.beforeMenu}
+    />
   );
 }
 
@@ -34,7 +39,15 @@ export function GroupRow({ group, periodState, isTableRow }) {
   return (
     <View>
       <Touchable highlight {...linkProps} style={styles.link}>
-        {isTableRow ? <TableCells cells={cells} /> : <Summary cells={cells} />}
+        {isTableRow ? (
+          <TableRow
+            columns={COLUMNS}
+            renderCell={(name) => cells[name]}
+            style={styles.beforeMenu}
+          />
+        ) : (
+          <Summary cells={cells} />
+        )}
       </Touchable>
       <GroupMenu group={group} variant="plain" style={styles.menu} />
     </View>
@@ -74,18 +87,6 @@ function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
   };
 }
 
-function TableCells({ cells }) {
-  return (
-    <Row gap={spacing.md} style={styles.beforeMenu}>
-      {COLUMNS.map((column) => (
-        <View key={column} style={columnStyles[column]}>
-          {cells[column]}
-        </View>
-      ))}
-    </Row>
-  );
-}
-
 function Summary({ cells }) {
   const { t } = useTranslation('groups');
   const renderColumn = (column, style) => (
@@ -100,27 +101,17 @@ function Summary({ cells }) {
   return (
     <Stack gap={spacing.sm}>
       <View style={styles.beforeMenu}>{cells.name}</View>
-      <Row gap={spacing.xs} align="flex-start">
+      <Row wrap gap={spacing.xs} justify="space-between">
         {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
       </Row>
-      <Row gap={spacing.md} align="flex-end">
+      <Row wrap gap={spacing.sm} justify="space-between">
         {RATE_COLUMNS.map((column) => renderColumn(column, styles.rate))}
       </Row>
     </Stack>
   );
 }
 
-const columnStyles = StyleSheet.create({
-  name: { flex: 1.9 },
-  production: { flex: 1.2 },
-  direct: { flex: 1.2 },
-  indirect: { flex: 1.2 },
-  selfConsumption: { flex: 1.6, marginRight: spacing.md },
-  selfSufficiency: { flex: 1.6 },
-});
-
 const styles = StyleSheet.create({
-  header: { minHeight: MIN_TARGET_SIZE },
   beforeMenu: { paddingRight: MIN_TARGET_SIZE },
   link: {
     marginHorizontal: -spacing.sm,
@@ -130,6 +121,7 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   menu: { position: 'absolute', top: 10, right: -spacing.sm },
-  amount: { flex: 1 },
-  rate: { flex: 1 },
+  // A cell that outgrows its minimum, with large text, wraps instead of breaking a word.
+  amount: { minWidth: '31%' },
+  rate: { flexGrow: 1, minWidth: '48%' },
 });

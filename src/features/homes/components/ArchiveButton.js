@@ -26,15 +26,11 @@ export function ArchiveButton({ home, onArchived }) {
 
 function ArchiveSheet({ home, onArchived, onClose }) {
   const { t } = useTranslation('homes');
-  const archive = useArchiveHome(home);
+  const archive = useArchiveHome(home, () => {
+    onClose();
+    onArchived();
+  });
   const { status, email } = home.tenantAccess;
-
-  const confirmArchive = async () => {
-    if (await archive.run()) {
-      onClose();
-      onArchived();
-    }
-  };
 
   return (
     <ConfirmSheet
@@ -45,7 +41,7 @@ function ArchiveSheet({ home, onArchived, onClose }) {
       confirmLabel={t('archive.confirm')}
       loading={archive.isLoading}
       error={archive.errorMessage}
-      onConfirm={confirmArchive}
+      onConfirm={archive.run}
       onClose={onClose}
     >
       {status === 'none' ? null : (

@@ -1,29 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormat } from '../../../shared/format';
 import { spacing, useIsWide } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
 import { Card, Text } from '../../../shared/ui';
-import { useHomeFormat } from '../homeSummary';
+import { useHomeFormat } from '../useHomeFormat';
 
-export function HomeDetailsCard({ home, style }) {
+export function HomeDetailsCard({ home }) {
   const { t } = useTranslation('homes');
-  const { formatAge } = useFormat();
-  const { formatPeakPower, formatStorage } = useHomeFormat();
+  const { formatLastReading, formatPeakPower, formatStorage } = useHomeFormat();
   const isWide = useIsWide();
   const now = useNow();
 
   const details = {
     meterId: home.meterId,
     groupName: home.groupName ?? t('noGroup'),
-    lastReadingAt: home.lastReadingAt ? formatAge(home.lastReadingAt, now) : t('noReading'),
+    lastReadingAt: formatLastReading(home, now),
     peakKWp: formatPeakPower(home.peakKWp),
     storage: formatStorage(home),
   };
 
   return (
-    <Card style={[styles.card, isWide && styles.wideCard, style]}>
+    <Card style={[styles.card, isWide && styles.wideCard]}>
       {Object.entries(details).map(([name, value]) => (
         <View key={name} style={styles.detail}>
           <Text variant="caption" color="textSecondary">

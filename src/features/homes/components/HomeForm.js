@@ -16,11 +16,14 @@ import { ArchiveButton } from './ArchiveButton';
 import { GroupPicker } from './GroupPicker';
 import { RestoreButton } from './RestoreButton';
 
-/** The page that edits `home`, or creates a home when it is undefined. */
-export function HomeForm({ home, onBack }) {
+/**
+ * The page that edits `home`, or creates a home when it is undefined. `rejectedMeterId` is an
+ * unknown meter id from the data status, which the form offers as this home's.
+ */
+export function HomeForm({ home, rejectedMeterId, onBack }) {
   const { t } = useTranslation('homes');
-  const { form, groups, discardGuard } = useHomeForm(home);
-  const { hasStorage } = form.values;
+  const { form, groups, discardGuard } = useHomeForm(home, rejectedMeterId);
+  const { hasStorage, meterId } = form.values;
 
   const footer = (
     <>
@@ -56,6 +59,14 @@ export function HomeForm({ home, onBack }) {
           autoCorrect={false}
           {...form.getFieldProps('meterId', 'peakKWp')}
         />
+        {home && rejectedMeterId && rejectedMeterId !== meterId ? (
+          <Banner
+            tone="warning"
+            message={t('form.rejectedMeterId', { meterId: rejectedMeterId })}
+            actionLabel={t('form.useMeterId')}
+            onAction={() => form.setValue('meterId', rejectedMeterId)}
+          />
+        ) : null}
         <GroupPicker form={form} groups={groups} />
       </Card>
       <Card style={styles.card}>

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../shared/theme';
 import { Row, Text } from '../../../shared/ui';
 
-export function HomeLabel({ home, variant = 'body', style }) {
+export function HomeLabel({ home, variant = 'body' }) {
   const { t } = useTranslation('homes');
   const { colors } = useTheme();
 
   return (
-    <Row gap={6} style={style}>
+    <Row gap={6}>
       <Text variant={variant} weight="semibold" numberOfLines={2} style={styles.label}>
         {home.label}
       </Text>

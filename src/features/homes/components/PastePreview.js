@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '../../../shared/theme';
 import { Badge, Banner, CardList, ListRow, Row, Stack, Text } from '../../../shared/ui';
-import { useHomeSummary } from '../homeSummary';
+import { useHomeFormat } from '../useHomeFormat';
 
 const ACTION_TONES = { error: 'danger', create: 'success', update: 'info', unchanged: 'neutral' };
 
@@ -55,11 +55,11 @@ function PreviewSummary({ preview: { rows, counts, changeCount, newGroupNames } 
 
 function PreviewRow({ row }) {
   const { t } = useTranslation('homes');
-  const describeHome = useHomeSummary();
+  const { formatSummary } = useHomeFormat();
   const details = [
     t('paste.line', { line: row.line }),
     row.meterId,
-    row.action !== 'error' && describeHome(row),
+    row.action !== 'error' && formatSummary(row),
   ];
 
   return (

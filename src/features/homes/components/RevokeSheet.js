@@ -5,14 +5,8 @@ import { useRevokeTenant } from '../hooks';
 
 export function RevokeSheet({ home, onClose }) {
   const { t } = useTranslation('homes');
-  const revoke = useRevokeTenant(home);
+  const revoke = useRevokeTenant(home, onClose);
   const { status, email } = home.tenantAccess;
-
-  const confirmRevoke = async () => {
-    if (await revoke.run()) {
-      onClose();
-    }
-  };
 
   return (
     <ConfirmSheet
@@ -23,7 +17,7 @@ export function RevokeSheet({ home, onClose }) {
       confirmLabel={t(`revoke.${status}.confirm`)}
       loading={revoke.isLoading}
       error={revoke.errorMessage}
-      onConfirm={confirmRevoke}
+      onConfirm={revoke.run}
       onClose={onClose}
     />
   );

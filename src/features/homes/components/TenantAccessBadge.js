@@ -10,8 +10,8 @@ const BADGE_PROPS = {
   active: { tone: 'success', icon: CheckIcon },
 };
 
-export function TenantAccessBadge({ status, style }) {
+export function TenantAccessBadge({ status }) {
   const { t } = useTranslation('homes');
 
-  return <Badge label={t(`access.status.${status}`)} style={style} {...BADGE_PROPS[status]} />;
+  return <Badge label={t(`access.status.${status}`)} {...BADGE_PROPS[status]} />;
 }

@@ -12,7 +12,7 @@ import { RestoreButton } from './RestoreButton';
 import { RevokeSheet } from './RevokeSheet';
 import { TenantAccessBadge } from './TenantAccessBadge';
 
-export function TenantAccessCard({ home, style }) {
+export function TenantAccessCard({ home }) {
   const { t } = useTranslation('homes');
   const isWide = useIsWide();
   const [openSheet, setOpenSheet] = useState(null);
@@ -21,7 +21,7 @@ export function TenantAccessCard({ home, style }) {
   const isArchived = home.status === 'archived';
 
   return (
-    <Card style={[styles.card, isWide && styles.wideCard, style]}>
+    <Card style={[styles.card, isWide && styles.wideCard]}>
       <Row wrap justify="space-between">
         <Text role="heading" aria-level={2} variant="heading">
           {t('access.title')}

@@ -11,7 +11,7 @@ import { MIN_TARGET_SIZE, radius, spacing, useTheme } from '../../../shared/them
 import { getParisDate, useNow } from '../../../shared/time';
 import { Card, Sheet, Skeleton, SkeletonGroup, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
-import { getAllocationStatus } from '../allocationStatus';
+import { ALLOCATION_TONES, getAllocationStatus } from '../allocationStatus';
 import { DataStatusDetails } from './DataStatusDetails';
 
 const ICON_BY_TONE = { warning: WarningIcon, neutral: ClockIcon, success: CheckCircleIcon };
@@ -33,12 +33,11 @@ function useStatusSummary(status) {
     const rejectedMessage = t('status.summary.rejected', { count: rejectedCount });
     return { tone: 'warning', message: `${rejectedMessage} · ${allocationMessage}` };
   }
-  const tone = { none: 'neutral', late: 'warning', current: 'success' }[allocationStatus];
-  return { tone, message: allocationMessage };
+  return { tone: ALLOCATION_TONES[allocationStatus], message: allocationMessage };
 }
 
-/** A one-line summary of the scheme's status `read`, which opens the details. */
-export function DataStatus({ read, style }) {
+/** A one-line summary of the data status of `scheme`, which opens the details. */
+export function DataStatus({ scheme: { statusRead: read, homesRead }, style }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -68,7 +67,7 @@ export function DataStatus({ read, style }) {
             style,
           ]}
         >
-          <Icon size={18} weight="bold" color={isWarning ? text : accent} />
+          <Icon size={18} weight="bold" color={isWarning ? text : accent} style={styles.icon} />
           <Text
             variant="caption"
             weight="medium"
@@ -77,12 +76,19 @@ export function DataStatus({ read, style }) {
           >
             {message}
           </Text>
-          <CaretRightIcon size={14} weight="bold" color={isWarning ? text : colors.textSecondary} />
+          <CaretRightIcon
+            size={14}
+            weight="bold"
+            color={isWarning ? text : colors.textSecondary}
+            style={styles.icon}
+          />
         </Card>
       )}
       <Sheet visible={isOpen} title={t('status.title')} onClose={close}>
         <ReadView read={read} skeleton={skeleton}>
-          {(status) => <DataStatusDetails status={status} onNavigate={close} />}
+          {(status) => (
+            <DataStatusDetails status={status} homes={homesRead.data ?? []} onNavigate={close} />
+          )}
         </ReadView>
       </Sheet>
     </>
@@ -98,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
+  icon: { flexShrink: 0 },
   message: { flexGrow: 1, flexShrink: 1 },
 });

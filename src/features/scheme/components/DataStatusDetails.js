@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,13 +5,12 @@ import { View } from 'react-native';
 import { useFormat } from '../../../shared/format';
 import { spacing } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
-import { Badge, Banner, Divider, ListRow, Stack, Text } from '../../../shared/ui';
-import { getAllocationStatus } from '../allocationStatus';
-
-const ALLOCATION_TONES = { none: 'neutral', late: 'warning', current: 'success' };
+import { Banner, Divider, Stack, Text } from '../../../shared/ui';
+import { ALLOCATION_TONES, getAllocationStatus } from '../allocationStatus';
+import { RejectionRow } from './RejectionRow';
 
 /** `onNavigate` is called before a rejection opens another screen. */
-export function DataStatusDetails({ status, onNavigate }) {
+export function DataStatusDetails({ status, homes, onNavigate }) {
   const { t } = useTranslation('scheme');
   const { formatInstant } = useFormat();
   const now = useNow();
@@ -38,7 +36,12 @@ export function DataStatusDetails({ status, onNavigate }) {
             {rejections.map((rejection) => (
               <Fragment key={`${rejection.code}:${rejection.meterId}`}>
                 <Divider />
-                <RejectionRow rejection={rejection} now={now} onNavigate={onNavigate} />
+                <RejectionRow
+                  rejection={rejection}
+                  homes={homes}
+                  now={now}
+                  onNavigate={onNavigate}
+                />
               </Fragment>
             ))}
           </View>
@@ -66,33 +69,5 @@ function Section({ title, hint, children }) {
       </View>
       {children}
     </Stack>
-  );
-}
-
-function RejectionRow({ rejection, now, onNavigate }) {
-  const { t } = useTranslation('scheme');
-  const { formatAge } = useFormat();
-  const navigation = useNavigation();
-  const { meterId, homeId, homeLabel, code, count, lastAt } = rejection;
-
-  function openHome() {
-    onNavigate();
-    if (homeId) {
-      navigation.navigate('HomeDetail', { homeId });
-    } else {
-      navigation.navigate('ManageHomes');
-    }
-  }
-
-  return (
-    <ListRow
-      showChevron
-      title={meterId || t('status.rejections.noMeterId')}
-      subtitle={[homeLabel, formatAge(lastAt, now)].filter(Boolean).join(' · ')}
-      trailing={<Badge tone="warning" label={t('status.rejections.count', { count })} />}
-      onPress={openHome}
-    >
-      <Text variant="caption">{t(`status.rejections.codes.${code}`)}</Text>
-    </ListRow>
   );
 }

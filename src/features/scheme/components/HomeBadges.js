@@ -14,7 +14,7 @@ export function HomeBadges({ home, style }) {
   }
   return (
     <Row wrap gap={spacing.xs} style={style}>
-      {isArchived ? <Badge label={t('badges.archived')} /> : null}
+      {isArchived ? <Badge label={t('homes:archived')} /> : null}
       {flags.map((flag) => (
         <Badge key={flag} tone={FLAG_TONES[flag]} label={t(`badges.${flag}`)} />
       ))}

@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
 import { spacing, useTheme } from '../../../shared/theme';
 import { CardSegment, Chip, ChipRow, Row, SearchField, Stack } from '../../../shared/ui';
 import { FLAG_TONES, HOME_FILTERS } from '../homeFilters';
-import { useIsExtraWide } from '../useIsExtraWide';
 import { HomeSortControl } from './HomeSortControl';
-import { HomeTableHeader } from './HomeTable';
+import { SchemeHomeHeader } from './SchemeHomeTable';
 
 const PERMANENT_FILTERS = ['all', 'no_data'];
 
 /** Search, filters and sorting for `list`, ending with the top segment of the list's card. */
 export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
-  const { t } = useTranslation('scheme');
-  const isExtraWide = useIsExtraWide();
+  const { t } = useTranslation('homes');
   const searchProps = {
-    placeholder: t('list.search'),
+    placeholder: t('search'),
     value: list.query,
     onChangeText: list.setQuery,
   };
@@ -24,13 +22,12 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
   if (columns) {
     return (
       <CardSegment isFirst>
-        <Row gap={spacing.lg} align="flex-start" style={styles.wideControls}>
+        <Row gap={spacing.lg} justify="space-between" style={styles.wideControls}>
           <SearchField {...searchProps} style={styles.wideSearch} />
-          <View style={styles.fill}>{isExtraWide && <FilterChips list={list} />}</View>
           {action}
         </Row>
-        {!isExtraWide && <FilterChips list={list} />}
-        <HomeTableHeader columns={columns} list={list} />
+        <FilterChips list={list} />
+        <SchemeHomeHeader columns={columns} list={list} />
       </CardSegment>
     );
   }
@@ -74,6 +71,6 @@ function FilterChips({ list }) {
 
 const styles = StyleSheet.create({
   wideControls: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  wideSearch: { width: 280 },
+  wideSearch: { width: 320 },
   fill: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { DataStatus } from './DataStatus';
 export const OVERVIEW_TABS = ['homes', 'groups'];
 
 /** The Homes and Groups tabs, with the data status beside them when wide and above otherwise. */
-export function OverviewTabs({ tab, onChange, statusRead }) {
+export function OverviewTabs({ tab, onChange, scheme }) {
   const { t } = useTranslation('scheme');
   const isWide = useIsWide();
   const tabs = (
@@ -24,11 +24,11 @@ export function OverviewTabs({ tab, onChange, statusRead }) {
   return isWide ? (
     <Row gap={spacing.md} justify="space-between">
       {tabs}
-      <DataStatus read={statusRead} style={styles.wideStatus} />
+      <DataStatus scheme={scheme} style={styles.wideStatus} />
     </Row>
   ) : (
     <>
-      <DataStatus read={statusRead} />
+      <DataStatus scheme={scheme} />
       {tabs}
     </>
   );

@@ -2,11 +2,11 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { SolarPanelIcon } from 'phosphor-react-native/src/icons/SolarPanel';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getAllocationState } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
-import { spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { spacing, useIsExtraWide, useIsWide, useTheme } from '../../../shared/theme';
 import { Card, Figure, GradientCard, Row, Stack, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { AllocationBadge } from '../../history/components/AllocationBadge';
@@ -14,11 +14,11 @@ import { HistoryCharts } from '../../history/components/HistoryCharts';
 import { SeriesSwatch } from '../../history/components/SeriesSwatch';
 import { getEnergyTotals } from '../energyTotals';
 import { usePeriodLink } from '../hooks';
-import { useIsExtraWide } from '../useIsExtraWide';
 import { TotalsSkeleton } from './TotalsSkeleton';
 
 // A pending badge is shorter than the figure that it replaces.
 const FIGURE_HEIGHTS = { small: 26, large: 34 };
+const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
 
 /** Wide: a row of tiles above both charts. Phone: one card, which opens the charts. */
 export function SchemeTotals({ read, periodState }) {
@@ -45,6 +45,8 @@ function TotalsCard({ totals, periodState }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const linkProps = usePeriodLink('SchemeCharts', {}, periodState);
+  const { width, fontScale } = useWindowDimensions();
+  const cellStyle = { width: width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS ? '100%' : '50%' };
 
   return (
     <Card padded={false} {...linkProps} style={styles.card}>
@@ -57,7 +59,7 @@ function TotalsCard({ totals, periodState }) {
       </GradientCard>
       <View style={styles.grid}>
         {getEnergyTotals(totals).map((total) => (
-          <Amount key={total.name} total={total} size="small" style={styles.gridCell} />
+          <Amount key={total.name} total={total} size="small" style={cellStyle} />
         ))}
       </View>
       <TotalsFootnote totals={totals} />
@@ -124,8 +126,8 @@ function Production({ totals: { energy }, size }) {
   const { formatKWhValue } = useFormat();
 
   return (
-    <Stack gap={2} style={styles.fill}>
-      <Text variant="label" color="onSky" style={styles.name}>
+    <Stack gap={2} style={[styles.amount, styles.fill]}>
+      <Text variant="label" color="onSky">
         {t('totals.production')}
       </Text>
       <Figure
@@ -143,8 +145,8 @@ function Amount({ total: { name, seriesKey, wh, allocationState }, size, style }
   const { formatKWhValue } = useFormat();
 
   return (
-    <Stack gap={2} style={style}>
-      <Row gap={6} style={styles.name}>
+    <Stack gap={2} style={[styles.amount, style]}>
+      <Row gap={6}>
         <SeriesSwatch seriesKey={seriesKey} />
         <Text
           variant={size === 'small' ? 'small' : 'caption'}
@@ -187,9 +189,8 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     paddingLeft: spacing.lg,
   },
-  gridCell: { width: '50%', paddingRight: spacing.xs },
   footnote: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  name: { flexGrow: 1 },
+  amount: { justifyContent: 'space-between' },
   figure: { flexShrink: 1 },
   tile: { flex: 1 },
   compactTile: { paddingHorizontal: spacing.md },

@@ -1,6 +1,5 @@
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,32 +12,30 @@ import {
   SegmentedControl,
   usePullToRefresh,
 } from '../../../shared/ui';
-import { compareLabels, searchHomes } from '../homeSearch';
-import { HomeRow, HomeTableHeader } from './HomeRow';
+import { sortNaturally } from '../homeSearch';
+import { useHomeSearch } from '../useHomeSearch';
+import { ManagedHomeHeader, ManagedHomeRow } from './ManagedHomeRow';
+import { NoMatchingHome } from './NoMatchingHome';
 
-const EMPTY_ICONS = { active: HouseLineIcon, archived: ArchiveIcon, search: MagnifyingGlassIcon };
+const EMPTY_ICONS = { active: HouseLineIcon, archived: ArchiveIcon };
 
-export function HomeList({ homes, onOpen, onEdit, onRefresh }) {
+/** The active or archived `homes` with their settings, each with a button to edit or restore it. */
+export function ManagedHomeList({ homes, onRefresh }) {
   const { t } = useTranslation('homes');
   const isWide = useIsWide();
   const refreshProps = usePullToRefresh(onRefresh);
-  const [query, setQuery] = useState('');
   const [status, setStatus] = useState('active');
 
-  const sortedHomes = useMemo(
-    () => [...homes].sort((left, right) => compareLabels(left.label, right.label)),
-    [homes],
-  );
-  const matchingHomes = searchHomes(sortedHomes, query);
+  const sortedHomes = useMemo(() => sortNaturally(homes, 'label'), [homes]);
+  const { query, setQuery, matchingHomes } = useHomeSearch(sortedHomes);
   const listHomes = (homeStatus) => matchingHomes.filter((home) => home.status === homeStatus);
-  const emptyReason = query.trim() ? 'search' : status;
 
   const filters = (
     <View style={[styles.filters, isWide && styles.wideFilters]}>
       <SearchField
         value={query}
         onChangeText={setQuery}
-        placeholder={t('manage.search')}
+        placeholder={t('search')}
         style={isWide && styles.wideFilter}
       />
       <SegmentedControl
@@ -58,15 +55,19 @@ export function HomeList({ homes, onOpen, onEdit, onRefresh }) {
     <CardList
       data={listHomes(status)}
       keyExtractor={(home) => home.id}
-      renderRow={(home) => <HomeRow home={home} onOpen={onOpen} onEdit={onEdit} />}
-      tableHeader={isWide ? <HomeTableHeader /> : null}
+      renderRow={(home) => <ManagedHomeRow home={home} />}
+      tableHeader={isWide ? <ManagedHomeHeader /> : null}
       ListHeaderComponent={filters}
       ListEmptyComponent={
-        <EmptyState
-          icon={EMPTY_ICONS[emptyReason]}
-          title={t(`manage.empty.${emptyReason}.title`)}
-          message={t(`manage.empty.${emptyReason}.message`)}
-        />
+        query ? (
+          <NoMatchingHome onShowAll={() => setQuery('')} />
+        ) : (
+          <EmptyState
+            icon={EMPTY_ICONS[status]}
+            title={t(`manage.empty.${status}.title`)}
+            message={t(`manage.empty.${status}.message`)}
+          />
+        )
       }
       {...refreshProps}
     />

@@ -1,17 +1,10 @@
-import { NavigationContext } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { RecyclingList } from './RecyclingList';
-
-const FOCUSED_SCREEN = { isFocused: () => true, addListener: () => () => {} };
+import { VirtualList } from './VirtualList';
 
 function createList(data) {
-  return (
-    <NavigationContext value={FOCUSED_SCREEN}>
-      <RecyclingList data={data} renderItem={({ item }) => <Text>{item}</Text>} />
-    </NavigationContext>
-  );
+  return <VirtualList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
 }
 
 function findLayoutHandler(element) {

@@ -4,22 +4,20 @@ import { useFormat } from '../../shared/format';
 
 export function useHomeFormat() {
   const { t } = useTranslation('homes');
-  const { formatNumber } = useFormat();
+  const { formatAge, formatNumber } = useFormat();
 
   const formatPeakPower = (peakKWp) => `${formatNumber(peakKWp, 3)}\u00a0${t('units.kWp')}`;
+
   const formatCapacity = (capacityKWh) => `${formatNumber(capacityKWh, 3)}\u00a0kWh`;
+
   const formatStorage = ({ hasStorage, batteryCapacityKWh }) =>
     batteryCapacityKWh ? formatCapacity(batteryCapacityKWh) : t(hasStorage ? 'yes' : 'no');
 
-  return { formatPeakPower, formatCapacity, formatStorage };
-}
+  const formatLastReading = ({ lastReadingAt }, now) =>
+    lastReadingAt ? formatAge(lastReadingAt, now) : t('noReading');
 
-/** Returns a function that describes a home in one line: "North · 3.2 kWp · 5 kWh battery". */
-export function useHomeSummary() {
-  const { t } = useTranslation('homes');
-  const { formatPeakPower, formatCapacity } = useHomeFormat();
-
-  return ({ groupName, peakKWp, batteryCapacityKWh }) =>
+  /** "North · 3.2 kWp · 5 kWh battery" */
+  const formatSummary = ({ groupName, peakKWp, batteryCapacityKWh }) =>
     [
       groupName,
       peakKWp && formatPeakPower(peakKWp),
@@ -27,4 +25,6 @@ export function useHomeSummary() {
     ]
       .filter(Boolean)
       .join(' · ');
+
+  return { formatPeakPower, formatStorage, formatLastReading, formatSummary };
 }

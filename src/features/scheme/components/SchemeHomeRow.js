@@ -1,17 +1,17 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
 import { spacing } from '../../../shared/theme';
 import { CardSegment, Divider, ProgressBar, Row, Stack, Text, Touchable } from '../../../shared/ui';
 import { HomeLabel } from '../../homes/components/HomeLabel';
+import { useHomeFormat } from '../../homes/useHomeFormat';
 import { usePeriodLink } from '../hooks';
 import { HomeBadges } from './HomeBadges';
-import { HomeTableCells } from './HomeTable';
+import { SchemeHomeCells } from './SchemeHomeTable';
 
 /** One segment of the list's card: the cells of a table row with `columns`, else a summary. */
-export const HomeRow = memo(function HomeRow({
+export const SchemeHomeRow = memo(function SchemeHomeRow({
   home,
   period,
   today,
@@ -21,17 +21,16 @@ export const HomeRow = memo(function HomeRow({
   isLast,
   isDimmed,
 }) {
-  const { t } = useTranslation('scheme');
-  const { formatAge } = useFormat();
+  const { formatLastReading } = useHomeFormat();
   const linkProps = usePeriodLink('HomeDetail', { homeId: home.id }, { period, today });
-  const lastReading = home.lastReadingAt ? formatAge(home.lastReadingAt, now) : t('list.noReading');
+  const lastReading = formatLastReading(home, now);
 
   return (
     <CardSegment isLast={isLast} style={styles.segment}>
       <Divider style={styles.divider} />
       <Touchable highlight {...linkProps} style={[styles.link, isDimmed && styles.dimmed]}>
         {columns ? (
-          <HomeTableCells home={home} columns={columns} lastReading={lastReading} />
+          <SchemeHomeCells home={home} columns={columns} lastReading={lastReading} />
         ) : (
           <HomeSummary home={home} lastReading={lastReading} showProduction={showProduction} />
         )}
@@ -46,16 +45,14 @@ function HomeSummary({ home, lastReading, showProduction }) {
   const details = [showProduction && formatKWh(energy?.productionWh), home.groupName, lastReading];
 
   return (
-    <Row gap={10} style={styles.summary}>
-      <Row wrap gap={spacing.xs} style={styles.identity}>
-        <View style={styles.titles}>
-          <HomeLabel home={home} variant="subheading" />
-          <Text variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
+    <Row gap={10} align="flex-start" style={styles.summary}>
+      <View style={styles.identity}>
+        <HomeLabel home={home} variant="subheading" />
+        <Text variant="caption" color="textSecondary">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
         <HomeBadges home={home} style={styles.badges} />
-      </Row>
+      </View>
       <Stack gap={spacing.xs} style={styles.rate}>
         <Text variant="subheading" align="right">
           {formatPercent(selfConsumptionRate)}
@@ -78,7 +75,6 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.45 },
   summary: { paddingVertical: spacing.xs },
   identity: { flex: 1 },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  badges: { flexShrink: 1 },
-  rate: { minWidth: 46 },
+  badges: { marginTop: 6 },
+  rate: { minWidth: 50, marginTop: 2 },
 });

@@ -1,6 +1,4 @@
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
@@ -8,17 +6,17 @@ import { useNow } from '../../../shared/time';
 import {
   CardSegment,
   Divider,
-  EmptyState,
   ListSkeleton,
-  RecyclingList,
   Stack,
   usePullToRefresh,
+  VirtualList,
 } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
-import { useHomeList } from '../hooks';
+import { NoMatchingHome } from '../../homes/components/NoMatchingHome';
+import { useHomeList } from '../useHomeList';
 import { HomeListToolbar } from './HomeListToolbar';
-import { HomeRow } from './HomeRow';
-import { useHomeColumns } from './HomeTable';
+import { SchemeHomeRow } from './SchemeHomeRow';
+import { useHomeColumns } from './SchemeHomeTable';
 
 const NO_HOMES = [];
 
@@ -30,7 +28,7 @@ function getHomeId(home) {
  * The scrolling body of a screen: `children`, then the homes of `read`. When `substitute` is set,
  * it replaces the homes and their toolbar, and `children` keep their state and scroll position.
  */
-export function HomeList({ read, periodState, action, substitute, onRefresh, children }) {
+export function SchemeHomeList({ read, periodState, action, substitute, onRefresh, children }) {
   const now = useNow();
   const columns = useHomeColumns();
   const { height: windowHeight } = useWindowDimensions();
@@ -66,12 +64,12 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
   );
 
   return (
-    <RecyclingList
+    <VirtualList
       ref={listRef}
       data={homes}
       keyExtractor={getHomeId}
       renderItem={({ item, index }) => (
-        <HomeRow
+        <SchemeHomeRow
           home={item}
           period={periodState.period}
           today={periodState.today}
@@ -83,7 +81,7 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
         />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={hasList ? <NoMatchingHome list={list} /> : null}
+      ListEmptyComponent={hasList ? <EmptyListSegment list={list} /> : null}
       contentContainerStyle={{
         paddingTop: spacing.xs,
         paddingBottom: spacing.xl,
@@ -96,18 +94,13 @@ export function HomeList({ read, periodState, action, substitute, onRefresh, chi
   );
 }
 
-function NoMatchingHome({ list }) {
-  const { t } = useTranslation('scheme');
-
+function EmptyListSegment({ list }) {
   return (
     <CardSegment isLast>
       <Divider />
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title={t('list.noMatch.title')}
-        message={t(list.query ? 'list.noMatch.search' : 'list.noMatch.filter')}
-        actionLabel={t('list.noMatch.action')}
-        onAction={list.hasCriteria ? list.clearCriteria : undefined}
+      <NoMatchingHome
+        reason={list.query ? 'search' : 'filter'}
+        onShowAll={list.hasCriteria ? list.clearCriteria : undefined}
       />
     </CardSegment>
   );

@@ -1,38 +1,46 @@
+import { useLinkProps, useNavigation } from '@react-navigation/native';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useIsWide } from '../../../shared/theme';
-import { IconButton, Row, Text, Touchable } from '../../../shared/ui';
-import { useHomeFormat, useHomeSummary } from '../homeSummary';
+import { IconButton, Row, TableHeader, TableRow, Text, Touchable } from '../../../shared/ui';
+import { useHomeFormat } from '../useHomeFormat';
 import { HomeLabel } from './HomeLabel';
 import { RestoreButton } from './RestoreButton';
 import { TenantAccessBadge } from './TenantAccessBadge';
 
-const COLUMN_FLEX = { label: 3, groupName: 2, meterId: 2, peakKWp: 1.4, storage: 1.4, tenant: 1.4 };
+const COLUMNS = {
+  label: { flex: 3 },
+  groupName: { flex: 2 },
+  meterId: { flex: 2.2 },
+  peakKWp: { flex: 1.3 },
+  storage: { flex: 1.3 },
+  tenant: { flex: 1.4, alignItems: 'flex-start' },
+};
+const ACTION_COLUMN_WIDTH = 80;
 
-export function HomeTableHeader() {
+export function ManagedHomeHeader() {
   const { t } = useTranslation('homes');
 
   return (
-    <Row gap={spacing.md} style={styles.tableHeader}>
-      {Object.entries(COLUMN_FLEX).map(([name, flex]) => (
-        <Text key={name} variant="small" weight="semibold" color="textSecondary" style={{ flex }}>
-          {t(`manage.columns.${name}`)}
-        </Text>
-      ))}
-      <View style={styles.actionColumn} />
-    </Row>
+    <TableHeader
+      columns={COLUMNS}
+      getTitle={(name) => t(`manage.columns.${name}`)}
+      style={styles.header}
+    />
   );
 }
 
-export function HomeRow({ home, onOpen, onEdit }) {
+export function ManagedHomeRow({ home }) {
   const { t } = useTranslation('homes');
   const isWide = useIsWide();
+  const navigation = useNavigation();
+  const linkProps = useLinkProps({ screen: 'HomeDetail', params: { homeId: home.id } });
 
   return (
-    <Row gap={spacing.md}>
-      <Touchable highlight onPress={() => onOpen(home.id)} style={styles.summary}>
+    <Row gap={isWide ? spacing.md : spacing.xs}>
+      <Touchable highlight {...linkProps} style={styles.summary}>
         {isWide ? <TableCells home={home} /> : <SummaryLines home={home} />}
       </Touchable>
       <View style={isWide && styles.actionColumn}>
@@ -44,7 +52,7 @@ export function HomeRow({ home, onOpen, onEdit }) {
             icon={PencilSimpleIcon}
             iconWeight="regular"
             label={t('manage.edit', { label: home.label })}
-            onPress={() => onEdit(home.id)}
+            onPress={() => navigation.navigate('HomeForm', { homeId: home.id })}
             style={styles.editButton}
           />
         )}
@@ -55,14 +63,14 @@ export function HomeRow({ home, onOpen, onEdit }) {
 
 function SummaryLines({ home }) {
   const { t } = useTranslation('homes');
-  const describeHome = useHomeSummary();
+  const { formatSummary } = useHomeFormat();
   const tenantText = t(`manage.tenant.${home.tenantAccess.status}`);
 
   return (
     <View>
       <HomeLabel home={home} />
       <Text variant="caption" color="textSecondary">
-        {describeHome(home)}
+        {formatSummary(home)}
       </Text>
       <Text variant="caption" color="textSecondary">
         {home.status === 'archived' ? home.meterId : `${home.meterId} · ${tenantText}`}
@@ -74,30 +82,20 @@ function SummaryLines({ home }) {
 function TableCells({ home }) {
   const { t } = useTranslation('homes');
   const { formatPeakPower, formatStorage } = useHomeFormat();
-  const texts = {
-    groupName: home.groupName ?? t('noGroup'),
-    meterId: home.meterId,
-    peakKWp: formatPeakPower(home.peakKWp),
-    storage: formatStorage(home),
+  const cells = {
+    label: <HomeLabel home={home} />,
+    groupName: <Text numberOfLines={2}>{home.groupName ?? t('noGroup')}</Text>,
+    meterId: <Text numberOfLines={2}>{home.meterId}</Text>,
+    peakKWp: <Text>{formatPeakPower(home.peakKWp)}</Text>,
+    storage: <Text>{formatStorage(home)}</Text>,
+    tenant: <TenantAccessBadge status={home.tenantAccess.status} />,
   };
 
-  return (
-    <Row gap={spacing.md}>
-      <HomeLabel home={home} style={{ flex: COLUMN_FLEX.label }} />
-      {Object.entries(texts).map(([name, text]) => (
-        <Text key={name} numberOfLines={2} style={[styles.cell, { flex: COLUMN_FLEX[name] }]}>
-          {text}
-        </Text>
-      ))}
-      <Row style={{ flex: COLUMN_FLEX.tenant }}>
-        <TenantAccessBadge status={home.tenantAccess.status} />
-      </Row>
-    </Row>
-  );
+  return <TableRow columns={COLUMNS} renderCell={(name) => cells[name]} />;
 }
 
 const styles = StyleSheet.create({
-  tableHeader: { paddingVertical: spacing.md },
+  header: { marginRight: ACTION_COLUMN_WIDTH + spacing.md },
   summary: {
     flex: 1,
     justifyContent: 'center',
@@ -107,7 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     outlineOffset: -2,
   },
-  cell: { fontSize: 14 },
-  actionColumn: { width: 100, alignItems: 'flex-end' },
+  actionColumn: { width: ACTION_COLUMN_WIDTH, alignItems: 'flex-end' },
   editButton: { marginRight: -spacing.sm },
 });

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+
+import { useHomeSearch } from '../homes/useHomeSearch';
+import { countHomesByFilter, filterHomes, HOME_FILTERS } from './homeFilters';
+import { SORT_KEYS, SORT_ORDERS, sortHomes } from './homeSort';
+import { useRouteChoice } from './hooks';
+
+/** Searches, filters and sorts `homes`. The filter and the sort are in the route's parameters. */
+export function useHomeList(homes) {
+  const [filter, setFilter] = useRouteChoice('filter', HOME_FILTERS);
+  const [sortKey, setSortKey] = useRouteChoice('sort', SORT_KEYS);
+  const [sortOrder, setSortOrder] = useRouteChoice('order', SORT_ORDERS);
+
+  const sortedHomes = useMemo(
+    () => sortHomes(homes ?? [], sortKey, sortOrder),
+    [homes, sortKey, sortOrder],
+  );
+  const { query, setQuery, matchingHomes } = useHomeSearch(sortedHomes);
+  const visibleHomes = useMemo(() => filterHomes(matchingHomes, filter), [matchingHomes, filter]);
+
+  /** Selecting the current key reverses the order. */
+  function sortBy(key) {
+    setSortKey(key);
+    setSortOrder(key === sortKey && sortOrder === 'ascending' ? 'descending' : 'ascending');
+  }
+
+  function clearCriteria() {
+    setQuery('');
+    setFilter('all');
+  }
+
+  return {
+    visibleHomes,
+    counts: countHomesByFilter(matchingHomes),
+    hasCriteria: query !== '' || filter !== 'all',
+    query,
+    filter,
+    sortKey,
+    sortOrder,
+    setQuery,
+    setFilter,
+    sortBy,
+    clearCriteria,
+  };
+}

@@ -1,7 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-import { WIDE_LAYOUT_MIN_WIDTH } from './tokens';
-
-export function useIsWide() {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
-}

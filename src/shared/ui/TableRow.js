@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET_SIZE, spacing } from '../theme';
+import { Row } from './layout';
+import { Text } from './Text';
+
+/** `columns` maps each column's name to the style that sizes it, in display order. */
+export function TableRow({ columns, renderCell, style }) {
+  return (
+    <Row gap={spacing.md} style={style}>
+      {Object.entries(columns).map(([name, columnStyle]) => (
+        <View key={name} style={columnStyle}>
+          {renderCell(name)}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+export function TableHeader({ columns, getTitle, style }) {
+  return (
+    <TableRow
+      columns={columns}
+      renderCell={(name) => (
+        <Text variant="label" color="textSecondary">
+          {getTitle(name)}
+        </Text>
+      )}
+      style={[styles.header, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TARGET_SIZE },
+});
