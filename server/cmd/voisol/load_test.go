@@ -88,12 +88,12 @@ func measureLoad(b *testing.B) {
 	for index := range loadHomeCount * loadSocketsPerHome {
 		go receiveSnapshots(server.openSocket(formatMeterID(index%loadHomeCount), token), &deliveries)
 	}
-	stopReads := repeat(time.Second/loadReadsPerSecond, &reads, func(index int) error {
+	stopReads := repeatOperation(time.Second/loadReadsPerSecond, &reads, func(index int) error {
 		path := "/homes/" + formatMeterID(index%loadHomeCount) + loadReadPaths[index%len(loadReadPaths)]
 		_, err := server.send(http.MethodGet, path, token, "", nil)
 		return err
 	})
-	stopSnapshots := repeat(time.Second, &posts, func(int) error { return postSnapshots(server) })
+	stopSnapshots := repeatOperation(time.Second, &posts, func(int) error { return postSnapshots(server) })
 
 	start := time.Now()
 	body, err := server.send(http.MethodPost, "/ingest/readings", testIngestToken, contentType, upload)
@@ -136,9 +136,9 @@ func buildUpload(b *testing.B) (body *bytes.Buffer, contentType string, recordCo
 	return body, form.FormDataContentType(), recordCount
 }
 
-// repeat starts operation at a fixed rate, without waiting for earlier calls, and measures each
+// repeatOperation starts operation at a fixed rate, without waiting for earlier calls, and measures each
 // call from its scheduled time, so that a stall counts against every request that it delays.
-func repeat(interval time.Duration, results *measurements, operation func(index int) error) (stop func()) {
+func repeatOperation(interval time.Duration, results *measurements, operation func(index int) error) (stop func()) {
 	stopped := make(chan struct{})
 	var calls sync.WaitGroup
 	start := time.Now()

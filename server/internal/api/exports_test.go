@@ -141,6 +141,6 @@ func TestInvalidExportIsRefusedBeforeALinkExists(t *testing.T) {
 		input := object{"kind": "home_history", "homeId": home.ID, "from": "2026-06-01", "to": "2026-06-30", "level": "day", "locale": "en"}
 		input[test.field] = test.value
 
-		assert.Equal(t, test.expectedCode, h.createExport(input).errorCode(), "%s=%v", test.field, test.value)
+		assert.Equal(t, test.expectedCode, h.createExport(input).getErrorCode(), "%s=%v", test.field, test.value)
 	}
 }

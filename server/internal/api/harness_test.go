@@ -141,8 +141,8 @@ func (h *harness) sendWithoutValidation(request *http.Request) response {
 	return response{status: httpResponse.StatusCode, header: httpResponse.Header, body: body}
 }
 
-// errorCode returns the code of an error response, and "" for any other response.
-func (r response) errorCode() string {
+// getErrorCode returns the code of an error response, and "" for any other response.
+func (r response) getErrorCode() string {
 	return r.decodeError().Code
 }
 
@@ -176,5 +176,5 @@ func requireStatus(tb testing.TB, expected int, r response) {
 func requireErrorCode(tb testing.TB, expectedStatus int, expectedCode string, r response) {
 	tb.Helper()
 	requireStatus(tb, expectedStatus, r)
-	require.Equal(tb, expectedCode, r.errorCode())
+	require.Equal(tb, expectedCode, r.getErrorCode())
 }

@@ -70,6 +70,6 @@ func TestHistoryRefusesInvalidRequests(t *testing.T) {
 		"/homes/unknown/history" + june15ByHour:                     "not_found",
 		"/groups/unknown/history" + june15ByHour:                    "not_found",
 	} {
-		assert.Equal(t, expectedCode, h.request(http.MethodGet, path, h.operatorToken, nil).errorCode(), path)
+		assert.Equal(t, expectedCode, h.request(http.MethodGet, path, h.operatorToken, nil).getErrorCode(), path)
 	}
 }

@@ -35,7 +35,7 @@ func TestPurgeKeepsAnExpiredResetLinkForThirtyDays(t *testing.T) {
 
 	h.clock.Advance(30 * 24 * time.Hour)
 	require.NoError(t, h.api.Auth.PurgeExpired(t.Context()))
-	assert.Equal(t, "link_expired", h.inspectLink("reset", linkToken).errorCode())
+	assert.Equal(t, "link_expired", h.inspectLink("reset", linkToken).getErrorCode())
 
 	h.clock.Advance(time.Hour)
 	require.NoError(t, h.api.Auth.PurgeExpired(t.Context()))

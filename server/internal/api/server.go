@@ -46,7 +46,6 @@ type Server struct {
 
 	db       *database.DB
 	config   config.Config
-	now      func() time.Time
 	throttle *throttle
 }
 
@@ -54,7 +53,7 @@ type Server struct {
 func NewServer(options Options) *Server {
 	db, now := options.DB, options.Now
 	mailer := mail.NewMailer(options.Config.SMTP, options.Config.PublicURL)
-	s := &Server{db: db, config: options.Config, now: now, throttle: newThrottle(now)}
+	s := &Server{db: db, config: options.Config, throttle: newThrottle(now)}
 	s.Auth = auth.NewService(auth.Options{
 		DB: db, Now: now, Mailer: mailer, JWTSecret: options.Config.JWTSecret, Passwords: options.Passwords,
 	})

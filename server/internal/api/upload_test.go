@@ -58,6 +58,6 @@ func TestUnusableUploadIsRefused(t *testing.T) {
 		"other kind":       {"allocations", complete, "invalid_file"},
 		"empty file":       {"readings", formatUpload("file", "text/csv", ""), "invalid_file"},
 	} {
-		assert.Equal(t, test.expectedCode, h.postUpload(test.kind, test.body).errorCode(), name)
+		assert.Equal(t, test.expectedCode, h.postUpload(test.kind, test.body).getErrorCode(), name)
 	}
 }

@@ -51,7 +51,7 @@ func (s *Service) ListAppliances(ctx context.Context, userID string) ([]openapi.
 	err := s.db.Read(ctx).Order("key").Find(&rows, "user_id = ?", userID).Error
 	list := make([]openapi.Appliance, len(rows))
 	for index, row := range rows {
-		list[index] = row.describe()
+		list[index] = row.toAppliance()
 	}
 	return list, err
 }
@@ -84,7 +84,7 @@ func (s *Service) CreateAppliance(ctx context.Context, userID string, input open
 		}
 		return tx.Create(&row).Error
 	})
-	return row.describe(), err
+	return row.toAppliance(), err
 }
 
 // UpdateAppliance replaces the name, power and cycle of one of the user's appliances.
@@ -99,7 +99,7 @@ func (s *Service) UpdateAppliance(ctx context.Context, userID, id string, input 
 		}
 		return tx.Save(&row).Error
 	})
-	return row.describe(), err
+	return row.toAppliance(), err
 }
 
 // DeleteAppliance deletes one of the user's appliances. An absent one is not an error.
@@ -125,7 +125,7 @@ func (a *appliance) applyInput(input openapi.ApplianceInput) error {
 	return fields.Err()
 }
 
-func (a *appliance) describe() openapi.Appliance {
+func (a *appliance) toAppliance() openapi.Appliance {
 	return openapi.Appliance{
 		ID:        a.ID,
 		UserID:    a.UserID,

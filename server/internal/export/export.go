@@ -85,22 +85,22 @@ func (s *Service) BuildFile(ctx context.Context, token string) (File, error) {
 		return File{}, apperror.New(apperror.LinkExpired, "the download link has expired; export again from the app")
 	}
 
-	words := vocabularies[found.request.Locale]
-	rows, err := s.buildRows(ctx, found.request, words)
+	localized := translations[found.request.Locale]
+	rows, err := s.buildRows(ctx, found.request, localized)
 	if err != nil {
 		return File{}, err
 	}
 	var content bytes.Buffer
-	if err := words.dialect.Write(&content, rows); err != nil {
+	if err := localized.dialect.Write(&content, rows); err != nil {
 		return File{}, fmt.Errorf("write CSV: %w", err)
 	}
-	return File{Name: found.request.buildFileName(words), Content: content.Bytes()}, nil
+	return File{Name: found.request.buildFileName(localized), Content: content.Bytes()}, nil
 }
 
-func (s *Service) buildRows(ctx context.Context, request Request, words vocabulary) ([][]string, error) {
+func (s *Service) buildRows(ctx context.Context, request Request, localized translation) ([][]string, error) {
 	if request.Kind == openapi.ExportKindSchemeHomes {
 		schemeHomes, err := s.insights.ListSchemeHomes(ctx, request.Period)
-		return words.buildHomeRows(schemeHomes), err
+		return localized.buildHomeRows(schemeHomes), err
 	}
 	homeHistory, err := s.history.GetHistory(ctx, history.Query{
 		Scope:  rollup.Scope{HomeKey: request.Home.Key},
@@ -110,7 +110,7 @@ func (s *Service) buildRows(ctx context.Context, request Request, words vocabula
 	if err != nil {
 		return nil, err
 	}
-	return words.buildHistoryRows(homeHistory.Buckets, s.now())
+	return localized.buildHistoryRows(homeHistory.Buckets, s.now())
 }
 
 func (r Request) validate() error {
@@ -127,8 +127,8 @@ func (r Request) validate() error {
 	return history.ValidateLevel(r.Level, r.Period)
 }
 
-func (r Request) buildFileName(words vocabulary) string {
-	subject := words.homesFileName
+func (r Request) buildFileName(localized translation) string {
+	subject := localized.homesFileName
 	if r.Kind == openapi.ExportKindHomeHistory {
 		subject = strings.Join(strings.FieldsFunc(r.Home.Label, isFileNameSeparator), "-")
 	}

@@ -17,33 +17,33 @@ const (
 	secondsPerHour = 3600
 )
 
-func (v vocabulary) buildHomeRows(schemeHomes []openapi.SchemeHome) [][]string {
+func (t translation) buildHomeRows(schemeHomes []openapi.SchemeHome) [][]string {
 	collator := collate.New(language.French, collate.Numeric)
 	slices.SortStableFunc(schemeHomes, func(a, b openapi.SchemeHome) int {
 		return collator.CompareString(a.Label, b.Label)
 	})
 
-	rows := [][]string{slices.Concat(v.homeHeaders, v.totalsHeaders)}
+	rows := [][]string{slices.Concat(t.homeHeaders, t.totalsHeaders)}
 	for _, home := range schemeHomes {
 		groupName := ""
 		if home.GroupName != nil {
 			groupName = *home.GroupName
 		}
 		cells := []string{
-			v.dialect.FormatText(home.Label),
-			v.dialect.FormatText(groupName),
-			v.dialect.FormatID(home.MeterID),
-			v.formatBoolean(home.HasStorage),
-			v.formatBoolean(home.Status == openapi.HomeStatusArchived),
+			t.dialect.FormatText(home.Label),
+			t.dialect.FormatText(groupName),
+			t.dialect.FormatID(home.MeterID),
+			t.formatBoolean(home.HasStorage),
+			t.formatBoolean(home.Status == openapi.HomeStatusArchived),
 		}
-		rows = append(rows, slices.Concat(cells, v.formatTotals(home.Totals)))
+		rows = append(rows, slices.Concat(cells, t.formatTotals(home.Totals)))
 	}
 	return rows
 }
 
 // buildHistoryRows omits the buckets that start after now.
-func (v vocabulary) buildHistoryRows(buckets []openapi.Bucket, now time.Time) ([][]string, error) {
-	rows := [][]string{slices.Concat(v.bucketHeaders, v.totalsHeaders)}
+func (t translation) buildHistoryRows(buckets []openapi.Bucket, now time.Time) ([][]string, error) {
+	rows := [][]string{slices.Concat(t.bucketHeaders, t.totalsHeaders)}
 	for _, bucket := range buckets {
 		start, err := time.Parse(time.RFC3339, bucket.Start)
 		if err != nil {
@@ -54,8 +54,8 @@ func (v vocabulary) buildHistoryRows(buckets []openapi.Bucket, now time.Time) ([
 		}
 		// The offset tells the two occurrences of the repeated autumn hour apart.
 		_, offsetSeconds := start.Zone()
-		cells := []string{v.dialect.FormatTime(start), strconv.Itoa(offsetSeconds / secondsPerHour)}
-		rows = append(rows, slices.Concat(cells, v.formatTotals(openapi.Totals{
+		cells := []string{t.dialect.FormatTime(start), strconv.Itoa(offsetSeconds / secondsPerHour)}
+		rows = append(rows, slices.Concat(cells, t.formatTotals(openapi.Totals{
 			Energy:               bucket.Energy,
 			SelfConsumptionRate:  bucket.SelfConsumptionRate,
 			SelfSufficiencyRate:  bucket.SelfSufficiencyRate,
@@ -68,7 +68,7 @@ func (v vocabulary) buildHistoryRows(buckets []openapi.Bucket, now time.Time) ([
 }
 
 // formatTotals leaves an unknown amount empty, so that a spreadsheet does not count it as 0.
-func (v vocabulary) formatTotals(totals openapi.Totals) []string {
+func (t translation) formatTotals(totals openapi.Totals) []string {
 	var energy openapi.Energy
 	hasReading := totals.Energy != nil
 	if hasReading {
@@ -77,42 +77,42 @@ func (v vocabulary) formatTotals(totals openapi.Totals) []string {
 	hasAllocation := totals.PendingIntervalCount < totals.ReadingCount
 
 	return []string{
-		v.formatEnergy(energy.ProductionWh, hasReading),
-		v.formatEnergy(energy.ConsumptionWh, hasReading),
-		v.formatEnergy(energy.DirectSelfWh+energy.BatteryDischargeWh, hasReading),
-		v.formatEnergy(energy.SharedReceivedWh, hasAllocation),
-		v.formatEnergy(energy.GridImportWh, hasReading),
-		v.formatEnergy(energy.DirectSelfWh, hasReading),
-		v.formatEnergy(energy.BatteryChargeWh, hasReading),
-		v.formatEnergy(energy.BatteryDischargeWh, hasReading),
-		v.formatEnergy(energy.ExportWh, hasReading),
-		v.formatEnergy(energy.SharedGivenWh, hasAllocation),
-		v.formatEnergy(energy.SurplusWh, hasAllocation),
-		v.formatEnergy(energy.PendingExportWh, hasReading),
-		v.formatRate(totals.SelfConsumptionRate),
-		v.formatRate(totals.SelfSufficiencyRate),
+		t.formatEnergy(energy.ProductionWh, hasReading),
+		t.formatEnergy(energy.ConsumptionWh, hasReading),
+		t.formatEnergy(energy.DirectSelfWh+energy.BatteryDischargeWh, hasReading),
+		t.formatEnergy(energy.SharedReceivedWh, hasAllocation),
+		t.formatEnergy(energy.GridImportWh, hasReading),
+		t.formatEnergy(energy.DirectSelfWh, hasReading),
+		t.formatEnergy(energy.BatteryChargeWh, hasReading),
+		t.formatEnergy(energy.BatteryDischargeWh, hasReading),
+		t.formatEnergy(energy.ExportWh, hasReading),
+		t.formatEnergy(energy.SharedGivenWh, hasAllocation),
+		t.formatEnergy(energy.SurplusWh, hasAllocation),
+		t.formatEnergy(energy.PendingExportWh, hasReading),
+		t.formatRate(totals.SelfConsumptionRate),
+		t.formatRate(totals.SelfSufficiencyRate),
 		strconv.Itoa(totals.MissingIntervalCount),
 		strconv.Itoa(totals.PendingIntervalCount),
 	}
 }
 
-func (v vocabulary) formatEnergy(energyWh int64, isKnown bool) string {
+func (t translation) formatEnergy(energyWh int64, isKnown bool) string {
 	if !isKnown {
 		return ""
 	}
-	return v.dialect.FormatNumber(float64(energyWh)/whPerKWh, 3)
+	return t.dialect.FormatNumber(float64(energyWh)/whPerKWh, 3)
 }
 
-func (v vocabulary) formatRate(rate *float64) string {
+func (t translation) formatRate(rate *float64) string {
 	if rate == nil {
 		return ""
 	}
-	return v.dialect.FormatNumber(*rate*100, 1)
+	return t.dialect.FormatNumber(*rate*100, 1)
 }
 
-func (v vocabulary) formatBoolean(value bool) string {
+func (t translation) formatBoolean(value bool) string {
 	if value {
-		return v.yes
+		return t.yes
 	}
-	return v.no
+	return t.no
 }

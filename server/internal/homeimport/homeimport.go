@@ -34,7 +34,7 @@ func (s *Service) Import(ctx context.Context, input openapi.HomeImportInput) (op
 		if err != nil {
 			return openapi.HomeImport{}, err
 		}
-		return preview.describe(), nil
+		return preview.toHomeImport(), nil
 	}
 
 	var result openapi.HomeImport
@@ -43,7 +43,7 @@ func (s *Service) Import(ctx context.Context, input openapi.HomeImportInput) (op
 		if err != nil {
 			return err
 		}
-		result = changes.describe()
+		result = changes.toHomeImport()
 		if !changes.isApplicable() {
 			return nil
 		}

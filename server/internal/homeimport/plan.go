@@ -176,10 +176,10 @@ func (p *plan) apply(tx *gorm.DB, now time.Time) error {
 	return nil
 }
 
-func (p *plan) describe() openapi.HomeImport {
+func (p *plan) toHomeImport() openapi.HomeImport {
 	result := openapi.HomeImport{Rows: []openapi.HomeImportRow{}, NewGroupNames: p.newGroupNames}
 	for _, row := range p.rows {
-		result.Rows = append(result.Rows, row.describe(p.getAction(row)))
+		result.Rows = append(result.Rows, row.toHomeImportRow(p.getAction(row)))
 	}
 	return result
 }

@@ -116,8 +116,8 @@ func (r *row) parseBattery() {
 	r.cells[columnBattery] = strings.TrimSpace(r.cells[columnStorage] + " " + r.cells[columnBattery])
 }
 
-func (r *row) describe(action openapi.HomeImportAction) openapi.HomeImportRow {
-	described := openapi.HomeImportRow{
+func (r *row) toHomeImportRow(action openapi.HomeImportAction) openapi.HomeImportRow {
+	result := openapi.HomeImportRow{
 		Line:               r.line,
 		Action:             action,
 		Label:              r.input.Label,
@@ -126,15 +126,15 @@ func (r *row) describe(action openapi.HomeImportAction) openapi.HomeImportRow {
 		Errors:             []openapi.HomeImportError{},
 	}
 	if r.groupName != "" {
-		described.GroupName = &r.groupName
+		result.GroupName = &r.groupName
 	}
 	if r.input.PeakKWp != 0 {
-		described.PeakKWp = &r.input.PeakKWp
+		result.PeakKWp = &r.input.PeakKWp
 	}
 	for _, column := range []string{columnLabel, columnGroup, columnMeterID, columnPeak, columnBattery} {
 		if code, isRejected := r.errors[column]; isRejected {
-			described.Errors = append(described.Errors, openapi.HomeImportError{Field: column, Code: code, Value: r.cells[column]})
+			result.Errors = append(result.Errors, openapi.HomeImportError{Field: column, Code: code, Value: r.cells[column]})
 		}
 	}
-	return described
+	return result
 }

@@ -39,7 +39,7 @@ func ListDetails(tx *gorm.DB, now time.Time, filter openapi.HomeStatusFilter) ([
 	}
 	details := make([]Details, len(rows))
 	for index, row := range rows {
-		details[index] = Details{Home: row.describe(accessByHomeKey[row.Key]), Key: row.Key}
+		details[index] = Details{Home: row.toHome(accessByHomeKey[row.Key]), Key: row.Key}
 	}
 	return details, nil
 }
@@ -54,7 +54,7 @@ func describeHome(tx *gorm.DB, id string, now time.Time) (openapi.Home, error) {
 		return openapi.Home{}, err
 	}
 	access, err := tenancy.GetAccess(tx, home.Key, now)
-	return row.describe(access), err
+	return row.toHome(access), err
 }
 
 func selectDetails(tx *gorm.DB) *gorm.DB {
@@ -64,7 +64,7 @@ func selectDetails(tx *gorm.DB) *gorm.DB {
 		Joins("LEFT JOIN home_groups ON home_groups.id = homes.group_id")
 }
 
-func (r detailsRow) describe(access openapi.TenantAccess) openapi.Home {
+func (r detailsRow) toHome(access openapi.TenantAccess) openapi.Home {
 	home := openapi.Home{
 		ID:                 r.ID,
 		Label:              r.Label,

@@ -28,7 +28,7 @@ func (s *Service) ListGroups(ctx context.Context) ([]openapi.Group, error) {
 	err := selectGroups(s.db.Read(ctx)).Order("normalized_name").Scan(&rows).Error
 	groups := make([]openapi.Group, len(rows))
 	for index, row := range rows {
-		groups[index] = row.describe()
+		groups[index] = row.toGroup()
 	}
 	return groups, err
 }
@@ -40,7 +40,7 @@ func (s *Service) CreateGroup(ctx context.Context, name string) (openapi.Group, 
 		row.Group, err = InsertGroup(tx, name, s.now())
 		return err
 	})
-	return row.describe(), err
+	return row.toGroup(), err
 }
 
 // RenameGroup changes the name of a group.
@@ -105,7 +105,7 @@ func (s *Service) modifyGroup(ctx context.Context, id string, modify func(*gorm.
 		}
 		return selectGroups(tx).Where("id = ?", id).Scan(&row).Error
 	})
-	return row.describe(), err
+	return row.toGroup(), err
 }
 
 // InsertGroup validates name and stores a new group in tx.
@@ -141,6 +141,6 @@ func selectGroups(tx *gorm.DB) *gorm.DB {
 		Select("*, (SELECT count(*) FROM homes WHERE group_id = home_groups.id AND archived_at IS NULL) AS home_count")
 }
 
-func (r groupRow) describe() openapi.Group {
+func (r groupRow) toGroup() openapi.Group {
 	return openapi.Group{ID: r.ID, Name: r.Name, CreatedAt: time.Unix(r.CreatedAt, 0).UTC(), HomeCount: r.HomeCount}
 }

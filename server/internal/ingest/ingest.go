@@ -12,9 +12,9 @@ import (
 	"voisol/internal/openapi"
 )
 
-// recordsPerBatch bounds the records that a run holds in memory. A file that lists every home for
-// each interval refreshes each home's rollups once per batch, so a smaller batch is slower.
-const recordsPerBatch = 50_000
+// recordsPerBatch bounds the records that a run holds in memory. It also bounds how long the server's
+// writes wait for an import command, which in practice frees the write lock only between batches.
+const recordsPerBatch = 20_000
 
 // Service ingests records.
 type Service struct {

@@ -35,20 +35,20 @@ func NewMailer(smtp config.SMTP, publicURL string) *Mailer {
 
 // SendInvitation mails the link that lets recipient become the tenant of the home named homeLabel.
 func (m *Mailer) SendInvitation(ctx context.Context, recipient string, locale openapi.Locale, homeLabel, token string) error {
-	return m.send(ctx, recipient, letter{
-		Wording:   invitationWordings[locale],
-		Locale:    locale,
-		HomeLabel: homeLabel,
-		Link:      m.buildLink("accept-invite", token),
+	return m.send(ctx, recipient, templateData{
+		Translation: invitationTranslations[locale],
+		Locale:      locale,
+		HomeLabel:   homeLabel,
+		Link:        m.buildLink("accept-invite", token),
 	})
 }
 
 // SendPasswordReset mails the link that lets recipient choose a new password.
 func (m *Mailer) SendPasswordReset(ctx context.Context, recipient string, locale openapi.Locale, token string) error {
-	return m.send(ctx, recipient, letter{
-		Wording: resetWordings[locale],
-		Locale:  locale,
-		Link:    m.buildLink("reset-password", token),
+	return m.send(ctx, recipient, templateData{
+		Translation: resetTranslations[locale],
+		Locale:      locale,
+		Link:        m.buildLink("reset-password", token),
 	})
 }
 
@@ -56,8 +56,8 @@ func (m *Mailer) buildLink(page, token string) string {
 	return m.publicURL + "/app/" + page + "?token=" + url.QueryEscape(token)
 }
 
-func (m *Mailer) send(ctx context.Context, recipient string, content letter) error {
-	message, err := buildMessage(m.smtp.From, recipient, content)
+func (m *Mailer) send(ctx context.Context, recipient string, data templateData) error {
+	message, err := buildMessage(m.smtp.From, recipient, data)
 	if err != nil {
 		return fmt.Errorf("build mail: %w", err)
 	}

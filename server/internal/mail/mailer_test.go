@@ -69,8 +69,8 @@ func TestLineBreakInALabelBecomesASpace(t *testing.T) {
 }
 
 func TestBothLanguagesFillTheSameFields(t *testing.T) {
-	for _, wordings := range []map[openapi.Locale]wording{invitationWordings, resetWordings} {
-		english, french := reflect.ValueOf(wordings[openapi.LocaleEn]), reflect.ValueOf(wordings[openapi.LocaleFr])
+	for _, translations := range []map[openapi.Locale]translation{invitationTranslations, resetTranslations} {
+		english, french := reflect.ValueOf(translations[openapi.LocaleEn]), reflect.ValueOf(translations[openapi.LocaleFr])
 		for index := range english.NumField() {
 			assert.Equal(t, english.Field(index).IsZero(), french.Field(index).IsZero(), english.Type().Field(index).Name)
 		}

@@ -20,26 +20,26 @@ var (
 	htmlTemplate = htmltemplate.Must(htmltemplate.ParseFS(templateFiles, "templates/message.html"))
 )
 
-// letter is the data of both templates.
-type letter struct {
-	Wording   wording
-	Locale    openapi.Locale
-	HomeLabel string
-	Link      string
+// templateData is the data of both templates.
+type templateData struct {
+	Translation translation
+	Locale      openapi.Locale
+	HomeLabel   string
+	Link        string
 }
 
-func buildMessage(sender, recipient string, content letter) (*gomail.Msg, error) {
+func buildMessage(sender, recipient string, data templateData) (*gomail.Msg, error) {
 	// On one line, a label cannot pass for a paragraph of the text part.
-	content.HomeLabel = strings.Join(strings.Fields(content.HomeLabel), " ")
+	data.HomeLabel = strings.Join(strings.Fields(data.HomeLabel), " ")
 
 	message := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
-	message.Subject(content.Wording.Subject)
+	message.Subject(data.Translation.Subject)
 	message.SetGenHeader("Auto-Submitted", "auto-generated")
-	message.SetGenHeader(gomail.HeaderContentLang, string(content.Locale))
+	message.SetGenHeader(gomail.HeaderContentLang, string(data.Locale))
 	return message, errors.Join(
 		message.From(sender),
 		message.To(recipient),
-		message.SetBodyTextTemplate(textTemplate, content),
-		message.AddAlternativeHTMLTemplate(htmlTemplate, content),
+		message.SetBodyTextTemplate(textTemplate, data),
+		message.AddAlternativeHTMLTemplate(htmlTemplate, data),
 	)
 }

@@ -34,7 +34,7 @@ func ListAccess(tx *gorm.DB, now time.Time) (map[int64]openapi.TenantAccess, err
 	}
 	accessByHomeKey := make(map[int64]openapi.TenantAccess, len(rows))
 	for _, row := range rows {
-		accessByHomeKey[row.HomeKey] = row.describe(now)
+		accessByHomeKey[row.HomeKey] = row.toTenantAccess(now)
 	}
 	return accessByHomeKey, nil
 }
@@ -43,10 +43,10 @@ func ListAccess(tx *gorm.DB, now time.Time) (map[int64]openapi.TenantAccess, err
 func GetAccess(tx *gorm.DB, homeKey int64, now time.Time) (openapi.TenantAccess, error) {
 	var row accessRow
 	err := tx.Raw(accessQuery+" WHERE homes.key = ?", homeKey).Scan(&row).Error
-	return row.describe(now), err
+	return row.toTenantAccess(now), err
 }
 
-func (r accessRow) describe(now time.Time) openapi.TenantAccess {
+func (r accessRow) toTenantAccess(now time.Time) openapi.TenantAccess {
 	access := openapi.TenantAccess{
 		Status:              openapi.TenantAccessStatusNone,
 		EarliestHistoryFrom: formatNextDay(r.LastEndedAt),

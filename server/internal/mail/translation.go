@@ -2,8 +2,8 @@ package mail
 
 import "voisol/internal/openapi"
 
-// wording is the text of one message in one language.
-type wording struct {
+// translation is the text of one message in one language.
+type translation struct {
 	Subject      string
 	Title        string
 	Introduction string
@@ -19,7 +19,7 @@ const (
 	frenchLinkHint  = "Si le bouton ne fonctionne pas, copiez ce lien dans votre navigateur\u00a0:"
 )
 
-var invitationWordings = map[openapi.Locale]wording{
+var invitationTranslations = map[openapi.Locale]translation{
 	openapi.LocaleEn: {
 		Subject: "Your invitation to Voisol",
 		Title:   "Follow your home’s solar power",
@@ -44,7 +44,7 @@ var invitationWordings = map[openapi.Locale]wording{
 	},
 }
 
-var resetWordings = map[openapi.Locale]wording{
+var resetTranslations = map[openapi.Locale]translation{
 	openapi.LocaleEn: {
 		Subject: "Reset your Voisol password",
 		Title:   "Forgot your password?",

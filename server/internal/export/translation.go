@@ -5,8 +5,8 @@ import (
 	"voisol/internal/spreadsheet"
 )
 
-// vocabulary holds the notation and the words of one locale.
-type vocabulary struct {
+// translation holds the notation and the words of one locale.
+type translation struct {
 	dialect       spreadsheet.Dialect
 	homesFileName string
 	yes, no       string
@@ -16,7 +16,7 @@ type vocabulary struct {
 	totalsHeaders []string
 }
 
-var vocabularies = map[openapi.Locale]vocabulary{
+var translations = map[openapi.Locale]translation{
 	openapi.LocaleEn: {
 		dialect:       spreadsheet.English,
 		homesFileName: "homes",
