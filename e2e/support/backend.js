@@ -19,7 +19,7 @@ export const OPERATOR_EMAIL = DEMO_LOGINS.operator.email;
 export const TENANT_EMAIL = DEMO_LOGINS.tenant.email;
 
 const INGEST_TOKEN = 'e2e-ingest-token-7c41d09be85f23a6c19d';
-const BUILD_DIRECTORY =
+export const BUILD_DIRECTORY =
   process.env.E2E_BUILD_DIRECTORY ?? path.join(import.meta.dirname, '../../build');
 
 /** Starts the output of `npm run build` on an empty database that has one operator. */
