@@ -1,8 +1,8 @@
 import { createReading, expect, OPERATOR_EMAIL, signIn, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 
 const MAY_NOON = '2026-05-12T12:00:00+02:00';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getAmountRow = (page, name) =>
   page.getByRole('listitem').filter({ hasText: name, visible: true });
 

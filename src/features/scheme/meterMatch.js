@@ -3,13 +3,13 @@ import { distance } from 'fastest-levenshtein';
 // Two swapped characters count as two edits.
 const MAX_EDIT_DISTANCE = 2;
 
-// Meter ids are often consecutive, so a home that receives its readings is never a candidate.
-const MISSING_READING_FLAGS = ['no_data', 'missing_intervals'];
-
-/** Returns the home without readings whose meter id is closest to `meterId`, or undefined. */
+/**
+ * Returns the home with no data whose meter id is closest to `meterId`, or undefined. Meter ids are
+ * often consecutive, so a home that reports is never a candidate.
+ */
 export function findHomeWithSimilarMeter(homes, meterId) {
   const [closest] = homes
-    .filter((home) => home.flags.some((flag) => MISSING_READING_FLAGS.includes(flag)))
+    .filter((home) => home.flags.includes('no_data'))
     .map((home) => ({
       home,
       editCount: distance(toComparable(home.meterId), toComparable(meterId)),

@@ -19,6 +19,8 @@ import { TotalsSkeleton } from './TotalsSkeleton';
 // A pending badge is shorter than the figure that it replaces.
 const FIGURE_HEIGHTS = { small: 26, large: 34 };
 const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
+// The left column has the longest name.
+const COLUMN_WIDTHS = ['54%', '46%'];
 
 /** Wide: a row of tiles above both charts. Phone: one card, which opens the charts. */
 export function SchemeTotals({ read, periodState }) {
@@ -46,7 +48,7 @@ function TotalsCard({ totals, periodState }) {
   const { colors } = useTheme();
   const linkProps = usePeriodLink('SchemeCharts', {}, periodState);
   const { width, fontScale } = useWindowDimensions();
-  const cellStyle = { width: width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS ? '100%' : '50%' };
+  const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS;
 
   return (
     <Card padded={false} {...linkProps} style={styles.card}>
@@ -58,8 +60,13 @@ function TotalsCard({ totals, periodState }) {
         </View>
       </GradientCard>
       <View style={styles.grid}>
-        {getEnergyTotals(totals).map((total) => (
-          <Amount key={total.name} total={total} size="small" style={cellStyle} />
+        {getEnergyTotals(totals).map((total, index) => (
+          <Amount
+            key={total.name}
+            total={total}
+            size="small"
+            style={[styles.gridCell, hasTwoColumns && { width: COLUMN_WIDTHS[index % 2] }]}
+          />
         ))}
       </View>
       <TotalsFootnote totals={totals} />
@@ -189,6 +196,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     paddingLeft: spacing.lg,
   },
+  gridCell: { width: '100%', paddingRight: spacing.sm },
   footnote: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   amount: { justifyContent: 'space-between' },
   figure: { flexShrink: 1 },
