@@ -91,6 +91,16 @@ test('a renamed group shows its new name in its homes’ rows', async ({ page, b
   await expect(page.getByRole('link', { name: /^12 rue des Lilas/ })).toContainText('North bank');
 });
 
+test('Rename focuses the name', async ({ page, backend }) => {
+  await backend.createGroup('North');
+  await signIn(page, OPERATOR_EMAIL, 'groups');
+  await getButton(page, 'Actions for North').click();
+
+  await getButton(page, 'Rename').click();
+
+  await expect(page.getByLabel('Group name')).toBeFocused();
+});
+
 test('an assigned home leaves its former group', async ({ page, backend }) => {
   await backend.createGroup('North');
   const south = await backend.createGroup('South');

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, typography } from '../theme';
 import { SegmentedTrack } from './SegmentedTrack';
@@ -13,15 +13,17 @@ const INDEX_OFFSET_BY_KEY = {
   ArrowDown: 1,
 };
 const CHARACTER_WIDTH_EM = 0.6;
+const LINE_HEIGHT_EM = 1.4;
 const MIN_FONT_SIZE = 11;
 const TRACK_INSET = 2;
 const LABEL_MARGIN = 4;
 
-function getFontSize(options, controlWidth) {
+/** The size that `fontScale` asks for, reduced for all labels alike until the longest one fits. */
+function getFontSize(options, controlWidth, fontScale) {
   const characterCount = Math.max(...options.map((option) => option.label.length));
   const labelWidth = controlWidth / options.length - 2 * LABEL_MARGIN;
   const fittedSize = Math.floor(labelWidth / (characterCount * CHARACTER_WIDTH_EM));
-  return Math.max(MIN_FONT_SIZE, Math.min(typography.label.fontSize, fittedSize));
+  return Math.max(MIN_FONT_SIZE, Math.min(typography.label.fontSize * fontScale, fittedSize));
 }
 
 /**
@@ -32,7 +34,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
   const segmentRefs = useRef([]);
   const [controlWidth, setControlWidth] = useState(Infinity);
   const selectedIndex = options.findIndex((option) => option.value === value);
-  const fontSize = getFontSize(options, controlWidth);
+  const { fontScale } = useWindowDimensions();
+  const fontSize = getFontSize(options, controlWidth, fontScale);
 
   const selectAdjacentOption = (event, index) => {
     const offset = INDEX_OFFSET_BY_KEY[event.key];
@@ -73,8 +76,8 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             variant="label"
             color={index === selectedIndex ? 'text' : 'textOnTrack'}
             numberOfLines={1}
-            adjustsFontSizeToFit
-            style={{ fontSize }}
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_EM }}
           >
             {option.label}
           </Text>

@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TARGET_SIZE, spacing } from '../theme';
+import { MIN_TARGET_SIZE, spacing, useIsExtraWide } from '../theme';
 import { Row } from './layout';
 import { Text } from './Text';
 
@@ -28,6 +29,19 @@ export function TableHeader({ columns, getTitle, style }) {
       )}
       style={[styles.header, style]}
     />
+  );
+}
+
+/** Returns `columns`, without those in `optionalNames` unless the window is extra wide. */
+export function useFittingColumns(columns, optionalNames) {
+  const isExtraWide = useIsExtraWide();
+
+  return useMemo(
+    () =>
+      Object.fromEntries(
+        Object.entries(columns).filter(([name]) => isExtraWide || !optionalNames.includes(name)),
+      ),
+    [columns, optionalNames, isExtraWide],
   );
 }
 

@@ -23,7 +23,7 @@ export { Sheet } from './Sheet';
 export { Sidebar } from './Sidebar';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { Swatch } from './Swatch';
-export { TableHeader, TableRow } from './TableRow';
+export { TableHeader, TableRow, useFittingColumns } from './TableRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { ToastHost } from './ToastHost';

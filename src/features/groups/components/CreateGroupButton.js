@@ -2,8 +2,8 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../shared/ui';
-import { GroupNameSheet } from './GroupNameSheet';
+import { Button, Sheet } from '../../../shared/ui';
+import { useGroupNameSheet } from './useGroupNameSheet';
 
 export function CreateGroupButton(buttonProps) {
   const { t } = useTranslation('groups');
@@ -18,7 +18,13 @@ export function CreateGroupButton(buttonProps) {
         onPress={() => setIsOpen(true)}
         {...buttonProps}
       />
-      {isOpen ? <GroupNameSheet onClose={() => setIsOpen(false)} /> : null}
+      {isOpen ? <CreateGroupSheet onClose={() => setIsOpen(false)} /> : null}
     </>
   );
+}
+
+function CreateGroupSheet({ onClose }) {
+  const sheetProps = useGroupNameSheet(undefined, onClose);
+
+  return <Sheet visible {...sheetProps} />;
 }

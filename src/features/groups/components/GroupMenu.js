@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { ConfirmSheet, Divider, IconButton, ListRow, Sheet } from '../../../shared/ui';
 import { useGroupDeletion } from '../hooks';
 import { AssignHomesSheet } from './AssignHomesSheet';
-import { GroupNameSheet } from './GroupNameSheet';
+import { useGroupNameSheet } from './useGroupNameSheet';
 
 /** A button that opens the actions of `group`: assign homes, rename and delete. */
 export function GroupMenu({ group, onDeleted, ...buttonProps }) {
@@ -31,16 +31,20 @@ export function GroupMenu({ group, onDeleted, ...buttonProps }) {
   );
 }
 
-// iOS cannot swap two sibling modals, so the sheet of each action is nested in this one.
+// iOS cannot swap two sibling modals, so an action replaces this sheet's content or nests in it.
 function ActionSheet({ group, onDeleted, onClose }) {
   const { t } = useTranslation('groups');
   const [action, setAction] = useState(null);
+  const renameSheetProps = useGroupNameSheet(group, onClose);
 
   function handleDeleted() {
     onClose();
     onDeleted?.();
   }
 
+  if (action === 'rename') {
+    return <Sheet visible {...renameSheetProps} />;
+  }
   return (
     <Sheet visible title={group.name} onClose={onClose}>
       <View>
@@ -58,7 +62,6 @@ function ActionSheet({ group, onDeleted, onClose }) {
         <Divider />
         <ListRow icon={TrashIcon} title={t('delete.action')} onPress={() => setAction('delete')} />
         {action === 'assign' ? <AssignHomesSheet group={group} onClose={onClose} /> : null}
-        {action === 'rename' ? <GroupNameSheet group={group} onClose={onClose} /> : null}
         {action === 'delete' ? (
           <DeleteSheet group={group} onDeleted={handleDeleted} onClose={onClose} />
         ) : null}

@@ -37,7 +37,7 @@ export function GroupRow({ group, periodState, isTableRow }) {
   const linkProps = usePeriodLink('GroupDetail', { groupId: group.id }, periodState);
 
   return (
-    <View>
+    <View style={styles.row}>
       <Touchable highlight {...linkProps} style={styles.link}>
         {isTableRow ? (
           <TableRow
@@ -49,7 +49,11 @@ export function GroupRow({ group, periodState, isTableRow }) {
           <Summary cells={cells} />
         )}
       </Touchable>
-      <GroupMenu group={group} variant="plain" style={styles.menu} />
+      <GroupMenu
+        group={group}
+        variant="plain"
+        style={[styles.menu, !isTableRow && styles.summaryMenu]}
+      />
     </View>
   );
 }
@@ -120,7 +124,9 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     outlineOffset: -2,
   },
-  menu: { position: 'absolute', top: 10, right: -spacing.sm },
+  row: { justifyContent: 'center' },
+  menu: { position: 'absolute', right: -spacing.sm },
+  summaryMenu: { top: 10 },
   // A cell that outgrows its minimum, with large text, wraps instead of breaking a word.
   amount: { minWidth: '31%' },
   rate: { flexGrow: 1, minWidth: '48%' },

@@ -11,7 +11,7 @@ export function HomeLabel({ home, variant = 'body' }) {
 
   return (
     <Row gap={6}>
-      <Text variant={variant} weight="semibold" numberOfLines={2} style={styles.label}>
+      <Text variant={variant} weight="semibold" style={styles.label}>
         {home.label}
       </Text>
       {home.hasStorage ? (

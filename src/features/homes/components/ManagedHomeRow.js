@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, useIsWide } from '../../../shared/theme';
-import { IconButton, Row, TableHeader, TableRow, Text, Touchable } from '../../../shared/ui';
+import {
+  IconButton,
+  Row,
+  TableHeader,
+  TableRow,
+  Text,
+  Touchable,
+  useFittingColumns,
+} from '../../../shared/ui';
 import { useHomeFormat } from '../useHomeFormat';
 import { HomeLabel } from './HomeLabel';
 import { RestoreButton } from './RestoreButton';
@@ -13,19 +21,21 @@ import { TenantAccessBadge } from './TenantAccessBadge';
 const COLUMNS = {
   label: { flex: 3 },
   groupName: { flex: 2 },
-  meterId: { flex: 2.2 },
+  meterId: { flex: 2, minWidth: 136 },
   peakKWp: { flex: 1.3 },
   storage: { flex: 1.3 },
   tenant: { flex: 1.4, alignItems: 'flex-start' },
 };
+const OPTIONAL_COLUMNS = ['storage'];
 const ACTION_COLUMN_WIDTH = 80;
 
 export function ManagedHomeHeader() {
   const { t } = useTranslation('homes');
+  const columns = useFittingColumns(COLUMNS, OPTIONAL_COLUMNS);
 
   return (
     <TableHeader
-      columns={COLUMNS}
+      columns={columns}
       getTitle={(name) => t(`manage.columns.${name}`)}
       style={styles.header}
     />
@@ -82,6 +92,7 @@ function SummaryLines({ home }) {
 function TableCells({ home }) {
   const { t } = useTranslation('homes');
   const { formatPeakPower, formatStorage } = useHomeFormat();
+  const columns = useFittingColumns(COLUMNS, OPTIONAL_COLUMNS);
   const cells = {
     label: <HomeLabel home={home} />,
     groupName: <Text numberOfLines={2}>{home.groupName ?? t('noGroup')}</Text>,
@@ -91,7 +102,7 @@ function TableCells({ home }) {
     tenant: <TenantAccessBadge status={home.tenantAccess.status} />,
   };
 
-  return <TableRow columns={COLUMNS} renderCell={(name) => cells[name]} />;
+  return <TableRow columns={columns} renderCell={(name) => cells[name]} />;
 }
 
 const styles = StyleSheet.create({

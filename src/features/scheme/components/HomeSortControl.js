@@ -35,7 +35,7 @@ export function HomeSortControl({ list }) {
   }
 
   return (
-    <Row justify="space-between">
+    <Row wrap justify="space-between">
       <Touchable
         aria-label={t(`sort.${list.sortOrder}`, { column })}
         onPress={() => setIsOpen(true)}

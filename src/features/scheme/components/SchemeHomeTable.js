@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NO_VALUE, useFormat } from '../../../shared/format';
-import { spacing, useIsExtraWide, useIsWide, useTheme } from '../../../shared/theme';
-import { TableRow, Text, Touchable } from '../../../shared/ui';
+import { spacing, useIsWide, useTheme } from '../../../shared/theme';
+import { TableRow, Text, Touchable, useFittingColumns } from '../../../shared/ui';
 import { HomeLabel } from '../../homes/components/HomeLabel';
 import { HomeBadges } from './HomeBadges';
 import { RateBar } from './RateBar';
 
 // Each column's name is also its sort key.
-const ALL_COLUMNS = {
+const COLUMNS = {
   label: { flex: 2.6 },
   group: { flex: 1.5 },
   production: { flex: 1.2 },
@@ -20,19 +20,14 @@ const ALL_COLUMNS = {
   tenant: { flex: 1 },
   status: { width: 184 },
 };
-const MAIN_COLUMNS = Object.fromEntries(
-  Object.entries(ALL_COLUMNS).filter(([name]) => name !== 'group' && name !== 'tenant'),
-);
+const OPTIONAL_COLUMNS = ['group', 'tenant'];
 
 /** Returns the columns that fit the window; null in the phone layout. */
 export function useHomeColumns() {
   const isWide = useIsWide();
-  const isExtraWide = useIsExtraWide();
+  const columns = useFittingColumns(COLUMNS, OPTIONAL_COLUMNS);
 
-  if (!isWide) {
-    return null;
-  }
-  return isExtraWide ? ALL_COLUMNS : MAIN_COLUMNS;
+  return isWide ? columns : null;
 }
 
 export function SchemeHomeHeader({ columns, list }) {

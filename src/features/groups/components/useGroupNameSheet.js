@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, TextField } from '../../../shared/ui';
+import { useGroupNameForm } from '../hooks';
+
+/**
+ * Returns the props of a Sheet that renames `group`, or creates a group when it is undefined.
+ * Unlike a component, props can replace the content of a Sheet that is already open.
+ */
+export function useGroupNameSheet(group, onClose) {
+  const { t } = useTranslation('groups');
+  const form = useGroupNameForm(group, onClose);
+  const action = group ? 'rename' : 'create';
+
+  return {
+    title: t(`${action}.title`),
+    isDirty: form.isDirty,
+    onClose,
+    footer: (
+      <Button label={t(`${action}.submit`)} loading={form.isSubmitting} onPress={form.submit} />
+    ),
+    children: (
+      <>
+        <TextField
+          autoFocus
+          autoComplete="off"
+          label={t('form.name')}
+          hint={t('form.hint')}
+          {...form.getFieldProps('name')}
+        />
+        {form.formError ? <Banner tone="danger" message={form.formError} /> : null}
+      </>
+    ),
+  };
+}
