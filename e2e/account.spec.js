@@ -113,3 +113,20 @@ test.describe('an invitation link is explained on opening', () => {
     await expect(page.getByText('This link does not work')).toBeVisible();
   });
 });
+
+test('a language chosen in Settings follows the account to another device', async ({
+  page,
+  browser,
+  backend,
+}) => {
+  const tenant = await backend.createTenant(await backend.createHome());
+  await signIn(page, TENANT_EMAIL, 'settings');
+  await page.getByRole('radio', { name: 'Français' }).click();
+  await expect.poll(() => tenant.request('GET', '/me')).toMatchObject({ isLocaleChosen: true });
+  const otherDevice = await browser.newPage({ locale: 'en-GB' });
+
+  await signIn(otherDevice, TENANT_EMAIL, 'settings');
+
+  await expect(otherDevice.getByRole('heading', { name: 'Réglages' })).toBeVisible();
+  await otherDevice.close();
+});

@@ -127,3 +127,28 @@ test('the service worker caches only the app’s own files', async ({ page, back
   const otherUrls = cachedUrls.filter((url) => !/\/app\/(_expo|assets)\//.test(url));
   expect(otherUrls).toEqual([`${backend.apiUrl}/app/`]);
 });
+
+test.describe('once the service worker is installed', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('sign-in');
+    await waitForServiceWorker(page);
+  });
+
+  test('a new release replaces the cached one at the next load', async ({ page, context }) => {
+    await context.route('**/app/sign-in', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<h1>New release</h1>' }),
+    );
+
+    await page.reload();
+
+    await expect(page.getByRole('heading', { name: 'New release' })).toBeVisible();
+  });
+
+  test('the app opens when a reverse proxy answers 502', async ({ page, context }) => {
+    await context.route('**/app/**', (route) => route.fulfill({ status: 502 }));
+
+    await page.reload();
+
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  });
+});

@@ -135,6 +135,44 @@ test.each([400, 403, 404, 409])(
   },
 );
 
+test('shows the appliance as the server saved it', async () => {
+  await renderAppliances({
+    responses: { 'POST /appliances': ({ data }) => reply(201, { ...data, name: 'Stored name' }) },
+  });
+
+  await addPreset('Oven');
+
+  expect(screen.getByText('Stored name')).toBeOnTheScreen();
+});
+
+test('shows one row for an unsent create that the server already lists', async () => {
+  const { server, rows } = await renderAppliances();
+  server.respond({
+    'POST /appliances': ({ data }) => {
+      rows.set(data.id, data);
+      return NETWORK_ERROR;
+    },
+  });
+  await addPreset('Oven');
+
+  await setAppState('active');
+  await advanceTime();
+
+  expect(screen.getAllByText('Oven')).toHaveLength(1);
+});
+
+test('retries a failed edit as soon as another is queued', async () => {
+  const { server } = await renderAppliances({ responses: { 'POST /appliances': reply(500) } });
+  await addPreset('Oven');
+
+  await addPreset('Dryer');
+
+  expect(server.getRequests('POST /appliances').map(({ data }) => data.name)).toEqual([
+    'Oven',
+    'Oven',
+  ]);
+});
+
 test('tells the tenant why an edit was refused', async () => {
   await renderAppliances({
     responses: { 'POST /appliances': reply(409, { code: 'appliance_limit' }) },
@@ -160,11 +198,11 @@ test('sends the edit that met a 401 at the same user’s next sign-in', async ()
   ]);
 });
 
-test('discards unsent edits at sign-out', async () => {
+test.each(['signedOut', 'accountDeleted'])('discards unsent edits after %s', async (reason) => {
   const app = await renderAppliances();
   await setDeviceOnline(false);
   await addPreset('Oven');
-  await endSession(app, 'signedOut');
+  await endSession(app, reason);
   await reconnect();
 
   await startSession(app, TENANT);
@@ -195,6 +233,17 @@ describe('a device that never loaded the list', () => {
     expect(screen.getByText(/^Only the appliances that you just added/)).toBeOnTheScreen();
   });
 
+  test('loads the list again after the server saves the appliance', async () => {
+    const { server, rows } = await renderAppliances({
+      responses: { 'GET /appliances': reply(500) },
+    });
+    server.respond({ 'GET /appliances': () => [...rows.values()] });
+
+    await addPreset('Oven');
+
+    expect(screen.getByText('Oven')).toBeOnTheScreen();
+  });
+
   test('shows the whole list once the appliance is saved', async () => {
     const { server, rows } = await addWithoutList(NETWORK_ERROR);
     rows.set(WASHER.id, WASHER);
@@ -223,6 +272,21 @@ describe('a second user on the same device', () => {
 
     expect(screen.getByText('Not available offline')).toBeOnTheScreen();
     expect(screen.queryByText(/Washer|Oven/)).toBeNull();
+  });
+
+  test('is not told of a late refusal of the first’s edit', async () => {
+    const app = await renderAppliances({
+      responses: {
+        'POST /appliances': () => new Promise((resolve) => setTimeout(resolve, 5000, reply(400))),
+      },
+    });
+    await addPreset('Oven');
+    await endSession(app, 'expired');
+    await startSession(app, OTHER_TENANT);
+
+    await advanceTime(5000);
+
+    expect(screen.queryByText(/Oven/)).toBeNull();
   });
 
   test('sends none of the edits of the first', async () => {

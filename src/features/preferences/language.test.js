@@ -105,6 +105,17 @@ describe('a chosen language', () => {
     expect(getHeading('Réglages')).toBeOnTheScreen();
   });
 
+  test('outlives a session that expired before it was saved', async () => {
+    const app = await openSettings();
+    app.server.respond({ 'PATCH /me': reply(401) });
+    await chooseLanguage('Français');
+    app.server.respond({ 'PATCH /me': reply(500) });
+
+    await dispatchAction(app, sessionStarted({ token: 'next', user: TENANT }));
+
+    expect(getHeading('Réglages')).toBeOnTheScreen();
+  });
+
   test('is sent again after a 500', async () => {
     const { server } = await openSettings();
     server.respond({ 'PATCH /me': reply(500) });

@@ -25,7 +25,7 @@ i18n.use(initReactI18next).init({
   resources,
   lng: getDeviceLanguage(),
   fallbackLng: FALLBACK_LANGUAGE,
-  defaultNS: 'common',
+  defaultNS: 'ui',
   initAsync: false,
   // React renders strings as text; HTML escaping would show its entities.
   interpolation: { escapeValue: false },

@@ -112,7 +112,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingRight: spacing.xs,
     paddingTop: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   body: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -1,12 +1,20 @@
-import { createContext, useContext, useLayoutEffect } from 'react';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-const IsInsideModalContext = createContext(false);
+// Holds the outer sheet's `setIsCovered`, or null outside any sheet.
+const OuterSheetContext = createContext(null);
 
 /** Draws a sheet above the screen, or above the sheet that contains it. */
 export function SheetModal({ label, onRequestClose, children }) {
-  const isNested = useContext(IsInsideModalContext);
+  const setIsOuterCovered = useContext(OuterSheetContext);
+  const isNested = setIsOuterCovered !== null;
+  const [isCovered, setIsCovered] = useState(false);
+
+  useLayoutEffect(() => {
+    setIsOuterCovered?.(true);
+    return () => setIsOuterCovered?.(false);
+  }, [setIsOuterCovered]);
 
   // On iOS, a Modal that closes while it presents another stays on screen and blocks every touch:
   // https://github.com/facebook/react-native/issues/54856
@@ -20,9 +28,11 @@ export function SheetModal({ label, onRequestClose, children }) {
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // react-native-web leaves a covered modal exposed to screen readers, without its role.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
-      <IsInsideModalContext value={true}>{children}</IsInsideModalContext>
+      <OuterSheetContext value={setIsCovered}>{children}</OuterSheetContext>
     </Modal>
   );
 }

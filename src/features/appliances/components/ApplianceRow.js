@@ -1,10 +1,13 @@
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
 import { spacing, useTheme } from '../../../shared/theme';
 import { IconTile, ListRow, Row, Text } from '../../../shared/ui';
 import { getApplianceIcon } from '../presets';
+
+const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
 
 function formatCycle(cycleMin, t) {
   const hours = Math.floor(cycleMin / 60);
@@ -20,6 +23,8 @@ export function ApplianceRow({ appliance, badge, onPress, children }) {
   const { t } = useTranslation('appliances');
   const { formatNumber } = useFormat();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeTrailing = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
   const { name, powerW, cycleMin, isUnsent } = appliance;
 
   return (
@@ -27,7 +32,7 @@ export function ApplianceRow({ appliance, badge, onPress, children }) {
       title={name}
       subtitle={t('summary', { power: formatNumber(powerW), cycle: formatCycle(cycleMin, t) })}
       leading={<IconTile icon={getApplianceIcon(name)} />}
-      trailing={badge}
+      trailing={isBadgeTrailing && badge}
       accessibilityHint={t('form.editTitle')}
       onPress={onPress}
     >
@@ -40,6 +45,11 @@ export function ApplianceRow({ appliance, badge, onPress, children }) {
         </Row>
       )}
       {children}
+      {!isBadgeTrailing && <Row style={styles.badgeLine}>{badge}</Row>}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  badgeLine: { marginTop: spacing.xs },
+});

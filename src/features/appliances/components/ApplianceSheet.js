@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../../shared/theme';
 import { Button, Chip, ChipRow, ConfirmSheet, Row, Sheet, TextField } from '../../../shared/ui';
 import { useApplianceEdits } from '../hooks';
 import { PRESETS } from '../presets';
@@ -32,7 +33,7 @@ export function ApplianceSheet({ appliance, onClose }) {
         autoComplete="off"
         {...form.getFieldProps('name', 'powerW')}
       />
-      <Row align="flex-start" gap={12} wrap>
+      <Row align="flex-start" gap={spacing.md} wrap>
         <TextField
           label={t('form.power')}
           unit="W"
@@ -105,6 +106,6 @@ function DeleteButton({ appliance, onDeleted }) {
 }
 
 const styles = StyleSheet.create({
-  power: { flexGrow: 3, flexBasis: 150 },
+  power: { flexGrow: 1, flexBasis: 150 },
   cycle: { flexGrow: 2, flexBasis: 110 },
 });

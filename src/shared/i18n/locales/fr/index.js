@@ -1,6 +1,5 @@
 import appliances from './appliances.json';
 import auth from './auth.json';
-import common from './common.json';
 import connectivity from './connectivity.json';
 import errors from './errors.json';
 import format from './format.json';
@@ -16,7 +15,6 @@ import ui from './ui.json';
 export const fr = {
   appliances,
   auth,
-  common,
   connectivity,
   errors,
   format,
