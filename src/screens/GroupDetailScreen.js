@@ -35,6 +35,7 @@ export function GroupDetailScreen({ navigation, route }) {
   }
 
   const hasNoHomes = homesRead.data?.length === 0;
+  const isGroupEmpty = hasNoHomes && group.homeCount === 0 && storage === 'all';
   return (
     <Screen
       title={group.name}
@@ -52,7 +53,9 @@ export function GroupDetailScreen({ navigation, route }) {
         onRefresh={refresh}
       >
         <OfflineBanner reads={reads} />
-        <GroupFilters storage={storage} onStorageChange={setStorage} periodState={periodState} />
+        {!isGroupEmpty && (
+          <GroupFilters storage={storage} onStorageChange={setStorage} periodState={periodState} />
+        )}
         {!hasNoHomes && (
           <GroupReport
             group={group}

@@ -60,6 +60,16 @@ test('says when no home matches the storage filter', async () => {
   expect(screen.getByRole('heading', { name: 'No home with storage' })).toBeOnTheScreen();
 });
 
+test('offers no filters for a group without homes', async () => {
+  await renderGroup('groups/north', {
+    'GET /groups': [{ ...NORTH, homeCount: 0 }],
+    'GET /scheme/homes': [],
+  });
+
+  expect(screen.getByRole('heading', { name: 'No homes in this group' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
 test('shows Not found for an unknown group', async () => {
   await renderGroup('groups/unknown');
 

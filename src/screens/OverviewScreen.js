@@ -60,7 +60,7 @@ function Overview({ scheme, periodState }) {
         substitute={showsGroups && <GroupComparison read={groupsRead} periodState={periodState} />}
         onRefresh={() => Promise.all([scheme.refresh(), groupsRead.refetch()])}
       >
-        <OfflineBanner reads={[...scheme.reads, groupsRead]} />
+        {!scheme.hasFailed && <OfflineBanner reads={[...scheme.reads, groupsRead]} />}
         {!isWide && selector}
         {!scheme.hasFailed && (
           <>

@@ -252,6 +252,16 @@ describe('states', () => {
     expect(getHomeLabels()).toHaveLength(3);
   });
 
+  test('claims no cached data when only the data status is cached', async () => {
+    const app = await renderHomes();
+    await setDeviceOnline(false);
+    await app.restart();
+
+    await press('radio', 'Year');
+
+    expect(screen.queryByText(/^Offline, data from/)).toBeNull();
+  });
+
   test('opens from the cache after a cold start without a network', async () => {
     const app = await renderHomes();
     await setDeviceOnline(false);
