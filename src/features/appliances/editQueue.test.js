@@ -275,16 +275,17 @@ describe('a second user on the same device', () => {
   });
 
   test('is not told of a late refusal of the first’s edit', async () => {
-    const app = await renderAppliances({
-      responses: {
-        'POST /appliances': () => new Promise((resolve) => setTimeout(resolve, 5000, reply(400))),
-      },
+    const app = await renderAppliances({ responses: { 'POST /appliances': reply(400) } });
+    // A refusal is reported only after the running list request ends.
+    app.server.respond({
+      'GET /appliances': () => new Promise((resolve) => setTimeout(resolve, 3000, [])),
     });
+    await setAppState('active');
     await addPreset('Oven');
     await endSession(app, 'expired');
     await startSession(app, OTHER_TENANT);
 
-    await advanceTime(5000);
+    await advanceTime(3000);
 
     expect(screen.queryByText(/Oven/)).toBeNull();
   });
