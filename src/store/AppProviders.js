@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -15,6 +15,14 @@ import { ToastHost } from '../shared/ui';
 
 /** Renders `children` once the persisted state is restored; `onLayout` fires when they are drawn. */
 export function AppProviders({ store, persistor, onLayout, children }) {
+  // The system may stop a hidden app before a throttled write runs.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') persistor.flush();
+    });
+    return () => subscription.remove();
+  }, [persistor]);
+
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>

@@ -38,5 +38,12 @@ export function createAppStore({ httpAdapter } = {}) {
         .concat(baseApi.middleware, tabSyncMiddleware),
   });
 
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+  // Cache writes are throttled, but a former user's data is erased at once.
+  listeners.startListening({
+    actionCreator: baseApi.util.resetApiState,
+    effect: () => persistor.flush(),
+  });
+
+  return { store, persistor };
 }

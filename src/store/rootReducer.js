@@ -13,6 +13,8 @@ import { selectPersistedReads } from './persistedReads';
 
 // Increment when a response changes shape: reads cached by another version are discarded.
 const CACHE_VERSION = 1;
+// Serialising the cache takes tens of milliseconds, which must not delay the paint of a period.
+const CACHE_WRITE_THROTTLE_MS = 250;
 
 function persistSlice({ reducerPath, reducer }, config) {
   const baseConfig = {
@@ -37,6 +39,7 @@ export function createRootReducer() {
     api: persistSlice(baseApi, {
       whitelist: ['queries'],
       transforms: [createTransform(selectPersistedReads, null, { whitelist: ['queries'] })],
+      throttle: CACHE_WRITE_THROTTLE_MS,
       version: CACHE_VERSION,
       migrate: async (cache) => (cache?._persist.version === CACHE_VERSION ? cache : undefined),
     }),

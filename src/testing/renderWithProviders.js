@@ -6,6 +6,7 @@ import { sessionStarted } from '../features/auth/sessionSlice';
 import { hideToast } from '../shared/ui';
 import { AppProviders } from '../store/AppProviders';
 import { createAppStore } from '../store/createAppStore';
+import { setAppState } from './device';
 import { TENANT } from './fixtures';
 import { createStubServer } from './stubServer';
 
@@ -47,9 +48,11 @@ export async function renderInStore(element, { user = TENANT, responses, server 
   /** Stops the app as the system would: only what it persisted remains. */
   async function quit() {
     await advanceTime();
+    await setAppState('background');
     isRunning = false;
     persistor.pause();
     unmount();
+    await setAppState('active');
   }
 
   return { store, server: stubServer, quit };

@@ -21,6 +21,12 @@ async function readAsyncStorage() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
+/** Reads the storage once the throttled cache write has run. */
+async function readSettledStorage() {
+  await advanceTime(1000);
+  return readAsyncStorage();
+}
+
 test('sends the session token as a bearer token', async () => {
   const { server } = await renderAppliances();
 
@@ -30,7 +36,7 @@ test('sends the session token as a bearer token', async () => {
 test('keeps the token out of unencrypted storage', async () => {
   await renderAppliances();
 
-  expect(await readAsyncStorage()).not.toContain('token-tenant-1');
+  expect(await readSettledStorage()).not.toContain('token-tenant-1');
 });
 
 describe('a cold start with no network', () => {
@@ -65,7 +71,7 @@ describe('a 401', () => {
 
   test('erases the persisted reads', async () => {
     const { server } = await renderAppliances({ appliances: [WASHER] });
-    expect(await readAsyncStorage()).toContain('Washer');
+    expect(await readSettledStorage()).toContain('Washer');
 
     await refetchWith(server, { 'GET /me': UNAUTHORIZED });
 
@@ -94,7 +100,7 @@ describe('the cached snapshot of a home', () => {
     ['the tenancy starts on another date', { home: { ...HOME, historyFrom: '2026-06-16' } }],
   ])('is erased when %s', async (_, changes) => {
     const { server } = await renderAppliances();
-    expect(await readAsyncStorage()).toContain('pvW');
+    expect(await readSettledStorage()).toContain('pvW');
 
     await refetchWith(server, {
       'GET /me': { ...TENANT, ...changes },
@@ -112,7 +118,7 @@ describe('the cached snapshot of a home', () => {
       'GET /homes/home-1/live': NETWORK_ERROR,
     });
 
-    expect(await readAsyncStorage()).toContain('pvW');
+    expect(await readSettledStorage()).toContain('pvW');
   });
 });
 
