@@ -16,6 +16,11 @@ const CACHE_VERSION = 1;
 // Serialising the cache takes tens of milliseconds, which must not delay the paint of a period.
 const CACHE_WRITE_THROTTLE_MS = 250;
 
+// A session can expire unseen. The other reasons confirm an action, so they are shown only once.
+function selectPersistedEndReason(endReason) {
+  return endReason === 'expired' ? endReason : null;
+}
+
 function persistSlice({ reducerPath, reducer }, config) {
   const baseConfig = {
     key: reducerPath,
@@ -35,7 +40,10 @@ export function createRootReducer() {
     editQueue: persistSlice(editQueueSlice),
     live: liveReducer,
     preferences: persistSlice(preferencesSlice),
-    session: persistSlice(sessionSlice, { storage: secureStorage, whitelist: ['token', 'user'] }),
+    session: persistSlice(sessionSlice, {
+      storage: secureStorage,
+      transforms: [createTransform(selectPersistedEndReason, null, { whitelist: ['endReason'] })],
+    }),
     api: persistSlice(baseApi, {
       whitelist: ['queries'],
       transforms: [createTransform(selectPersistedReads, null, { whitelist: ['queries'] })],

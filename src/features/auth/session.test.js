@@ -69,6 +69,15 @@ describe('a 401', () => {
     expect(screen.getByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
   });
 
+  test('is still explained after a restart', async () => {
+    const app = await renderAppliances();
+    await refetchWith(app.server, { 'GET /appliances': UNAUTHORIZED });
+
+    await app.restart();
+
+    expect(screen.getByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+  });
+
   test('erases the persisted reads', async () => {
     const { server } = await renderAppliances({ appliances: [WASHER] });
     expect(await readSettledStorage()).toContain('Washer');
