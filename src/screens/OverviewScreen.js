@@ -19,7 +19,7 @@ import {
   useScheme,
   useSchemeSummary,
 } from '../features/scheme/hooks';
-import { useIsWide } from '../shared/theme';
+import { useIsExtraWide, useIsWide } from '../shared/theme';
 import { Screen } from '../shared/ui';
 
 export function OverviewScreen() {
@@ -36,11 +36,15 @@ export function OverviewScreen() {
 function Overview({ scheme, periodState }) {
   const { t } = useTranslation('scheme');
   const isWide = useIsWide();
+  const isExtraWide = useIsExtraWide();
   const summary = useSchemeSummary(scheme.homesRead.data);
   const [tab, setTab] = useRouteChoice('tab', OVERVIEW_TABS);
   const showsGroups = tab === 'groups' && !scheme.hasFailed;
   const groupsRead = useGroupTotals(periodState.period, { skip: !showsGroups });
   const selector = <PeriodSelector {...periodState} isInline={isWide} />;
+  const exportButton = (
+    <ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly={!isExtraWide} />
+  );
 
   return (
     <Screen
@@ -54,9 +58,7 @@ function Overview({ scheme, periodState }) {
       <SchemeHomeList
         read={scheme.homesRead}
         periodState={periodState}
-        action={
-          <ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly={!isWide} />
-        }
+        action={!isWide && exportButton}
         substitute={showsGroups && <GroupComparison read={groupsRead} periodState={periodState} />}
         onRefresh={() => Promise.all([scheme.refresh(), groupsRead.refetch()])}
       >
@@ -65,7 +67,7 @@ function Overview({ scheme, periodState }) {
         {!scheme.hasFailed && (
           <>
             <SchemeTotals read={scheme.historyRead} periodState={periodState} />
-            <OverviewTabs tab={tab} onChange={setTab} scheme={scheme} />
+            <OverviewTabs tab={tab} onChange={setTab} scheme={scheme} wideAction={exportButton} />
           </>
         )}
       </SchemeHomeList>

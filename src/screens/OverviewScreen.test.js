@@ -193,6 +193,13 @@ describe('data status', () => {
     expect(screen.getByText('No allocation since 12 Jun')).toBeOnTheScreen();
   });
 
+  test('gives the year of an allocation from an earlier year', async () => {
+    const status = { ...HEALTHY_STATUS, latestAllocationAt: '2025-07-31T23:45:00+02:00' };
+    await renderScheme('overview', { 'GET /scheme/status': status });
+
+    expect(screen.getByText('No allocation since 31 Jul 2025')).toBeOnTheScreen();
+  });
+
   test('lists rejected records by meter and reason', async () => {
     await openRejection({ meterId: 'FR-OO42' });
 

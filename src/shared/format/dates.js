@@ -70,10 +70,16 @@ export function createDateFormatters(language, t) {
     if (instant == null) {
       return NO_VALUE;
     }
-    const localDate = getParisDate(instant);
-    return localDate === getParisDate(now)
+    return getParisDate(instant) === getParisDate(now)
       ? formatClockTime(instant)
-      : `${formatDate(localDate, 'shortDayMonth')}, ${formatClockTime(instant)}`;
+      : `${formatInstantDate(instant, now)}, ${formatClockTime(instant)}`;
+  }
+
+  /** "15 Jun", with the year when it differs from that of `now`. */
+  function formatInstantDate(instant, now) {
+    const localDate = getParisDate(instant);
+    const isCurrentYear = localDate.slice(0, 4) === getParisDate(now).slice(0, 4);
+    return formatDate(localDate, isCurrentYear ? 'shortDayMonth' : 'medium');
   }
 
   function formatAge(instant, now) {
@@ -93,5 +99,5 @@ export function createDateFormatters(language, t) {
     return t('daysAgo', { dayCount: Math.floor(minuteCount / MINUTES_PER_DAY) });
   }
 
-  return { formatDate, formatClockTime, formatInstant, formatAge };
+  return { formatDate, formatClockTime, formatInstant, formatInstantDate, formatAge };
 }

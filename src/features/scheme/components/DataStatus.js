@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
 import { MIN_TARGET_SIZE, radius, spacing, useTheme } from '../../../shared/theme';
-import { getParisDate, useNow } from '../../../shared/time';
+import { useNow } from '../../../shared/time';
 import { Card, Sheet, Skeleton, SkeletonGroup, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { ALLOCATION_TONES, getAllocationStatus } from '../allocationStatus';
@@ -18,7 +18,7 @@ const ICON_BY_TONE = { warning: WarningIcon, neutral: ClockIcon, success: CheckC
 
 function useStatusSummary(status) {
   const { t } = useTranslation('scheme');
-  const { formatDate } = useFormat();
+  const { formatInstantDate } = useFormat();
   const now = useNow();
 
   if (!status) {
@@ -26,7 +26,7 @@ function useStatusSummary(status) {
   }
   const { latestAllocationAt, rejectedCount } = status;
   const allocationStatus = getAllocationStatus(latestAllocationAt, now);
-  const date = latestAllocationAt && formatDate(getParisDate(latestAllocationAt), 'shortDayMonth');
+  const date = latestAllocationAt && formatInstantDate(latestAllocationAt, now);
   const allocationMessage = t(`status.summary.${allocationStatus}`, { date });
 
   if (rejectedCount > 0) {

@@ -22,11 +22,10 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
   if (columns) {
     return (
       <CardSegment isFirst>
-        <Row gap={spacing.lg} justify="space-between" style={styles.wideControls}>
+        <Row wrap gap={spacing.xs} style={styles.wideControls}>
           <SearchField {...searchProps} style={styles.wideSearch} />
-          {action}
+          <FilterChips list={list} />
         </Row>
-        <FilterChips list={list} />
         <SchemeHomeHeader columns={columns} list={list} />
       </CardSegment>
     );
@@ -71,6 +70,6 @@ function FilterChips({ list }) {
 
 const styles = StyleSheet.create({
   wideControls: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  wideSearch: { width: 320 },
+  wideSearch: { width: 280, marginRight: spacing.md },
   fill: { flex: 1 },
 });

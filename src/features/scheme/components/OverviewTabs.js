@@ -7,8 +7,8 @@ import { DataStatus } from './DataStatus';
 
 export const OVERVIEW_TABS = ['homes', 'groups'];
 
-/** The Homes and Groups tabs, with the data status beside them when wide and above otherwise. */
-export function OverviewTabs({ tab, onChange, scheme }) {
+/** The Homes and Groups tabs: beside the data status and `wideAction`, or below the status. */
+export function OverviewTabs({ tab, onChange, scheme, wideAction }) {
   const { t } = useTranslation('scheme');
   const isWide = useIsWide();
   const tabs = (
@@ -22,9 +22,10 @@ export function OverviewTabs({ tab, onChange, scheme }) {
   );
 
   return isWide ? (
-    <Row gap={spacing.md} justify="space-between">
+    <Row gap={spacing.md}>
       {tabs}
       <DataStatus scheme={scheme} style={styles.wideStatus} />
+      {wideAction}
     </Row>
   ) : (
     <>
@@ -36,5 +37,5 @@ export function OverviewTabs({ tab, onChange, scheme }) {
 
 const styles = StyleSheet.create({
   wideTabs: { width: 297 },
-  wideStatus: { flexShrink: 1, minWidth: 260 },
+  wideStatus: { flexShrink: 1, minWidth: 260, marginLeft: 'auto' },
 });

@@ -16,7 +16,7 @@ const COLUMNS = {
   group: { flex: 1.5 },
   production: { flex: 1.2 },
   rate: { flex: 1.9 },
-  lastReading: { flex: 1.4 },
+  lastReading: { flex: 1.4, minWidth: 108 },
   tenant: { flex: 1 },
   status: { width: 184 },
 };
