@@ -5,16 +5,15 @@ import { ExportButton } from '../features/history/components/ExportButton';
 import { HistoryReport } from '../features/history/components/HistoryReport';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
 import { useHistory, usePeriod } from '../features/history/hooks';
+import { SCHEME_SOURCE } from '../features/scheme/hooks';
 import { useIsWide } from '../shared/theme';
 import { Screen } from '../shared/ui';
-
-const SCHEME = { scope: 'scheme' };
 
 export function SchemeChartsScreen({ navigation }) {
   const { t } = useTranslation('history');
   const isWide = useIsWide();
   const periodState = usePeriod('month');
-  const read = useHistory(SCHEME, periodState.period);
+  const read = useHistory(SCHEME_SOURCE, periodState.period);
   const selector = <PeriodSelector {...periodState} isInline={isWide} />;
 
   return (
@@ -25,7 +24,7 @@ export function SchemeChartsScreen({ navigation }) {
       actions={
         <>
           {isWide && selector}
-          <ExportButton source={SCHEME} period={periodState.period} isIconOnly />
+          <ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly />
         </>
       }
       onRefresh={read.refetch}

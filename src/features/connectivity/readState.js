@@ -31,3 +31,22 @@ export function getReadState({ data, currentData, error, isFetching }, isOffline
   if (isFetching && !isOffline && !error && data !== undefined) return { status: 'previous', data };
   return { status: 'loading' };
 }
+
+/** Options for a query hook with a costly screen: starting to revalidate does not re-render it. */
+export const SILENT_REVALIDATION = {
+  selectFromResult: ({
+    data,
+    currentData,
+    error,
+    isFetching,
+    isUninitialized,
+    fulfilledTimeStamp,
+  }) => ({
+    data,
+    currentData,
+    error,
+    isFetching: isFetching && (currentData === undefined || error !== undefined),
+    isUninitialized,
+    fulfilledTimeStamp,
+  }),
+};

@@ -18,6 +18,7 @@ import { useIsWide } from '../../shared/theme';
 import { useToday } from '../../shared/time';
 import { showToast } from '../../shared/ui';
 import { useRead } from '../connectivity/hooks';
+import { SILENT_REVALIDATION } from '../connectivity/readState';
 import { historyApi, useCreateExportMutation, useGetHistoryQuery } from './api';
 
 /**
@@ -70,7 +71,10 @@ function getHistoryArgs(source, period, isWide) {
 export function useHistory(source, period) {
   const isWide = useIsWide();
   const read = useRead(
-    useGetHistoryQuery(source ? getHistoryArgs(source, period, isWide) : skipToken),
+    useGetHistoryQuery(
+      source ? getHistoryArgs(source, period, isWide) : skipToken,
+      SILENT_REVALIDATION,
+    ),
   );
 
   const prefetchHistory = historyApi.usePrefetch('getHistory');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { toPeriodParams } from '../../entities/period';
 import { useRead } from '../connectivity/hooks';
+import { SILENT_REVALIDATION } from '../connectivity/readState';
 import { useHistory } from '../history/hooks';
 import { useHome } from '../homes/hooks';
 import { useGetSchemeStatusQuery, useListSchemeHomesQuery } from './api';
@@ -32,7 +33,7 @@ export function usePeriodLink(screen, params, { period, today }) {
 }
 
 export function useSchemeHomes({ from, to }) {
-  return useRead(useListSchemeHomesQuery({ from, to }));
+  return useRead(useListSchemeHomesQuery({ from, to }, SILENT_REVALIDATION));
 }
 
 /** Returns `namedReads`, their list as `reads`, and `refresh`, which refetches all of them. */
