@@ -37,6 +37,6 @@ export function isSnapshotStale(snapshot, nowMs) {
   return nowMs - Date.parse(snapshot.at) > STALE_AFTER_MS;
 }
 
-function isBatteryNearlyFull(snapshot) {
+export function isBatteryNearlyFull(snapshot) {
   return (snapshot.socPct ?? 0) >= BATTERY_BONUS_MIN_SOC_PCT;
 }

@@ -35,6 +35,20 @@ describe('getFlows', () => {
     expect(getFlows({ pvW, loadW }, 'sunny')).toEqual(expectedFlows);
   });
 
+  test.each([
+    [89, ['solar', 'charge']],
+    [90, ['solar', 'export']],
+  ])('maps a surplus at socPct %i to %j', (socPct, expectedFlows) => {
+    expect(getFlows({ pvW: 3000, loadW: 800, socPct }, 'sunny')).toEqual(expectedFlows);
+  });
+
+  test.each([
+    [11, ['discharge']],
+    [10, ['import']],
+  ])('maps a deficit at socPct %i to %j', (socPct, expectedFlows) => {
+    expect(getFlows({ pvW: 0, loadW: 800, socPct }, 'night')).toEqual(expectedFlows);
+  });
+
   test('draws no solar flow under a night sky', () => {
     expect(getFlows({ pvW: 3000, loadW: 800 }, 'night')).toEqual([]);
   });

@@ -28,6 +28,8 @@ const FLOW_CURVES = {
     { start: [270, 130], control: [292, 124], end: [306, 100], dotCount: 5 },
     { start: [282, 148], control: [302, 157], end: [322, 153], dotCount: 4 },
   ],
+  charge: [{ start: [186, 104], control: [218, 108], end: [220, 150], dotCount: 7 }],
+  discharge: [{ start: [216, 182], control: [186, 200], end: [160, 168], dotCount: 7 }],
   import: [{ start: [54, 120], control: [82, 100], end: [112, 122], dotCount: 7 }],
 };
 
@@ -36,13 +38,14 @@ const FLOW_CURVES = {
  *
  * @param {object} props
  * @param {'sunny' | 'cloudy' | 'night'} props.sky
- * @param {Array<'solar' | 'export' | 'import'>} props.flows
+ * @param {Array<keyof FLOW_CURVES>} props.flows
  * @param {string} [props.label] Spoken description; without it the scene is decorative.
  */
 export function Scene({ sky, flows, hasBattery, socPct, isAnimated, label }) {
   const { colors } = useTheme();
   const [scale, setScale] = useState(1);
   const layers = hasBattery ? [...SKY_LAYERS[sky], batteryImage] : SKY_LAYERS[sky];
+  const flowColors = { solar: colors.sun, charge: colors.series.solar, discharge: colors.liveDot };
   const accessibilityProps = label
     ? { accessible: true, role: 'img', 'aria-label': label }
     : { 'aria-hidden': true };
@@ -67,7 +70,7 @@ export function Scene({ sky, flows, hasBattery, socPct, isAnimated, label }) {
             key={`${flow}-${index}`}
             curve={curve}
             scale={scale}
-            color={flow === 'solar' ? colors.sun : colors.onSky}
+            color={flowColors[flow] ?? colors.onSky}
             isAnimated={isAnimated}
           />
         )),
