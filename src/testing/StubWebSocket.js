@@ -1,13 +1,20 @@
 /** A WebSocket that connects to nothing. Tests play the server with `open`, `receive` and `drop`. */
 export class StubWebSocket {
+  static CONNECTING = 0;
+  static OPEN = 1;
+  static CLOSED = 3;
   static instances = [];
 
   sentMessages = [];
-  isClosed = false;
+  readyState = StubWebSocket.CONNECTING;
 
   constructor(url) {
     this.url = url;
     StubWebSocket.instances.push(this);
+  }
+
+  get isClosed() {
+    return this.readyState === StubWebSocket.CLOSED;
   }
 
   send(message) {
@@ -15,10 +22,11 @@ export class StubWebSocket {
   }
 
   close() {
-    this.isClosed = true;
+    this.readyState = StubWebSocket.CLOSED;
   }
 
   open() {
+    this.readyState = StubWebSocket.OPEN;
     this.onopen?.({});
   }
 
@@ -27,7 +35,7 @@ export class StubWebSocket {
   }
 
   drop(code = 1006) {
-    this.isClosed = true;
+    this.readyState = StubWebSocket.CLOSED;
     this.onclose?.({ code });
   }
 }

@@ -37,9 +37,13 @@ export function openLiveSocket({ homeId, token, onSnapshot, onInterrupted, onRef
 
   return function closeLiveSocket() {
     clearTimeout(retryTimer);
-    socket.onopen = null;
     socket.onmessage = null;
     socket.onclose = null;
-    socket.close();
+    if (socket.readyState === WebSocket.CONNECTING) {
+      // Closing during the handshake fails the connection, which browsers log as a warning.
+      socket.onopen = () => socket.close();
+    } else {
+      socket.close();
+    }
   };
 }

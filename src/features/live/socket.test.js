@@ -69,3 +69,29 @@ test('cancels a pending retry when closed', () => {
 
   expect(StubWebSocket.instances).toHaveLength(1);
 });
+
+test('closes an open socket at once', () => {
+  const { close } = openSocket();
+  getLatestSocket().open();
+
+  close();
+
+  expect(getLatestSocket().isClosed).toBe(true);
+});
+
+test('does not interrupt the handshake when closed while connecting', () => {
+  const { close } = openSocket();
+
+  close();
+
+  expect(getLatestSocket().isClosed).toBe(false);
+});
+
+test('closes after the handshake, without sending the token, when closed while connecting', () => {
+  const { close } = openSocket();
+  close();
+
+  getLatestSocket().open();
+
+  expect(getLatestSocket()).toMatchObject({ isClosed: true, sentMessages: [] });
+});

@@ -65,6 +65,7 @@ test('keeps one socket across screens', async () => {
 
 test('closes the socket in the background', async () => {
   await renderHomeNow();
+  getOpenSockets()[0].open();
 
   await setAppState('background');
 
@@ -73,6 +74,7 @@ test('closes the socket in the background', async () => {
 
 test('reopens the socket in the foreground', async () => {
   await renderHomeNow();
+  getOpenSockets()[0].open();
   await setAppState('background');
 
   await setAppState('active');
