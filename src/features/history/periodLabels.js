@@ -23,7 +23,9 @@ export function getPeriodLabel({ type, from, to }, today, { formatDate }) {
     return capitalizeLabel(formatDate(from, isCurrentYear ? 'weekday' : 'weekdayYear'));
   }
   const fromLabel = formatDate(from, getYear(from) === getYear(to) ? 'shortDayMonth' : 'medium');
-  return `${fromLabel} – ${formatDate(to, isCurrentYear ? 'shortDayMonth' : 'medium')}`;
+  const toLabel = formatDate(to, isCurrentYear ? 'shortDayMonth' : 'medium');
+  // No-break spaces make a long range wrap between its dates.
+  return [fromLabel, toLabel].map((label) => label.replaceAll(' ', '\u00a0')).join(' – ');
 }
 
 /** Names the period with which the server compares `range`: "on April", "on the day before". */

@@ -23,6 +23,8 @@ const DATE_PATTERNS = {
   numeric: 'dd/MM/yyyy',
 };
 
+// An older instant reads better as a date.
+const MAX_AGE_DAY_COUNT = 30;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -96,7 +98,10 @@ export function createDateFormatters(language, t) {
     if (minuteCount < 2 * MINUTES_PER_DAY) {
       return t('hoursAgo', { hourCount: Math.floor(minuteCount / MINUTES_PER_HOUR) });
     }
-    return t('daysAgo', { dayCount: Math.floor(minuteCount / MINUTES_PER_DAY) });
+    const dayCount = Math.floor(minuteCount / MINUTES_PER_DAY);
+    return dayCount <= MAX_AGE_DAY_COUNT
+      ? t('daysAgo', { dayCount })
+      : formatDate(getParisDate(instant), 'medium');
   }
 
   return { formatDate, formatClockTime, formatInstant, formatInstantDate, formatAge };

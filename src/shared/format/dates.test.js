@@ -26,6 +26,7 @@ test.each([
   ['2026-06-16T13:40:00+02:00', '2 min ago'],
   ['2026-06-15T12:42:00+02:00', '25 h ago'],
   ['2026-06-12T13:00:00+02:00', '4 days ago'],
+  ['2017-07-31T13:00:00+02:00', '31 Jul 2017'],
 ])('describes the age of %s as "%s"', (instant, expected) => {
   expect(english.formatAge(instant, NOW)).toBe(expected);
 });

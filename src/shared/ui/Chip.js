@@ -5,7 +5,15 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A toggle when `selected` is a boolean, a plain button when it is undefined. */
-export function Chip({ label, selected, icon: Icon, dotColor, style, ...touchableProps }) {
+export function Chip({
+  label,
+  selected,
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  dotColor,
+  style,
+  ...touchableProps
+}) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = selected ? colors.onButton : colors.text;
@@ -22,10 +30,13 @@ export function Chip({ label, selected, icon: Icon, dotColor, style, ...touchabl
         {dotColor ? (
           <View style={[styles.dot, { backgroundColor: selected ? color : dotColor }]} />
         ) : null}
-        {Icon ? <Icon size={16} weight="bold" color={color} /> : null}
+        {Icon ? <Icon size={16} weight="bold" color={color} style={styles.icon} /> : null}
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {TrailingIcon ? (
+          <TrailingIcon size={14} weight="bold" color={color} style={styles.icon} />
+        ) : null}
       </View>
     </Touchable>
   );
@@ -70,6 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.button, backgroundColor: colors.button },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   wrappingRow: {
     flexDirection: 'row',

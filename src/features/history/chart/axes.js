@@ -59,11 +59,12 @@ export function getTimeTicks(history, plotWidth, { formatDate }) {
         plotWidth >= MIN_WIDTH_FOR_MONTH_NAMES ? 'shortMonth' : 'monthInitial',
       );
     default: {
-      // Each label is centred on a complete run of `step` buckets, so none overlaps or is clipped.
+      // Each label is on the middle bucket of a complete run of `step`, so none overlaps or is
+      // clipped. An even run has no middle; the earlier bucket leaves room at the right edge.
       const step = Math.ceil(buckets.length / Math.floor(plotWidth / DATE_LABEL_WIDTH));
       const runCount = Math.floor(buckets.length / step);
       return createDateTicks(
-        indexes.slice(0, runCount).map((runIndex) => runIndex * step + Math.floor(step / 2)),
+        indexes.slice(0, runCount).map((runIndex) => runIndex * step + Math.floor((step - 1) / 2)),
         level === 'day' ? 'shortDayMonth' : 'shortMonthYear',
       );
     }

@@ -48,16 +48,24 @@ function Tile({ icon: Icon, title, subtitle, onPress }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const { width, fontScale } = useWindowDimensions();
-  const hasSubtitle = width / fontScale >= MIN_WIDTH_FOR_SUBTITLES;
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_SUBTITLES;
 
   return (
-    <Touchable onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
-      <Icon size={26} weight="duotone" color={colors.link} duotoneColor={colors.link} />
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, isWide && styles.wideTile, isCompact && styles.compactTile]}
+    >
+      <Icon
+        size={isCompact ? 22 : 26}
+        weight="duotone"
+        color={colors.link}
+        duotoneColor={colors.link}
+      />
       <View style={styles.words}>
         <Text weight="bold" color="link" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
-        {hasSubtitle && (
+        {!isCompact && (
           <Text variant="small" color="link">
             {subtitle}
           </Text>
@@ -78,5 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.tint,
   },
   wideTile: { gap: spacing.md, padding: spacing.lg },
+  compactTile: { gap: 6, paddingHorizontal: 10 },
   words: { flex: 1, gap: 2 },
 }));

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
@@ -38,7 +38,12 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
   const [toolbarOffset, setToolbarOffset] = useState(0);
 
   const hasList = !substitute && read.data !== undefined;
-  const homes = hasList ? list.visibleHomes : NO_HOMES;
+  // The table is below the charts, so after a period change it renders once they are painted.
+  const deferredHomes = useDeferredValue(list.visibleHomes);
+  const deferredPeriod = useDeferredValue(periodState.period);
+  const listedHomes = columns ? deferredHomes : list.visibleHomes;
+  const homes = hasList ? listedHomes : NO_HOMES;
+  const hasNoMatch = hasList && list.visibleHomes.length === 0;
 
   // Leaves room for the results between the search field and the keyboard.
   function scrollToToolbar() {
@@ -71,7 +76,7 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
       renderItem={({ item, index }) => (
         <SchemeHomeRow
           home={item}
-          period={periodState.period}
+          period={columns ? deferredPeriod : periodState.period}
           today={periodState.today}
           now={now}
           columns={columns}
@@ -81,7 +86,7 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
         />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={hasList ? <EmptyListSegment list={list} /> : null}
+      ListEmptyComponent={hasNoMatch ? <EmptyListSegment list={list} /> : null}
       contentContainerStyle={{
         paddingTop: spacing.xs,
         paddingBottom: spacing.xl,
