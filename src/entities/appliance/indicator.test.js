@@ -62,3 +62,10 @@ describe('isSnapshotStale', () => {
     expect(isSnapshotStale(snapshot, Date.parse('2026-06-16T12:15:01Z'))).toBe(true);
   });
 });
+
+test.each([
+  [49, 'wait'],
+  [50, 'good'],
+])('at pvW %i with no load, a 50 W appliance is %s', (pvW, expectedState) => {
+  expect(getApplianceState({ pvW, loadW: 0, socPct: null }, 50)).toBe(expectedState);
+});
