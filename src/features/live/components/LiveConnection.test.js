@@ -34,6 +34,8 @@ test('updates Home Now with each streamed snapshot', async () => {
 test('does not write to storage for each snapshot', async () => {
   await renderHomeNow();
   await streamSnapshot({ pvW: 1200 });
+  // The first snapshot is cached, by a throttled write.
+  await advanceTime(1000);
   AsyncStorage.setItem.mockClear();
 
   await streamSnapshot({ pvW: 1300 });
