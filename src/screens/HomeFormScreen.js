@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
 import { ReadView } from '../features/connectivity/components/ReadView';
 import { HomeForm } from '../features/homes/components/HomeForm';
+import { HomeFormSkeleton } from '../features/homes/components/HomeFormSkeleton';
 import { useHome } from '../features/homes/hooks';
-import { ListSkeleton, Screen } from '../shared/ui';
+import { Screen } from '../shared/ui';
 
 export function HomeFormScreen({ navigation, route }) {
   const { t } = useTranslation('homes');
@@ -14,7 +16,7 @@ export function HomeFormScreen({ navigation, route }) {
   if (homeId && !read.data) {
     return (
       <Screen title={t('form.editTitle')} width="narrow" onBack={goBack}>
-        <ReadView read={read} skeleton={<ListSkeleton />} />
+        <ReadView read={read} skeleton={<HomeFormSkeleton />} />
       </Screen>
     );
   }
@@ -23,6 +25,7 @@ export function HomeFormScreen({ navigation, route }) {
       key={homeId}
       home={homeId ? read.data : undefined}
       rejectedMeterId={rejectedMeterId}
+      banner={<OfflineBanner reads={[read]} />}
       onBack={goBack}
     />
   );

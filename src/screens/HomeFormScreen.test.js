@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setDeviceOnline } from '../testing/device';
 import { OPERATOR } from '../testing/fixtures';
 import { ACTIVE_ACCESS, createHome } from '../testing/homes';
 import { pressButton, renderApp } from '../testing/renderApp';
@@ -38,6 +39,14 @@ async function typeNewGroup(name) {
   await pressButton('New group');
   fillField('Name of the new group', name);
 }
+
+test('dates the edited home when the device is offline', async () => {
+  await renderScreen('?homeId=home-1');
+
+  await setDeviceOnline(false);
+
+  expect(screen.getByText('Offline, data from 13:42')).toBeOnTheScreen();
+});
 
 test('creates a home from comma decimals', async () => {
   const server = await renderScreen();

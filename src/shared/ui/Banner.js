@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,
   },
-  message: { flex: 1, paddingVertical: 11 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 11 },
   action: {
     justifyContent: 'center',
     maxWidth: '40%',

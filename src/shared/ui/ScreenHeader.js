@@ -39,7 +39,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 64, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  wideHeader: { paddingTop: spacing.xl, paddingBottom: spacing.md },
+  wideHeader: { minHeight: 80, paddingTop: spacing.xl, paddingBottom: spacing.md },
   back: { marginLeft: -spacing.md },
   titles: { flex: 1 },
 });

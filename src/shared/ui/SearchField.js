@@ -22,7 +22,14 @@ export function SearchField({ value, onChangeText, placeholder, style, ...inputP
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
-      leading={<MagnifyingGlassIcon size={18} weight="bold" color={colors.textSecondary} />}
+      leading={
+        <MagnifyingGlassIcon
+          size={18}
+          weight="bold"
+          color={colors.textSecondary}
+          style={styles.icon}
+        />
+      }
       trailing={
         value ? (
           <IconButton
@@ -43,4 +50,5 @@ export function SearchField({ value, onChangeText, placeholder, style, ...inputP
 
 const useStyles = createStyles(({ colors }) => ({
   box: { minHeight: 46, paddingLeft: spacing.md, borderColor: colors.border },
+  icon: { marginLeft: -2, marginRight: -spacing.xs },
 }));

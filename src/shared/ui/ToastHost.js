@@ -91,7 +91,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inverse,
     ...shadows.floating,
   },
-  message: { flex: 1, paddingVertical: 15, fontSize: 14 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 15, fontSize: 14 },
   action: { justifyContent: 'center', minWidth: 44 },
   actionLabel: { fontSize: 14, textAlign: 'right' },
 }));

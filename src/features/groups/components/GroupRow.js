@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
@@ -9,6 +9,8 @@ import { RateBar } from '../../scheme/components/RateBar';
 import { usePeriodLink } from '../../scheme/hooks';
 import { GroupMenu } from './GroupMenu';
 
+// Below this width, three amounts in body text no longer fit on one line.
+const MIN_WIDTH_FOR_BODY_TEXT = 380;
 const AMOUNT_COLUMNS = ['production', 'direct', 'indirect'];
 const RATE_COLUMNS = ['selfConsumption', 'selfSufficiency'];
 const COLUMNS = {
@@ -81,14 +83,25 @@ function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
         </Text>
       </>
     ),
-    production: <Text weight="semibold">{formatKWh(energy?.productionWh)}</Text>,
-    direct: (
-      <Text weight="semibold">{formatKWh(energy && getDirectSelfConsumptionWh(energy))}</Text>
-    ),
-    indirect: <Text weight="semibold">{indirectAmount}</Text>,
+    production: <Amount>{formatKWh(energy?.productionWh)}</Amount>,
+    direct: <Amount>{formatKWh(energy && getDirectSelfConsumptionWh(energy))}</Amount>,
+    indirect: <Amount>{indirectAmount}</Amount>,
     selfConsumption: <RateBar rate={totals.selfConsumptionRate} />,
     selfSufficiency: <RateBar rate={totals.selfSufficiencyRate} color={colors.series.scheme} />,
   };
+}
+
+function Amount({ children }) {
+  const { width, fontScale } = useWindowDimensions();
+
+  return (
+    <Text
+      variant={width / fontScale < MIN_WIDTH_FOR_BODY_TEXT ? 'label' : 'body'}
+      weight="semibold"
+    >
+      {children}
+    </Text>
+  );
 }
 
 function Summary({ cells }) {

@@ -20,7 +20,7 @@ import { RestoreButton } from './RestoreButton';
  * The page that edits `home`, or creates a home when it is undefined. `rejectedMeterId` is an
  * unknown meter id from the data status, which the form offers as this home's.
  */
-export function HomeForm({ home, rejectedMeterId, onBack }) {
+export function HomeForm({ home, rejectedMeterId, banner, onBack }) {
   const { t } = useTranslation('homes');
   const { form, groups, discardGuard } = useHomeForm(home, rejectedMeterId);
   const { hasStorage, meterId } = form.values;
@@ -44,6 +44,7 @@ export function HomeForm({ home, rejectedMeterId, onBack }) {
       onBack={onBack}
       footer={footer}
     >
+      {banner}
       <Card style={styles.card}>
         <TextField
           label={t('fields.label')}

@@ -28,17 +28,20 @@ export function InviteSheet({ home, onClose }) {
   const access = home.tenantAccess;
 
   if (access.status === 'active') {
-    const revokeButton = (
-      <Button
-        variant="destructive"
-        label={t('invite.revokeFirst.confirm')}
-        loading={revoke.isLoading}
-        onPress={revoke.run}
-      />
+    const buttons = (
+      <>
+        <Button
+          variant="destructive"
+          label={t('invite.revokeFirst.confirm')}
+          loading={revoke.isLoading}
+          onPress={revoke.run}
+        />
+        <Button variant="secondary" label={t('ui:cancel')} onPress={() => onClose()} />
+      </>
     );
 
     return (
-      <Sheet visible title={t('invite.revokeFirst.title')} onClose={onClose} footer={revokeButton}>
+      <Sheet visible title={t('invite.revokeFirst.title')} onClose={onClose} footer={buttons}>
         <Text color="textOnTrack">{t('invite.revokeFirst.message', { email: access.email })}</Text>
         {revoke.errorMessage ? <Banner tone="danger" message={revoke.errorMessage} /> : null}
       </Sheet>

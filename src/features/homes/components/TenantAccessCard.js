@@ -105,7 +105,7 @@ function AccessActions({ access, onInvite, onRevoke }) {
     );
   }
   return (
-    <Row gap={10} align="stretch" style={styles.actions}>
+    <Row wrap gap={spacing.sm} align="stretch" style={styles.actions}>
       <Button
         variant="secondary"
         size="medium"
@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   wideCard: { flexGrow: 1 },
   actions: { marginTop: spacing.xs },
-  action: { flex: 1 },
+  action: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
 });

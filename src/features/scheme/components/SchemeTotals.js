@@ -19,6 +19,8 @@ import { TotalsSkeleton } from './TotalsSkeleton';
 // A pending badge is shorter than the figure that it replaces.
 const FIGURE_HEIGHTS = { small: 26, large: 34 };
 const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
+const MIN_WIDTH_FOR_SEVEN_DIGITS = 380;
+const MIN_SEVEN_DIGIT_WH = 1e9;
 // The left column has the longest name.
 const COLUMN_WIDTHS = ['54%', '46%'];
 
@@ -48,13 +50,15 @@ function TotalsCard({ totals, periodState }) {
   const { colors } = useTheme();
   const linkProps = usePeriodLink('SchemeCharts', {}, periodState);
   const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const hasSevenDigits = Object.values(totals.energy ?? {}).some((wh) => wh >= MIN_SEVEN_DIGIT_WH);
+  const minWidth = hasSevenDigits ? MIN_WIDTH_FOR_SEVEN_DIGITS : MIN_WIDTH_FOR_TWO_COLUMNS;
+  const hasTwoColumns = width / fontScale >= minWidth;
 
   return (
     <Card padded={false} {...linkProps} style={styles.card}>
       <GradientCard style={styles.banner}>
         <Production totals={totals} size="hero" />
-        <SolarPanelIcon size={44} weight="duotone" color={colors.onSky} />
+        {hasTwoColumns ? <SolarPanelIcon size={44} weight="duotone" color={colors.onSky} /> : null}
         <View role="img" aria-label={t('totals.openCharts')}>
           <CaretRightIcon size={16} weight="bold" color={colors.onSky} />
         </View>
