@@ -33,6 +33,7 @@ export function AppliancesScreen({ navigation }) {
   const addButton = <AddApplianceButton applianceCount={applianceCount} onPress={openEmptySheet} />;
   // The queue accepts a new appliance even when the list cannot load.
   const isListUnavailable = ['notCached', 'error'].includes(read.status);
+  const hasFooter = isListUnavailable || (!isWide && applianceCount > 0);
 
   const renderBesideSurplus = (list) => (
     <Columns>
@@ -64,7 +65,7 @@ export function AppliancesScreen({ navigation }) {
       title={t('title')}
       onBack={() => navigation.goBack()}
       onRefresh={() => Promise.all([read.refetch(), live.read.refetch()])}
-      footer={(isListUnavailable || (!isWide && applianceCount > 0)) && addButton}
+      footer={hasFooter && <Stack style={isWide && styles.wideFooter}>{addButton}</Stack>}
     >
       <OfflineBanner reads={[read, live.read]} />
       {read.isPartial && <Banner tone="info" message={t('partialList')} />}
@@ -89,4 +90,5 @@ export function AppliancesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  wideFooter: { alignSelf: 'center' },
 });

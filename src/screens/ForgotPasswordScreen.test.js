@@ -17,7 +17,7 @@ async function requestLink(response) {
 test('confirms the request without revealing whether the account exists', async () => {
   await requestLink(reply(204));
 
-  expect(screen.getByText(/^If tenant@example.org has an account/)).toBeOnTheScreen();
+  expect(screen.getByText(/^If there is an account for tenant@example.org/)).toBeOnTheScreen();
 });
 
 test('explains a rate limit', async () => {

@@ -2,7 +2,7 @@ import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwi
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DEFAULT_APPLIANCE } from '../../../entities/appliance';
 import { getErrorMessage } from '../../../shared/api/errors';
@@ -22,6 +22,8 @@ import { useRecommendedWindow } from '../hooks';
 import { AppliancePicker } from './AppliancePicker';
 import { IndicatorNotice } from './IndicatorNotice';
 import { IndicatorVerdict } from './IndicatorVerdict';
+
+const MIN_WIDTH_FOR_TRAILING_WINDOW = 360;
 
 export function IndicatorCard({ live, appliancesRead, onOpenAppliances }) {
   // Waiting for the appliances avoids showing the verdict for the default power first.
@@ -52,6 +54,8 @@ function Indicator({ live, appliances, onOpenAppliances }) {
   const { applianceId, setPreferences } = usePreferences();
   const appliance = appliances.find(({ id }) => id === applianceId) ?? appliances[0];
   const recommendedWindow = useRecommendedWindow(appliance);
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_WIDTH_FOR_TRAILING_WINDOW;
 
   return (
     <Stack>
@@ -65,7 +69,7 @@ function Indicator({ live, appliances, onOpenAppliances }) {
         />
       )}
       <Divider />
-      <Row justify="space-between">
+      <Row wrap={isCompact} justify="space-between">
         <AppliancePicker
           appliances={appliances}
           selectedAppliance={appliance}
@@ -73,7 +77,7 @@ function Indicator({ live, appliances, onOpenAppliances }) {
           onOpenAppliances={onOpenAppliances}
         />
         {recommendedWindow && (
-          <View accessible style={styles.window}>
+          <View accessible style={isCompact ? styles.windowLine : styles.window}>
             <Text variant="small" color="textSecondary" align="right">
               {recommendedWindow.label}
             </Text>
@@ -128,5 +132,12 @@ function IndicatorSkeleton() {
 const styles = StyleSheet.create({
   words: { flex: 1 },
   window: { maxWidth: '55%' },
+  windowLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   skeletonFooter: { marginTop: 20 },
 });

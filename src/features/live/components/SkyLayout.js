@@ -26,6 +26,7 @@ export function SkyLayout({
   const isWide = useIsWide();
   const gradient = isDaylight ? 'day' : 'night';
   const contentStyle = isWide ? styles.wideContent : styles.content;
+  const hasCardsBelowSky = !isWide || Boolean(children);
 
   return (
     <View style={styles.screen}>
@@ -57,11 +58,13 @@ export function SkyLayout({
               </View>
             )}
           </Sky>
-          <Stack style={[contentStyle, styles.cards, isWide && styles.wideCards]}>
-            {!isWide && mainCard}
-            <Columns>{children}</Columns>
-            {lastCard}
-          </Stack>
+          {hasCardsBelowSky && (
+            <Stack style={[contentStyle, styles.cards, isWide && styles.wideCards]}>
+              {!isWide && mainCard}
+              <Columns>{children}</Columns>
+              {lastCard}
+            </Stack>
+          )}
         </View>
       </Screen>
       <SkyStatusBar gradient={gradient} />

@@ -4,7 +4,8 @@ import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListCard, ListRow, SectionHeader, SegmentedControl } from '../../../shared/ui';
+import { spacing } from '../../../shared/theme';
+import { ListCard, ListRow, Row, SectionHeader, SegmentedControl } from '../../../shared/ui';
 import { useLanguage, usePreferences } from '../../preferences/hooks';
 
 const LANGUAGE_OPTIONS = [
@@ -49,16 +50,18 @@ export function DisplaySettings() {
   );
 }
 
+/** On a narrow screen the control wraps to a full line, and the icon stays beside its label. */
 function ChoiceRow({ icon, ...controlProps }) {
   return (
-    <ListRow
-      icon={icon}
-      title={controlProps.label}
-      trailing={<SegmentedControl {...controlProps} style={styles.control} />}
-    />
+    <Row wrap style={styles.row}>
+      <ListRow icon={icon} title={controlProps.label} style={styles.label} />
+      <SegmentedControl {...controlProps} style={styles.control} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 1, flexBasis: 176, maxWidth: 260 },
+  row: { paddingVertical: spacing.md },
+  label: { flexGrow: 1, flexBasis: 120, minHeight: 0, paddingVertical: 0 },
+  control: { flexGrow: 1, flexBasis: 192, maxWidth: 320 },
 });
