@@ -41,7 +41,12 @@ export function HistoryScreen({ navigation }) {
       <OfflineBanner reads={[read]} />
       {!isWide && selector}
       <TenancyNote historyFrom={home.historyFrom} period={periodState.period} />
-      <HistoryReport read={read} audience="tenant" onDrillDown={periodState.drillDown} />
+      <HistoryReport
+        read={read}
+        audience="tenant"
+        hasStorage={home.hasStorage}
+        onDrillDown={periodState.drillDown}
+      />
     </Screen>
   );
 }

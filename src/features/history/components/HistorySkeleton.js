@@ -1,17 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
-import { Card, Columns, Row, Skeleton, SkeletonGroup, Stack } from '../../../shared/ui';
+import { Card, Columns, Skeleton, SkeletonGroup, Stack } from '../../../shared/ui';
+import { RateLayout } from './RateLayout';
 
 const BAR_HEIGHTS = [50, 70, 60, 90, 110, 100, 120, 95, 80, 70, 55, 45];
 const LEGEND_ROW_KEYS = [1, 2, 3, 4];
 
-function RateSkeleton() {
+function RateSkeleton({ isRow }) {
   return (
-    <Card style={styles.rate}>
-      <Skeleton width={84} height={40} />
+    <Card style={[styles.rate, isRow ? styles.rateRow : styles.rateTile]}>
+      {!isRow && <Skeleton width={84} height={40} />}
       <Skeleton width="88%" height={14} />
       <Skeleton width="68%" height={10} />
+    </Card>
+  );
+}
+
+function AmountsSkeleton() {
+  return (
+    <Card style={styles.amounts}>
+      <Skeleton width={148} height={28} />
+      <Skeleton height={16} />
+      <Skeleton height={16} />
     </Card>
   );
 }
@@ -33,16 +44,12 @@ function ChartSkeleton() {
   );
 }
 
-export function HistorySkeleton({ hasRates }) {
+/** The two charts, under `children`. */
+export function ChartsSkeleton({ children }) {
   return (
     <SkeletonGroup>
       <Stack>
-        {hasRates && (
-          <Row gap={spacing.md}>
-            <RateSkeleton />
-            <RateSkeleton />
-          </Row>
-        )}
+        {children}
         <Columns>
           <ChartSkeleton />
           <ChartSkeleton />
@@ -52,8 +59,22 @@ export function HistorySkeleton({ hasRates }) {
   );
 }
 
+export function ReportSkeleton({ hasSideCard }) {
+  return (
+    <ChartsSkeleton>
+      <RateLayout
+        renderRate={(rateName, isRow) => <RateSkeleton key={rateName} isRow={isRow} />}
+        sideCard={hasSideCard && <AmountsSkeleton />}
+      />
+    </ChartsSkeleton>
+  );
+}
+
 const styles = StyleSheet.create({
-  rate: { flex: 1, gap: spacing.md },
+  rate: { gap: spacing.md, justifyContent: 'center' },
+  rateTile: { flex: 1 },
+  rateRow: { flexGrow: 1, minHeight: 76 },
+  amounts: { flexGrow: 1, gap: spacing.md, justifyContent: 'space-between' },
   chart: { gap: spacing.md },
   bars: {
     height: 150,

@@ -3,18 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryFootnote } from './HistoryFootnote';
-import { HistorySkeleton } from './HistorySkeleton';
 
 /** Calls `children` with a history that has readings, and draws every other state of `read`. */
-export function HistoryView({ read, audience, hasRates, children }) {
+export function HistoryView({ read, audience, skeleton, children }) {
   const { t } = useTranslation('history');
 
   return (
-    <ReadView
-      read={read}
-      skeleton={<HistorySkeleton hasRates={hasRates} />}
-      notCachedMessage={t('notCached')}
-    >
+    <ReadView read={read} skeleton={skeleton} notCachedMessage={t('notCached')}>
       {(history) => (
         <>
           {history.totals.energy ? (

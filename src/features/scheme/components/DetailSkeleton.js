@@ -1,6 +1,6 @@
 import { MIN_TARGET_SIZE, radius } from '../../../shared/theme';
 import { Skeleton, SkeletonGroup } from '../../../shared/ui';
-import { HistorySkeleton } from '../../history/components/HistorySkeleton';
+import { ReportSkeleton } from '../../history/components/HistorySkeleton';
 
 /** The outline of Home Detail and Group Detail. */
 export function DetailSkeleton() {
@@ -10,7 +10,7 @@ export function DetailSkeleton() {
         <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
         <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
       </SkeletonGroup>
-      <HistorySkeleton hasRates />
+      <ReportSkeleton hasSideCard />
     </>
   );
 }
