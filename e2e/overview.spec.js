@@ -217,6 +217,14 @@ test.describe('a scheme of 1,230 homes', () => {
     expect(await page.getByText(/^\d+ rue Haute$/).count()).toBeLessThan(60);
   });
 
+  test('a tall window is filled with rows without scrolling', async ({ page }) => {
+    await page.setViewportSize({ width: 1400, height: 1400 });
+
+    await page.reload();
+
+    await expect(getHomeRows(page).nth(11)).toBeInViewport();
+  });
+
   test('Back returns to the same scroll position', async ({ page }) => {
     const row = page.getByRole('link', { name: /^30 rue Haute/ });
     await page.getByRole('searchbox').hover();

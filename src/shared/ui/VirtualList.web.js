@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
+
+import { MIN_TARGET_SIZE } from '../theme';
 
 const INITIAL_ROW_COUNT = 8;
 
@@ -8,16 +10,26 @@ const INITIAL_ROW_COUNT = 8;
 // mounts them all, so it receives more of `data` as the user scrolls.
 export function VirtualList({ data, ...listProps }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const { height: windowHeight } = useWindowDimensions();
 
   function appendRows() {
     if (rowCount < data.length) setRowCount(rowCount * 2);
+  }
+
+  // Content that fits in the window emits no scroll event, so `onEndReached` may never be called.
+  function fillWindow(_, contentHeight) {
+    if (rowCount < data.length && contentHeight > 0 && contentHeight <= windowHeight) {
+      setRowCount(Math.max(rowCount, Math.ceil(windowHeight / MIN_TARGET_SIZE)));
+    }
   }
 
   return (
     <FlatList
       data={data.slice(0, rowCount)}
       keyboardShouldPersistTaps="handled"
-      windowSize={3}
+      // Keeps the rows mounted under another screen, which preserves the scroll position.
+      initialNumToRender={rowCount}
+      onContentSizeChange={fillWindow}
       onEndReached={appendRows}
       onEndReachedThreshold={0.25}
       {...listProps}
