@@ -56,7 +56,10 @@ export function usePeriod(defaultType = 'day') {
     [navigation, routeKey],
   );
 
-  return { period, today, setPeriod, drillDown };
+  return useMemo(
+    () => ({ period, today, setPeriod, drillDown }),
+    [period, today, setPeriod, drillDown],
+  );
 }
 
 function getHistoryArgs(source, period, isWide) {

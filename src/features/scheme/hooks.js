@@ -1,5 +1,5 @@
 import { useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toPeriodParams } from '../../entities/period';
@@ -20,9 +20,11 @@ export function useRouteChoice(name, values) {
   const navigation = useNavigation();
   const value = useRoute().params?.[name];
 
-  function setValue(nextValue) {
-    navigation.setParams({ [name]: nextValue === values[0] ? undefined : nextValue });
-  }
+  const setValue = useCallback(
+    (nextValue) =>
+      navigation.setParams({ [name]: nextValue === values[0] ? undefined : nextValue }),
+    [navigation, name, values],
+  );
 
   return [values.includes(value) ? value : values[0], setValue];
 }

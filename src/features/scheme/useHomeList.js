@@ -16,30 +16,39 @@ export function useHomeList(homes) {
     [homes, sortKey, sortOrder],
   );
   const { query, setQuery, matchingHomes } = useHomeSearch(sortedHomes);
-  const visibleHomes = useMemo(() => filterHomes(matchingHomes, filter), [matchingHomes, filter]);
 
-  /** Selecting the current key reverses the order. */
-  function sortBy(key) {
-    setSortKey(key);
-    setSortOrder(key === sortKey && sortOrder === 'ascending' ? 'descending' : 'ascending');
-  }
-
-  function clearCriteria() {
-    setQuery('');
-    setFilter('all');
-  }
-
-  return {
-    visibleHomes,
-    counts: countHomesByFilter(matchingHomes),
-    hasCriteria: query !== '' || filter !== 'all',
-    query,
-    filter,
-    sortKey,
-    sortOrder,
-    setQuery,
-    setFilter,
-    sortBy,
-    clearCriteria,
-  };
+  // The result keeps its identity until the list changes, so the toolbar can skip other renders.
+  return useMemo(
+    () => ({
+      visibleHomes: filterHomes(matchingHomes, filter),
+      counts: countHomesByFilter(matchingHomes),
+      hasCriteria: query !== '' || filter !== 'all',
+      query,
+      filter,
+      sortKey,
+      sortOrder,
+      setQuery,
+      setFilter,
+      /** Selecting the current key reverses the order. */
+      sortBy(key) {
+        setSortKey(key);
+        setSortOrder(key === sortKey && sortOrder === 'ascending' ? 'descending' : 'ascending');
+      },
+      clearCriteria() {
+        setQuery('');
+        setFilter('all');
+      },
+    }),
+    [
+      matchingHomes,
+      query,
+      filter,
+      sortKey,
+      sortOrder,
+      setQuery,
+      setFilter,
+      setSortKey,
+      setSortOrder,
+    ],
+  );
 }

@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { useIsWide } from '../../../shared/theme';
 import { getAxisMaximum } from '../chart/axes';
 import { getBars } from '../chart/bars';
@@ -14,6 +15,7 @@ const WIDE_HEIGHT = 204;
 const PADDING = { top: 24, right: 0, bottom: 26 };
 const MIN_LEFT_PADDING = 32;
 const LABEL_CHARACTER_WIDTH = 7;
+const OVERLAY_DELAY_MS = 120;
 
 export function StackedChart({ history, chartName, unit, onDrillDown }) {
   const { t } = useTranslation('history');
@@ -36,8 +38,8 @@ export function StackedChart({ history, chartName, unit, onDrillDown }) {
     return { history, bars, unit, valueTicks, frame };
   }, [history, chartName, unit, width, height, formatNumber]);
 
-  // The overlay is invisible and has up to 100 targets, so it renders after the bars are painted.
-  const deferredChart = useDeferredValue(chart);
+  // The overlay is invisible and has up to 100 targets, so it renders after all visible content.
+  const overlayChart = useDebouncedValue(chart, OVERLAY_DELAY_MS);
 
   return (
     <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -45,7 +47,7 @@ export function StackedChart({ history, chartName, unit, onDrillDown }) {
         {width > 0 && <ChartPlot chart={chart} />}
       </View>
       <ChartOverlay
-        chart={deferredChart}
+        chart={overlayChart}
         label={t(`${chartName}.chart`)}
         onDrillDown={onDrillDown}
       />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -45,7 +46,7 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
   );
 }
 
-function FilterChips({ list }) {
+const FilterChips = memo(function FilterChips({ list }) {
   const { t } = useTranslation('scheme');
   const { tones } = useTheme().colors;
   const { formatNumber } = useFormat();
@@ -70,7 +71,7 @@ function FilterChips({ list }) {
       ))}
     </ChipRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wideControls: { paddingTop: spacing.lg, paddingBottom: spacing.xs },

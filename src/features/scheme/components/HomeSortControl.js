@@ -1,6 +1,6 @@
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import {
 import { SORT_KEYS, SORT_ORDERS } from '../homeSort';
 
 /** The phone layout's column headings. The left one opens the sort options. */
-export function HomeSortControl({ list }) {
+export const HomeSortControl = memo(function HomeSortControl({ list }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
@@ -69,7 +69,7 @@ export function HomeSortControl({ list }) {
       </Sheet>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xs },

@@ -33,16 +33,15 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
   const columns = useHomeColumns();
   const { height: windowHeight } = useWindowDimensions();
   const refreshProps = usePullToRefresh(onRefresh);
-  const list = useHomeList(read.data);
+  // The homes are below the totals, so after a period change they render once those are painted.
+  const deferredHomes = useDeferredValue(read.data);
+  const deferredPeriod = useDeferredValue(periodState.period);
+  const list = useHomeList(deferredHomes ?? read.data);
   const listRef = useRef(null);
   const [toolbarOffset, setToolbarOffset] = useState(0);
 
   const hasList = !substitute && read.data !== undefined;
-  // The table is below the charts, so after a period change it renders once they are painted.
-  const deferredHomes = useDeferredValue(list.visibleHomes);
-  const deferredPeriod = useDeferredValue(periodState.period);
-  const listedHomes = columns ? deferredHomes : list.visibleHomes;
-  const homes = hasList ? listedHomes : NO_HOMES;
+  const homes = hasList ? list.visibleHomes : NO_HOMES;
   const hasNoMatch = hasList && list.visibleHomes.length === 0;
 
   // Leaves room for the results between the search field and the keyboard.
@@ -76,7 +75,7 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
       renderItem={({ item, index }) => (
         <SchemeHomeRow
           home={item}
-          period={columns ? deferredPeriod : periodState.period}
+          period={deferredPeriod}
           today={periodState.today}
           now={now}
           columns={columns}

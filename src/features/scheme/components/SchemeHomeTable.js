@@ -1,5 +1,6 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -30,7 +31,7 @@ export function useHomeColumns() {
   return isWide ? columns : null;
 }
 
-export function SchemeHomeHeader({ columns, list }) {
+export const SchemeHomeHeader = memo(function SchemeHomeHeader({ columns, list }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const OrderIcon = list.sortOrder === 'ascending' ? CaretUpIcon : CaretDownIcon;
@@ -54,7 +55,7 @@ export function SchemeHomeHeader({ columns, list }) {
   }
 
   return <TableRow columns={columns} renderCell={renderHeading} />;
-}
+});
 
 export function SchemeHomeCells({ home, columns, lastReading }) {
   const { t } = useTranslation('homes');

@@ -1,6 +1,7 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { SolarPanelIcon } from 'phosphor-react-native/src/icons/SolarPanel';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -45,7 +46,7 @@ export function SchemeTotals({ read, periodState }) {
   );
 }
 
-function TotalsCard({ totals, periodState }) {
+const TotalsCard = memo(function TotalsCard({ totals, periodState }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const linkProps = usePeriodLink('SchemeCharts', {}, periodState);
@@ -76,7 +77,7 @@ function TotalsCard({ totals, periodState }) {
       <TotalsFootnote totals={totals} />
     </Card>
   );
-}
+});
 
 function TotalsFootnote({ totals }) {
   const { t } = useTranslation('history');
@@ -113,7 +114,7 @@ function PartialMark(viewProps) {
   );
 }
 
-function TotalsTiles({ totals }) {
+const TotalsTiles = memo(function TotalsTiles({ totals }) {
   const isExtraWide = useIsExtraWide();
   const size = isExtraWide ? 'large' : 'small';
   const tileStyle = [styles.tile, !isExtraWide && styles.compactTile];
@@ -130,7 +131,7 @@ function TotalsTiles({ totals }) {
       ))}
     </Row>
   );
-}
+});
 
 function Production({ totals: { energy }, size }) {
   const { t } = useTranslation('scheme');
