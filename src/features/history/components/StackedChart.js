@@ -38,8 +38,10 @@ export function StackedChart({ history, chartName, unit, onDrillDown }) {
     return { history, bars, unit, valueTicks, frame };
   }, [history, chartName, unit, width, height, formatNumber]);
 
-  // The overlay is invisible and has up to 100 targets, so it renders after all visible content.
-  const overlayChart = useDebouncedValue(chart, OVERLAY_DELAY_MS);
+  // The overlay is invisible and has up to 100 targets, so it takes a new history only after the
+  // visible content has rendered.
+  const debouncedChart = useDebouncedValue(chart, OVERLAY_DELAY_MS);
+  const overlayChart = debouncedChart.history === history ? chart : debouncedChart;
 
   return (
     <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
