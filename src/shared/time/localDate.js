@@ -11,7 +11,7 @@ export function toDeviceNoon(localDate) {
   return new Date(year, month - 1, day, 12);
 }
 
-export function toLocalDate(deviceDate) {
+function toLocalDate(deviceDate) {
   return lightFormat(deviceDate, 'yyyy-MM-dd');
 }
 
