@@ -6,6 +6,8 @@ info:
     Energy is in integer watt-hours and power in integer watts. Dates are calendar dates in
     Europe/Paris. `x-access` names who may call an operation: `public`, `user` (any session),
     `tenant`, `operator`, `home` (an operator, or the tenant of the home in the path) or `ingest`.
+    A body that omits a required field, or sets it to null, is 400 `invalid_request` with that field
+    marked `required`. An ingested record is the exception: it is rejected alone.
 security:
   - session: []
 paths:

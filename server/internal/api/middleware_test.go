@@ -14,15 +14,6 @@ import (
 	"voisol/internal/config"
 )
 
-func TestMalformedBodyIsRefused(t *testing.T) {
-	t.Parallel()
-	h := newHarness(t)
-
-	for _, body := range []string{"", "{", "[]", `{"name":"North"} {}`} {
-		requireErrorCode(t, http.StatusBadRequest, "invalid_request", h.request(http.MethodPost, "/groups", h.operatorToken, body))
-	}
-}
-
 func TestOversizedBodyIsRefusedWithAndWithoutContentLength(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)

@@ -66,9 +66,6 @@ func (s *Service) DeleteGroup(ctx context.Context, id string) error {
 
 // AssignHomes makes homeIDs the group's members. Archived members stay, since staff do not see them in the list.
 func (s *Service) AssignHomes(ctx context.Context, id string, homeIDs []string) (openapi.Group, error) {
-	if homeIDs == nil {
-		return openapi.Group{}, apperror.FieldErrors{"homeIds": apperror.FieldRequired}.Err()
-	}
 	// One JSON parameter avoids SQLite's limit on the number of bound values.
 	encodedIDs, err := json.Marshal(homeIDs)
 	if err != nil {

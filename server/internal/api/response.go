@@ -1,9 +1,7 @@
 package api
 
 import (
-	"encoding/json"
 	"errors"
-	"io"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -14,25 +12,6 @@ import (
 
 // statusClientClosedRequest appears in logs only: the client is no longer there to read it.
 const statusClientClosedRequest = 499
-
-// bindJSON decodes the request body into target. When it returns false, it has sent the refusal.
-func bindJSON(c *gin.Context, target any) bool {
-	body, err := io.ReadAll(c.Request.Body)
-	if err == nil {
-		err = json.Unmarshal(body, target)
-	}
-	if err == nil {
-		return true
-	}
-
-	if mismatch, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && mismatch.Field != "" {
-		err = apperror.FieldErrors{mismatch.Field: apperror.FieldInvalid}.Err()
-	} else if !apperror.HasCode(err, apperror.TooLarge) {
-		err = apperror.New(apperror.InvalidRequest, "the request body must be one JSON object")
-	}
-	respondError(c, err)
-	return false
-}
 
 // respond sends err if it is not nil, and value otherwise.
 func respond(c *gin.Context, status int, value any, err error) {
