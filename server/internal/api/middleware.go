@@ -12,6 +12,8 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
 	"github.com/klauspost/compress/gzip"
+
+	"voisol/internal/webapp"
 )
 
 const minCompressedBytes = 1400
@@ -67,11 +69,19 @@ func (s *Server) newCORSMiddleware() gin.HandlerFunc {
 
 // compressResponses uses gzhttp, which takes a compressor only while it writes. A Gin middleware
 // would hold one for the whole of every request, so memory would grow whenever requests queue.
+// The web app's files bypass it, because their handler negotiates its own precompressed copies.
 func compressResponses(handler http.Handler) (http.Handler, error) {
 	wrap, err := gzhttp.NewWrapper(
 		gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
 	if err != nil {
 		return nil, err
 	}
-	return wrap(handler), nil
+	compressingHandler := wrap(handler)
+	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
+		if strings.HasPrefix(request.URL.Path, webapp.PathPrefix) {
+			handler.ServeHTTP(writer, request)
+		} else {
+			compressingHandler.ServeHTTP(writer, request)
+		}
+	}), nil
 }
