@@ -88,6 +88,37 @@ func TestUTF8FileWithoutMarkReadsSpacesAfterAnASCIIKilobyte(t *testing.T) {
 	}
 }
 
+// asciiKilobyte is a header and enough rows to fill the prefix from which the encoding is chosen.
+var asciiKilobyte = readingsHeader + strings.Repeat("007;16/06/2026 03:00;0;0;35\n", 50)
+
+func TestMisdecodedUTF8IsRejectedWithItsCauseAndFix(t *testing.T) {
+	for _, row := range []string{"007;16 août 2025 13:15;0;0;0", "007;16/06/2026 à 13:15;0;0;0", "Allée-7;16/06/2026 13:15;0;0;0"} {
+		result := newFileFixture(t).ingestReadings(asciiKilobyte + row)
+
+		require.Len(t, result.Rejected, 1, row)
+		assert.Contains(t, result.Rejected[0].Message, "decoded as Windows-1252: save it as UTF-8 with a byte order mark", row)
+	}
+}
+
+func TestAccentedMonthIsReadAfterAnASCIIKilobyte(t *testing.T) {
+	for name, content := range map[string]string{
+		"UTF-8 with a byte order mark": "\uFEFF" + asciiKilobyte + "007;16 août 2025 13:15;0;0;9",
+		"Windows-1252":                 asciiKilobyte + "007;16 ao\xfbt 2025 13:15;0;0;9",
+	} {
+		f := newFileFixture(t)
+
+		f.ingestReadings(content)
+
+		assert.Contains(t, f.listIntervals("import_wh"), "2025-08-16 11:15:00 9", name)
+	}
+}
+
+func TestRejectionOfCorrectlyDecodedTextHasNoEncodingHint(t *testing.T) {
+	result := newFileFixture(t).ingestReadings(readingsHeader + "CHÂTEAU-7;16/06/2026 13:15;0;0;0")
+
+	assert.Equal(t, "meterId=CHÂTEAU-7 belongs to no home", result.Rejected[0].Message)
+}
+
 func TestFileOfAllocationsIsStored(t *testing.T) {
 	f := newFileFixture(t)
 

@@ -3,18 +3,7 @@ package spreadsheet
 import (
 	"errors"
 	"io"
-
-	"golang.org/x/net/html/charset"
 )
-
-// Decode converts a file to UTF-8. contentType may be empty, or name the file's charset.
-func Decode(file io.Reader, contentType string) (io.Reader, error) {
-	text, err := charset.NewReader(file, contentType)
-	if errors.Is(err, io.EOF) {
-		return nil, newFileError("file", codeMissingHeader, "the file is empty")
-	}
-	return text, err
-}
 
 // lineFeedReader turns CRLF and CR line endings into LF. encoding/csv does not split on the lone
 // CR that Excel for Mac writes.
