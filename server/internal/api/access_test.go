@@ -130,7 +130,7 @@ func TestAccessTableMatchesTheContract(t *testing.T) {
 	assert.Equal(t, listContractAccess(t), actual)
 }
 
-func TestEveryRouteAgainstEveryCaller(t *testing.T) {
+func TestEveryRouteAllowsOnlyItsCallers(t *testing.T) {
 	t.Parallel()
 	for route, testCase := range routeCases {
 		t.Run(route, func(t *testing.T) {

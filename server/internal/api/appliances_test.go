@@ -94,7 +94,7 @@ func TestApplianceIDNeverReachesAnotherUsersAppliance(t *testing.T) {
 	assert.Equal(t, []string{"Oven"}, h.listApplianceNames(otherToken))
 }
 
-func TestApplianceFieldLimits(t *testing.T) {
+func TestApplianceFieldIsRefusedOnlyOutsideItsLimits(t *testing.T) {
 	t.Parallel()
 	h, token := newTenantHarness(t)
 	testCases := []struct {
@@ -125,14 +125,27 @@ func TestApplianceFieldLimits(t *testing.T) {
 	}
 }
 
-func TestFiftyFirstApplianceIsRefusedButAReplayIsNot(t *testing.T) {
+// createFiftyAppliances starts with washerInput.
+func (h *harness) createFiftyAppliances(token string) {
+	h.t.Helper()
+	requireStatus(h.t, http.StatusCreated, h.createAppliance(token, washerInput))
+	for range 49 {
+		requireStatus(h.t, http.StatusCreated, h.createAppliance(token, validAppliance))
+	}
+}
+
+func TestFiftyFirstApplianceIsRefused(t *testing.T) {
 	t.Parallel()
 	h, token := newTenantHarness(t)
-	h.createAppliance(token, washerInput)
-	for range 49 {
-		requireStatus(t, http.StatusCreated, h.createAppliance(token, validAppliance))
-	}
+	h.createFiftyAppliances(token)
 
 	requireErrorCode(t, http.StatusConflict, "appliance_limit", h.createAppliance(token, validAppliance))
+}
+
+func TestReplayedCreateSucceedsAtTheApplianceLimit(t *testing.T) {
+	t.Parallel()
+	h, token := newTenantHarness(t)
+	h.createFiftyAppliances(token)
+
 	requireStatus(t, http.StatusCreated, h.createAppliance(token, washerInput))
 }

@@ -103,7 +103,7 @@ func (s *Server) InspectLink(c *gin.Context) {
 	respond(c, http.StatusOK, details, err)
 }
 
-// handlePasswordChange closes the sockets of the ended sessions and lifts the account's sign-in limit.
+// handlePasswordChange closes the sockets of the ended sessions and clears the account's failed sign-ins.
 func (s *Server) handlePasswordChange(c *gin.Context, userID, email string) {
 	s.Live.ReauthorizeUser(userID)
 	s.throttle.clearSignInFailures(c, email)

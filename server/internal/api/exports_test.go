@@ -84,7 +84,7 @@ func TestHistoryExportLeavesGapsAndPendingSharesEmpty(t *testing.T) {
 	}, h.downloadRows(h.createHistoryExportPath(home.ID, "2026-06-15", "2026-06-21", "day")))
 }
 
-func TestHistoryExportTellsRepeatedHoursApart(t *testing.T) {
+func TestHistoryExportDistinguishesRepeatedHours(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)
 

@@ -25,12 +25,22 @@ func TestOversizedBodyIsRefusedWithAndWithoutContentLength(t *testing.T) {
 	requireErrorCode(t, http.StatusRequestEntityTooLarge, "too_large", h.send(chunked))
 }
 
-func TestUnknownRouteAndMethodGetCodedErrors(t *testing.T) {
+func TestUnknownRouteAnswersNotFound(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)
 
-	requireErrorCode(t, http.StatusNotFound, "not_found", h.sendWithoutValidation(h.newRequest(http.MethodGet, "/absent", "", nil)))
-	requireErrorCode(t, http.StatusMethodNotAllowed, "method_not_allowed", h.sendWithoutValidation(h.newRequest(http.MethodPut, "/me", "", nil)))
+	result := h.sendWithoutValidation(h.newRequest(http.MethodGet, "/absent", "", nil))
+
+	requireErrorCode(t, http.StatusNotFound, "not_found", result)
+}
+
+func TestUnsupportedMethodAnswersMethodNotAllowed(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+
+	result := h.sendWithoutValidation(h.newRequest(http.MethodPut, "/me", "", nil))
+
+	requireErrorCode(t, http.StatusMethodNotAllowed, "method_not_allowed", result)
 }
 
 func TestResponsesCarrySecurityHeaders(t *testing.T) {

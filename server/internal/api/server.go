@@ -2,10 +2,7 @@
 package api
 
 import (
-	"net/http"
 	"time"
-
-	"github.com/gin-gonic/gin"
 
 	"voisol/internal/appliances"
 	"voisol/internal/auth"
@@ -19,7 +16,6 @@ import (
 	"voisol/internal/insights"
 	"voisol/internal/live"
 	"voisol/internal/mail"
-	"voisol/internal/openapi"
 	"voisol/internal/tenancy"
 )
 
@@ -75,11 +71,4 @@ func NewServer(options Options) *Server {
 func (s *Server) Close() {
 	s.Live.Close()
 	s.Auth.WaitForDeliveries()
-}
-
-// GetHealth answers 200 when the database does.
-func (s *Server) GetHealth(c *gin.Context) {
-	var homeCount int64
-	err := s.db.Read(c.Request.Context()).Model(&homes.Home{}).Count(&homeCount).Error
-	respond(c, http.StatusOK, openapi.Health{Status: "ok"}, err)
 }

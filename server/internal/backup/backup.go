@@ -6,13 +6,10 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
-	"net/url"
 	"os"
 	"path/filepath"
 	"slices"
 	"time"
-
-	"gorm.io/driver/sqlite"
 
 	"voisol/internal/config"
 	"voisol/internal/database"
@@ -56,7 +53,7 @@ func writeCopy(ctx context.Context, databasePath, path string) error {
 	if err != nil {
 		return err
 	}
-	err = errors.Join(fillFile(ctx, databasePath, partial), partial.Close())
+	err = errors.Join(copyAndVerify(ctx, databasePath, partial), partial.Close())
 	if err == nil {
 		err = os.Rename(partial.Name(), path)
 	}
@@ -66,34 +63,21 @@ func writeCopy(ctx context.Context, databasePath, path string) error {
 	return syncDirectory(directory)
 }
 
-func fillFile(ctx context.Context, databasePath string, file *os.File) error {
-	err := withReadOnlyDatabase(databasePath, func(source *sql.DB) error {
+func copyAndVerify(ctx context.Context, databasePath string, file *os.File) error {
+	err := database.WithReadOnly(databasePath, func(source *sql.DB) error {
 		_, err := source.ExecContext(ctx, "VACUUM INTO ?", file.Name())
 		return err
 	})
 	if err != nil {
 		return err
 	}
-	err = withReadOnlyDatabase(file.Name(), func(duplicate *sql.DB) error {
-		return database.CheckIntegrity(ctx, duplicate)
+	err = database.WithReadOnly(file.Name(), func(backup *sql.DB) error {
+		return database.CheckIntegrity(ctx, backup)
 	})
 	if err != nil {
 		return err
 	}
 	return file.Sync()
-}
-
-func withReadOnlyDatabase(path string, operation func(*sql.DB) error) error {
-	absolutePath, err := filepath.Abs(path)
-	if err != nil {
-		return err
-	}
-	dsn := url.URL{Scheme: "file", Path: filepath.ToSlash(absolutePath), RawQuery: "mode=ro&_busy_timeout=10000"}
-	pool, err := sql.Open(sqlite.DriverName, dsn.String())
-	if err != nil {
-		return err
-	}
-	return errors.Join(operation(pool), pool.Close())
 }
 
 func syncDirectory(path string) error {

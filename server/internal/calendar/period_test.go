@@ -59,7 +59,7 @@ func TestParsePeriodRefusesInvalidRanges(t *testing.T) {
 	}
 }
 
-func TestPreviousPeriod(t *testing.T) {
+func TestPreviousPeriodIsTheCalendarUnitOrTheSameDayCount(t *testing.T) {
 	tests := map[string]struct{ from, to, expectedFrom, expectedTo string }{
 		"day after the spring change": {"2026-03-30", "2026-03-30", "2026-03-29", "2026-03-29"},
 		"week with the autumn change": {"2026-10-19", "2026-10-25", "2026-10-12", "2026-10-18"},

@@ -34,7 +34,7 @@ func loadWith(t *testing.T, changes map[string]string) (Config, error) {
 	return Load()
 }
 
-func TestDefaults(t *testing.T) {
+func TestOptionalVariablesTakeTheirDefaults(t *testing.T) {
 	config, err := loadWith(t, nil)
 
 	require.NoError(t, err)

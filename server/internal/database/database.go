@@ -45,6 +45,15 @@ func Open(ctx context.Context, path string) (*DB, error) {
 	return db, nil
 }
 
+// WithReadOnly runs operation on the database at path, which it neither creates nor migrates.
+func WithReadOnly(path string, operation func(pool *sql.DB) error) error {
+	pool, err := openSQLite(path, commonOptions+"&mode=ro")
+	if err != nil {
+		return err
+	}
+	return errors.Join(operation(pool), pool.Close())
+}
+
 // Read returns the reader pool bound to ctx.
 func (db *DB) Read(ctx context.Context) *gorm.DB {
 	return db.Reader.WithContext(ctx)
@@ -65,26 +74,22 @@ func (db *DB) Close() error {
 }
 
 func (db *DB) connect(ctx context.Context, path string) error {
-	absolutePath, err := filepath.Abs(path)
+	err := createPrivateFile(path)
 	if err != nil {
 		return err
 	}
-	if err := createPrivateFile(absolutePath); err != nil {
-		return err
-	}
-	if db.Writer, err = db.openPool(absolutePath, writerOptions, 1); err != nil {
+	if db.Writer, err = db.openPool(path, writerOptions, 1); err != nil {
 		return err
 	}
 	if err := migrate(ctx, db.pools[0]); err != nil {
 		return err
 	}
-	db.Reader, err = db.openPool(absolutePath, readerOptions, max(8, 2*runtime.GOMAXPROCS(0)))
+	db.Reader, err = db.openPool(path, readerOptions, max(8, 2*runtime.GOMAXPROCS(0)))
 	return err
 }
 
 func (db *DB) openPool(path, options string, connectionCount int) (*gorm.DB, error) {
-	dsn := url.URL{Scheme: "file", Path: filepath.ToSlash(path), RawQuery: options}
-	pool, err := sql.Open(sqlite.DriverName, dsn.String())
+	pool, err := openSQLite(path, options)
 	if err != nil {
 		return nil, err
 	}
@@ -97,6 +102,15 @@ func (db *DB) openPool(path, options string, connectionCount int) (*gorm.DB, err
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
 	})
+}
+
+func openSQLite(path, options string) (*sql.DB, error) {
+	absolutePath, err := filepath.Abs(path)
+	if err != nil {
+		return nil, err
+	}
+	dsn := url.URL{Scheme: "file", Path: filepath.ToSlash(absolutePath), RawQuery: options}
+	return sql.Open(sqlite.DriverName, dsn.String())
 }
 
 // createPrivateFile leaves an owner-only file at path. SQLite gives its -wal and -shm files the same mode.

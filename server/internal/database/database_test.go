@@ -4,6 +4,7 @@ import (
 	"errors"
 	"os"
 	"path/filepath"
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -124,15 +125,28 @@ func TestFailedWriteRollsBack(t *testing.T) {
 	assert.Zero(t, countGroups(t, db))
 }
 
-func TestFullDatabaseReportsStorageFullAndRecovers(t *testing.T) {
+func insertLargeRow(tx *gorm.DB) error {
+	return tx.Exec(insertGroup, string(make([]byte, 1<<20))).Error
+}
+
+func setMaxPageCount(t *testing.T, db *DB, pageCount int) {
+	t.Helper()
+	require.NoError(t, db.Writer.Exec("PRAGMA max_page_count = "+strconv.Itoa(pageCount)).Error)
+}
+
+func TestFullDatabaseReportsStorageFull(t *testing.T) {
 	db := openAt(t, filepath.Join(t.TempDir(), "voisol.db"))
-	insertLargeRow := func(tx *gorm.DB) error {
-		return tx.Exec(insertGroup, string(make([]byte, 1<<20))).Error
-	}
-	getPragma(t, db.Writer, "max_page_count = 1")
+	setMaxPageCount(t, db, 1)
 
 	assert.Equal(t, apperror.StorageFull, apperror.From(db.Write(t.Context(), insertLargeRow)).Code)
+}
 
-	getPragma(t, db.Writer, "max_page_count = 100000")
+func TestWritesResumeOnceSpaceIsFreed(t *testing.T) {
+	db := openAt(t, filepath.Join(t.TempDir(), "voisol.db"))
+	setMaxPageCount(t, db, 1)
+	require.Error(t, db.Write(t.Context(), insertLargeRow))
+
+	setMaxPageCount(t, db, 100_000)
+
 	assert.NoError(t, db.Write(t.Context(), insertLargeRow))
 }

@@ -162,7 +162,7 @@ func TestReadingSentBeforeItsIntervalEndsDoesNotHideAGap(t *testing.T) {
 	assert.Equal(t, 56, f.getHistory("2026-06-16", "2026-06-16", "day").Totals.MissingIntervalCount)
 }
 
-func TestHomeThatNeverReportedMissesNothing(t *testing.T) {
+func TestHomeThatNeverReportedHasNoMissingInterval(t *testing.T) {
 	assert.Zero(t, newFixture(t).getHistory("2026-06-01", "2026-06-30", "day").Totals.MissingIntervalCount)
 }
 

@@ -15,7 +15,7 @@ func (a *allocation) appendValues(values []any) []any {
 }
 
 func (v *validator) parseAllocation(record *Record) (*allocation, *violation) {
-	_, key, failure := v.locateInterval(record)
+	_, key, failure := v.parseIntervalKey(record)
 	if failure != nil {
 		return nil, failure
 	}
@@ -26,7 +26,7 @@ func (v *validator) parseAllocation(record *Record) (*allocation, *violation) {
 		sharedGivenWh:    numbers.readInteger(FieldSharedGivenWh, 0),
 	}
 	// Surplus is derived from the reading's export, so surplusWh is validated but not stored.
-	if numbers.has(FieldSurplusWh) {
+	if numbers.hasValue(FieldSurplusWh) {
 		numbers.readInteger(FieldSurplusWh, 0)
 	}
 	return row, numbers.getViolation()

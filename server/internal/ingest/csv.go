@@ -73,7 +73,7 @@ type FileOptions struct {
 	OnProgress func(processedCount, rowCount int)
 }
 
-// IngestFile is Ingest for a CSV file. It streams the file twice. The first pass learns the date
+// IngestFile is Ingest for a CSV file. It streams the file twice. The first pass infers the date
 // format and the row order, and refuses a malformed file before anything is stored.
 func (s *Service) IngestFile(ctx context.Context, kind Kind, file File, options FileOptions) (openapi.IngestResult, error) {
 	format, isSupported := fileFormats[kind]
@@ -124,7 +124,7 @@ func (s *fileSource) rewind() error {
 	return nil
 }
 
-// scan shows the start column to the time parser, and returns the number of data rows.
+// scan passes the start column to the time parser, and returns the number of data rows.
 func (s *fileSource) scan(ctx context.Context) (int, error) {
 	if err := s.rewind(); err != nil {
 		return 0, err

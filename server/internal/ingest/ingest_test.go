@@ -22,7 +22,7 @@ func sumJune(t *testing.T, fixture *ingesttest.Fixture) *openapi.Energy {
 	return sums.ToEnergy()
 }
 
-func TestIntervalSplit(t *testing.T) {
+func TestIntervalIsSplitByItsAllocation(t *testing.T) {
 	tests := map[string]struct {
 		reading, allocation record
 		expected            energy.Sums

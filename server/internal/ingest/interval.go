@@ -39,8 +39,8 @@ type intervalRow interface {
 	appendValues(values []any) []any
 }
 
-func (v *validator) locateInterval(record *Record) (*homes.Home, intervalKey, *violation) {
-	home, start, failure := v.locate(record, FieldStart, calendar.IntervalLength)
+func (v *validator) parseIntervalKey(record *Record) (*homes.Home, intervalKey, *violation) {
+	home, start, failure := v.parseHomeAndTime(record, FieldStart, calendar.IntervalLength)
 	if failure != nil {
 		return nil, intervalKey{}, failure
 	}

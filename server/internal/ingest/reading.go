@@ -34,21 +34,21 @@ func (r *reading) appendValues(values []any) []any {
 }
 
 func (v *validator) parseReading(record *Record) (*reading, *violation) {
-	home, key, failure := v.locateInterval(record)
+	home, key, failure := v.parseIntervalKey(record)
 	if failure != nil {
 		return nil, failure
 	}
 	numbers := numberReader{record: record, limit: maxIntervalWh}
 	row := &reading{intervalKey: key, productionWh: numbers.readInteger(FieldProductionWh, 0)}
-	if home.HasStorage || numbers.has(FieldBatteryChargeWh) {
+	if home.HasStorage || numbers.hasValue(FieldBatteryChargeWh) {
 		row.batteryChargeWh = numbers.readInteger(FieldBatteryChargeWh, 0)
 	}
-	if home.HasStorage || numbers.has(FieldBatteryDischargeWh) {
+	if home.HasStorage || numbers.hasValue(FieldBatteryDischargeWh) {
 		row.batteryDischargeWh = numbers.readInteger(FieldBatteryDischargeWh, 0)
 	}
 	row.exportWh = numbers.readInteger(FieldExportWh, 0)
 	row.directSelfWh = max(0, row.productionWh-row.batteryChargeWh-row.exportWh)
-	if numbers.has(FieldDirectSelfWh) {
+	if numbers.hasValue(FieldDirectSelfWh) {
 		row.directSelfWh = numbers.readInteger(FieldDirectSelfWh, 0)
 	}
 	row.importWh, row.importIncludesShare = readImport(&numbers)
@@ -60,7 +60,7 @@ func (v *validator) parseReading(record *Record) (*reading, *violation) {
 }
 
 func readImport(numbers *numberReader) (importWh int64, includesShare bool) {
-	hasGridImport, hasMeterImport := numbers.has(FieldGridImportWh), numbers.has(FieldMeterImportWh)
+	hasGridImport, hasMeterImport := numbers.hasValue(FieldGridImportWh), numbers.hasValue(FieldMeterImportWh)
 	switch {
 	case hasGridImport && hasMeterImport:
 		numbers.reject(FieldMeterImportWh, "must not be sent with gridImportWh")

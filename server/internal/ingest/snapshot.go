@@ -58,7 +58,7 @@ func (s *Service) GetSnapshot(ctx context.Context, home homes.Home) (*openapi.Li
 }
 
 func (v *validator) parseSnapshot(record *Record) (*snapshot, *violation) {
-	home, at, failure := v.locate(record, FieldAt, maxSnapshotLead)
+	home, at, failure := v.parseHomeAndTime(record, FieldAt, maxSnapshotLead)
 	if failure != nil {
 		return nil, failure
 	}

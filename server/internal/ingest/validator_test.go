@@ -53,7 +53,7 @@ func runRejectionTests(t *testing.T, kind ingest.Kind, tests map[string]rejectio
 	}
 }
 
-func TestReadingRejections(t *testing.T) {
+func TestInvalidReadingIsRejectedWithItsCodeAndField(t *testing.T) {
 	with, without := validReading.With, validReading.Without
 	runRejectionTests(t, ingest.KindReadings, map[string]rejectionTest{
 		"unknown meter":          {with(record{"meterId": "typo"}), "unknown_meter", "meterId"},
@@ -103,7 +103,7 @@ func TestFirstMatchingCodeApplies(t *testing.T) {
 	})
 }
 
-func TestAllocationRejections(t *testing.T) {
+func TestInvalidAllocationIsRejectedWithItsCodeAndField(t *testing.T) {
 	with := validAllocation.With
 	runRejectionTests(t, ingest.KindAllocations, map[string]rejectionTest{
 		"off the quarter-hour": {with(record{"start": "2026-06-16T11:05:00Z"}), "invalid_start", "start"},
@@ -113,7 +113,7 @@ func TestAllocationRejections(t *testing.T) {
 	})
 }
 
-func TestSnapshotRejections(t *testing.T) {
+func TestInvalidSnapshotIsRejectedWithItsCodeAndField(t *testing.T) {
 	with := validSnapshot.With
 	runRejectionTests(t, ingest.KindSnapshots, map[string]rejectionTest{
 		"after archiving":      {with(record{"meterId": "archived"}), "archived_home", "at"},

@@ -44,11 +44,11 @@ func listFlags(row *openapi.SchemeHome, now time.Time) []openapi.HomeFlag {
 	} else if isAbsentOrBefore(row.LastIntervalAt, now.Add(-missingIntervalsAge)) {
 		flags = append(flags, openapi.HomeFlagMissingIntervals)
 	}
-	if row.YieldRatio != nil && *row.YieldRatio < lowFractionOfPeersMedian {
+	if row.YieldRatio != nil && *row.YieldRatio < lowFractionOfPeerMedian {
 		flags = append(flags, openapi.HomeFlagLowYield)
 	}
 	rate, peerRate := row.Totals.SelfConsumptionRate, row.PeerSelfConsumptionRate
-	if rate != nil && peerRate != nil && *rate < lowFractionOfPeersMedian**peerRate {
+	if rate != nil && peerRate != nil && *rate < lowFractionOfPeerMedian**peerRate {
 		flags = append(flags, openapi.HomeFlagLowSelfConsumption)
 	}
 	return flags

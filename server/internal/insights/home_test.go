@@ -105,7 +105,7 @@ func TestProfileFollowsLocalTimeAcrossADaylightSavingChange(t *testing.T) {
 	assert.Equal(t, []int{0, 400, 0}, []int{profile[noonSlot-4], profile[noonSlot], profile[noonSlot+4]})
 }
 
-func TestSchemeSurplus(t *testing.T) {
+func TestSchemeSurplusIsTheRoundedSumOfFreshSnapshots(t *testing.T) {
 	tests := map[string]struct {
 		homeCount int
 		at        string
@@ -129,7 +129,7 @@ func TestSchemeSurplus(t *testing.T) {
 	}
 }
 
-func TestSchemeSurplusWithABattery(t *testing.T) {
+func TestSchemeSurplusOmitsTheSurplusOfAChargingBattery(t *testing.T) {
 	tests := map[string]struct{ socPct, pvW, expectedW int }{
 		"charging battery keeps its surplus": {89, 5000, 10_000},
 		"charging battery adds its deficit":  {89, 0, 8000},

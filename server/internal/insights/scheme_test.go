@@ -50,7 +50,7 @@ func TestHomeThatNeverReportedHasARowFlaggedNoData(t *testing.T) {
 	}}, f.listHomes())
 }
 
-func TestDataFlags(t *testing.T) {
+func TestDataFlagsFollowTheAgeOfTheLastRecords(t *testing.T) {
 	tests := map[string]struct {
 		readingStart, snapshotAt string
 		expected                 []openapi.HomeFlag
@@ -103,7 +103,7 @@ func TestArchivedHomeIsNeverFlagged(t *testing.T) {
 	assert.Empty(t, f.getRow(home).Flags)
 }
 
-func TestLowSelfConsumption(t *testing.T) {
+func TestRateUnderHalfThePeerMedianIsFlagged(t *testing.T) {
 	tests := map[string]struct {
 		peerCount   int
 		peer        homes.Home

@@ -11,11 +11,11 @@ import (
 )
 
 const (
-	yieldDayCount            = 3
-	minReportedPercent       = 80
-	minMedianDailyWhPerKWp   = 500
-	minPeerCount             = 5
-	lowFractionOfPeersMedian = 0.5
+	yieldDayCount           = 3
+	minReportedPercent      = 80
+	minMedianDailyWhPerKWp  = 500
+	minPeerCount            = 5
+	lowFractionOfPeerMedian = 0.5
 )
 
 // homeYield is the production of a home that reported enough of the yield period.
@@ -44,7 +44,7 @@ func newPeerSet(scope rollup.Scope, yields []homeYield) *peerSet {
 }
 
 // readYieldRatios returns, by home key, each home's Wh per kWp divided by the median of its peers.
-// A home that cannot be judged is absent.
+// A home with too few readings or peers is absent.
 func readYieldRatios(tx *gorm.DB, allHomes []schemeHome, now time.Time) (map[int64]float64, error) {
 	period := calendar.DaysBefore(now, yieldDayCount)
 	yields, err := listYields(tx, allHomes, period)
@@ -102,10 +102,10 @@ func listYields(tx *gorm.DB, allHomes []schemeHome, period calendar.Period) ([]h
 }
 
 // readMedianFor returns the peers' median on the intervals that a home reported, so that a gap
-// at midday is not taken for a failing roof. Leaving intervals out can only lower the median,
+// at midday is not flagged as low yield. Leaving intervals out can only lower the median,
 // so the intervals are read only for a home that would otherwise be flagged.
 func (p *peerSet) readMedianFor(tx *gorm.DB, yield homeYield, period calendar.Period) (float64, error) {
-	if !yield.hasGaps || yield.whPerKWp >= lowFractionOfPeersMedian*p.medianWhPerKWp {
+	if !yield.hasGaps || yield.whPerKWp >= lowFractionOfPeerMedian*p.medianWhPerKWp {
 		return p.medianWhPerKWp, nil
 	}
 	gaps, err := rollup.ListGaps(tx, yield.home.Key, period)

@@ -12,8 +12,8 @@ import (
 	"voisol/internal/ingest/ingesttest"
 )
 
-// newSunnyDays returns the last three complete days, with productionWh in each interval from 12:00 to 17:00.
-func newSunnyDays(meterID string, productionWh int) []ingesttest.Record {
+// newYieldReadings returns the last three complete days, with productionWh in each interval from 12:00 to 17:00.
+func newYieldReadings(meterID string, productionWh int) []ingesttest.Record {
 	records := ingesttest.NewReading(meterID, "2026-06-13T00:00:00+02:00", 0, 0, 0).Repeat(3 * 96)
 	for index, record := range records {
 		if slot := index % 96; slot >= noonSlot && slot < noonSlot+20 {
@@ -23,12 +23,12 @@ func newSunnyDays(meterID string, productionWh int) []ingesttest.Record {
 	return records
 }
 
-// createRoofs creates count homes, of 3 kWp by default, and returns the last.
-func (f *fixture) createRoofs(count int, template homes.Home, productionWh int) (last homes.Home) {
+// createProducingHomes creates count homes, of 3 kWp by default, and returns the last.
+func (f *fixture) createProducingHomes(count int, template homes.Home, productionWh int) (last homes.Home) {
 	f.t.Helper()
 	for range count {
 		last = f.CreateHome(template)
-		f.Store(ingest.KindReadings, newSunnyDays(last.MeterID, productionWh)...)
+		f.Store(ingest.KindReadings, newYieldReadings(last.MeterID, productionWh)...)
 	}
 	return last
 }
@@ -38,7 +38,7 @@ func (f *fixture) hasLowYield(home homes.Home) bool {
 	return slices.Contains(f.getRow(home).Flags, "low_yield")
 }
 
-func TestLowYield(t *testing.T) {
+func TestYieldUnderHalfThePeerMedianIsFlagged(t *testing.T) {
 	tests := map[string]struct {
 		peerCount, peerWh, homeWh int
 		isFlagged                 bool
@@ -52,18 +52,18 @@ func TestLowYield(t *testing.T) {
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.createRoofs(test.peerCount, homes.Home{}, test.peerWh)
+			f.createProducingHomes(test.peerCount, homes.Home{}, test.peerWh)
 
-			assert.Equal(t, test.isFlagged, f.hasLowYield(f.createRoofs(1, homes.Home{}, test.homeWh)))
+			assert.Equal(t, test.isFlagged, f.hasLowYield(f.createProducingHomes(1, homes.Home{}, test.homeWh)))
 		})
 	}
 }
 
 func TestYieldRatioIsPerKWp(t *testing.T) {
 	f := newFixture(t)
-	f.createRoofs(4, homes.Home{PeakKWp: 3}, 600)
+	f.createProducingHomes(4, homes.Home{PeakKWp: 3}, 600)
 
-	home := f.createRoofs(1, homes.Home{PeakKWp: 12}, 600)
+	home := f.createProducingHomes(1, homes.Home{PeakKWp: 12}, 600)
 
 	assert.Equal(t, new(0.25), f.getRow(home).YieldRatio)
 }
@@ -72,18 +72,18 @@ func TestYieldPeersAreTheGroupFromFiveReportingHomes(t *testing.T) {
 	for memberCount, isFlagged := range map[int]bool{4: true, 5: false} {
 		f := newFixture(t)
 		group := homestest.CreateGroup(t, f.DB, "Overcast town")
-		f.createRoofs(6, homes.Home{}, 600)
+		f.createProducingHomes(6, homes.Home{}, 600)
 
-		assert.Equal(t, isFlagged, f.hasLowYield(f.createRoofs(memberCount, homes.Home{GroupID: &group.ID}, 200)), memberCount)
+		assert.Equal(t, isFlagged, f.hasLowYield(f.createProducingHomes(memberCount, homes.Home{GroupID: &group.ID}, 200)), memberCount)
 	}
 }
 
 func TestLowYieldNeeds80PercentOfTheIntervals(t *testing.T) {
 	for readingCount, isFlagged := range map[int]bool{230: false, 231: true} {
 		f := newFixture(t)
-		f.createRoofs(5, homes.Home{}, 600)
+		f.createProducingHomes(5, homes.Home{}, 600)
 		home := f.CreateHome(homes.Home{MeterID: "M1"})
-		f.Store(ingest.KindReadings, newSunnyDays("M1", 0)[3*96-readingCount:]...)
+		f.Store(ingest.KindReadings, newYieldReadings("M1", 0)[3*96-readingCount:]...)
 
 		assert.Equal(t, isFlagged, f.hasLowYield(home), readingCount)
 	}
@@ -91,9 +91,9 @@ func TestLowYieldNeeds80PercentOfTheIntervals(t *testing.T) {
 
 func TestGapsAtMiddayAreNotLowYield(t *testing.T) {
 	f := newFixture(t)
-	f.createRoofs(5, homes.Home{}, 600)
+	f.createProducingHomes(5, homes.Home{}, 600)
 	home := f.CreateHome(homes.Home{MeterID: "M1"})
-	days := newSunnyDays("M1", 600)
+	days := newYieldReadings("M1", 600)
 	f.Store(ingest.KindReadings, slices.Concat(days[:noonSlot], days[noonSlot+20:96+noonSlot], days[96+noonSlot+20:])...)
 
 	assert.Equal(t, new(1.0), f.getRow(home).YieldRatio)

@@ -18,8 +18,8 @@ import (
 
 // Close codes that mirror HTTP 401 and 403. A client must not reconnect after either.
 const (
-	CloseUnauthorized = 4401
-	CloseForbidden    = 4403
+	closeUnauthorized = 4401
+	closeForbidden    = 4403
 )
 
 const socketBufferBytes = 512
@@ -170,7 +170,7 @@ func (s *socket) authorize(ctx context.Context) (err error) {
 	return err
 }
 
-// checkClient notices an expired session, a change made by another process, and a dead peer.
+// checkClient detects an expired session, a change made by another process, and a dead peer.
 func (s *socket) checkClient(ctx context.Context) error {
 	if err := s.authorize(ctx); err != nil {
 		return err
@@ -246,10 +246,10 @@ func toCloseError(reason error) *websocket.CloseError {
 	}
 	code := apperror.From(reason).Code
 	if code == apperror.Unauthorized {
-		return &websocket.CloseError{Code: CloseUnauthorized, Text: string(code)}
+		return &websocket.CloseError{Code: closeUnauthorized, Text: string(code)}
 	}
 	if code == apperror.Forbidden || code == apperror.NotFound {
-		return &websocket.CloseError{Code: CloseForbidden, Text: string(code)}
+		return &websocket.CloseError{Code: closeForbidden, Text: string(code)}
 	}
 	slog.Error("live socket failed", "error", reason)
 	return &websocket.CloseError{Code: websocket.CloseTryAgainLater, Text: string(code)}

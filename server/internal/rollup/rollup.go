@@ -21,6 +21,8 @@ const (
 	monthlyTable  = "monthly_rollups"
 )
 
+const boundsTable = "interval_bounds"
+
 // Both lists are in the order of the rollup tables' columns and of scanSums.
 const (
 	flowColumns = `reading_count, pending_count,

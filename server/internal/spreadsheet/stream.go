@@ -29,7 +29,7 @@ func (r *lineFeedReader) Read(buffer []byte) (int, error) {
 
 var errRowTooLong = errors.New("row exceeds maxRowBytes")
 
-// rowLimitReader fails once a row has consumed its budget, because encoding/csv buffers a whole
+// rowLimitReader fails once a row has consumed remainingBytes, because encoding/csv buffers a whole
 // row, and an unclosed quote makes one row of the rest of the file.
 type rowLimitReader struct {
 	source         io.Reader

@@ -36,7 +36,7 @@ func NewTimeParser(location *time.Location) *TimeParser {
 	return &TimeParser{location: location, repeatedHours: map[repeatedHourKey]*repeatedHour{}}
 }
 
-// Observe notes what cell reveals about the file's date format and sort order.
+// Observe records what cell implies about the file's date format and sort order.
 func (p *TimeParser) Observe(cell string) {
 	parsed, err := parseTimestamp(cell)
 	if err != nil {

@@ -68,7 +68,7 @@ func TestLaterMonthFirstDateMakesEarlierDateAmbiguous(t *testing.T) {
 	assert.Equal(t, spreadsheet.ErrAmbiguousDate.Error(), results[0])
 }
 
-func TestLaterDayFirstDateSettlesEarlierUnpaddedDate(t *testing.T) {
+func TestLaterDayFirstDateDisambiguatesEarlierUnpaddedDate(t *testing.T) {
 	results := parseColumn(time.DateOnly, "12/6/2026 13:15", "13/6/2026 13:15")
 
 	assert.Equal(t, []string{"2026-06-12", "2026-06-13"}, results)

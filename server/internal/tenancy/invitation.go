@@ -129,8 +129,8 @@ func (s *Service) prepareInvitation(tx *gorm.DB, homeID string, draft invitation
 
 // revokeInvitations includes expired invitations, so the outcome does not depend on PurgeExpired.
 func revokeInvitations(tx *gorm.DB, homeKey int64) error {
-	unanswered := []openapi.InvitationStatus{openapi.InvitationStatusPending, openapi.InvitationStatusExpired}
+	revocableStatuses := []openapi.InvitationStatus{openapi.InvitationStatusPending, openapi.InvitationStatusExpired}
 	return tx.Model(&invitation{}).
-		Where("home_key = ? AND status IN ?", homeKey, unanswered).
+		Where("home_key = ? AND status IN ?", homeKey, revocableStatuses).
 		Update("status", openapi.InvitationStatusRevoked).Error
 }

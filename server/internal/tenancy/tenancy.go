@@ -15,7 +15,7 @@ import (
 	"voisol/internal/openapi"
 )
 
-// tenancy is one tenant's hold on one home. It is active while EndedAt is nil.
+// tenancy is the link of one tenant to one home. It is active while EndedAt is nil.
 type tenancy struct {
 	Key         int64 `gorm:"primaryKey"`
 	HomeKey     int64
