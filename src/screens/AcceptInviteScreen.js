@@ -1,5 +1,5 @@
 import { MailedLinkFlow } from '../features/auth/components/MailedLinkFlow';
-import { useAcceptInvitation } from '../features/auth/hooks';
+import { useAcceptInvitation } from '../features/auth/mailedLinkHooks';
 
 export function AcceptInviteScreen({ route }) {
   const token = route.params?.token;

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '../testing/renderApp';
+import { advanceTime, pressButton, renderApp } from '../testing/renderApp';
 import { reply } from '../testing/stubServer';
 
 async function requestLink(response) {
@@ -24,4 +24,13 @@ test('explains a rate limit', async () => {
   await requestLink(reply(429, { code: 'rate_limited' }));
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Too many attempts/);
+});
+
+test('starts with the address typed on Sign-in', async () => {
+  await renderApp({ user: null });
+  fireEvent.changeText(screen.getByLabelText('E-mail'), 'tenant@example.org');
+
+  await pressButton('Forgot your password?');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('tenant@example.org');
 });

@@ -1,5 +1,5 @@
 import { MailedLinkFlow } from '../features/auth/components/MailedLinkFlow';
-import { useConfirmPasswordReset } from '../features/auth/hooks';
+import { useConfirmPasswordReset } from '../features/auth/mailedLinkHooks';
 
 export function ResetPasswordScreen({ route }) {
   const token = route.params?.token;

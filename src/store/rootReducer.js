@@ -4,6 +4,7 @@ import { createTransform, persistReducer } from 'redux-persist';
 
 import { editQueueSlice } from '../features/appliances/editQueueSlice';
 import { sessionSlice } from '../features/auth/sessionSlice';
+import { typedEmailSlice } from '../features/auth/typedEmailSlice';
 import { connectivitySlice } from '../features/connectivity/connectivitySlice';
 import { liveReducer } from '../features/live/slice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
@@ -44,6 +45,7 @@ export function createRootReducer() {
       storage: secureStorage,
       transforms: [createTransform(selectPersistedEndReason, null, { whitelist: ['endReason'] })],
     }),
+    typedEmail: typedEmailSlice.reducer,
     api: persistSlice(baseApi, {
       whitelist: ['queries'],
       transforms: [createTransform(selectPersistedReads, null, { whitelist: ['queries'] })],

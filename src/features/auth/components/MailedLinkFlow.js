@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../shared/api/errors';
 import { spacing } from '../../../shared/theme';
 import { Banner, Button, Skeleton, SkeletonGroup, Stack, TextField } from '../../../shared/ui';
-import { useMailedLink, useNewPasswordForm } from '../hooks';
+import { useMailedLink, useNewPasswordForm } from '../mailedLinkHooks';
 import { useCurrentUser } from '../sessionHooks';
 import { AuthLayout } from './AuthLayout';
 import { AuthNotice } from './AuthNotice';
