@@ -1,8 +1,10 @@
 import { ScrollView, View } from 'react-native';
 
-import { createStyles, radius, spacing, useIsWide, useTheme } from '../theme';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing, useIsWide, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const CHIP_HEIGHT = 34;
 
 /** A toggle when `selected` is a boolean, a plain button when it is undefined. */
 export function Chip({
@@ -31,7 +33,7 @@ export function Chip({
           <View style={[styles.dot, { backgroundColor: selected ? color : dotColor }]} />
         ) : null}
         {Icon ? <Icon size={16} weight="bold" color={color} style={styles.icon} /> : null}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
         {TrailingIcon ? (
@@ -65,18 +67,21 @@ export function ChipRow({ children, style }) {
 const useStyles = createStyles(({ colors }) => ({
   target: {
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    maxWidth: '100%',
+    paddingVertical: (MIN_TARGET_SIZE - CHIP_HEIGHT) / 2,
+    borderRadius: MIN_TARGET_SIZE / 2,
     outlineOffset: -2,
   },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: 34,
+    minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md,
+    paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.pill,
+    borderRadius: CHIP_HEIGHT / 2,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.button, backgroundColor: colors.button },

@@ -7,6 +7,14 @@ import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Text } from './Text';
 
+const LONG_TITLE_LENGTH = 32;
+
+// A title can be a home's label of 80 characters, which the pinned header shows in full.
+function getTitleVariant({ title, isWide, hasBack }) {
+  if (title.length > LONG_TITLE_LENGTH) return isWide ? 'title' : 'subheading';
+  return hasBack && !isWide ? 'title' : 'largeTitle';
+}
+
 export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
   const { t } = useTranslation('ui');
   const isWide = useIsWide();
@@ -23,11 +31,15 @@ export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
         />
       ) : null}
       <View style={styles.titles}>
-        <Text role="heading" variant={onBack && !isWide ? 'title' : 'largeTitle'} numberOfLines={2}>
+        <Text
+          role="heading"
+          weight="extrabold"
+          variant={getTitleVariant({ title, isWide, hasBack: Boolean(onBack) })}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

@@ -16,13 +16,13 @@ const CHARACTER_WIDTH_EM = 0.6;
 const LINE_HEIGHT_EM = 1.4;
 const MIN_FONT_SIZE = 11;
 const TRACK_INSET = 2;
-const LABEL_MARGIN = 4;
+const LABEL_MARGIN = 6;
 
 /** The size that `fontScale` asks for, reduced for all labels alike until the longest one fits. */
 function getFontSize(options, controlWidth, fontScale) {
   const characterCount = Math.max(...options.map((option) => option.label.length));
   const labelWidth = controlWidth / options.length - 2 * LABEL_MARGIN;
-  const fittedSize = Math.floor(labelWidth / (characterCount * CHARACTER_WIDTH_EM));
+  const fittedSize = labelWidth / (characterCount * CHARACTER_WIDTH_EM);
   return Math.max(MIN_FONT_SIZE, Math.min(typography.label.fontSize * fontScale, fittedSize));
 }
 

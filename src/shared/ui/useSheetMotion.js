@@ -6,7 +6,7 @@ import { HAS_NATIVE_DRIVER, useReducedMotion } from '../theme';
 const ENTRY_OFFSET = 48;
 const DISMISS_DISTANCE = 80;
 
-function animateToRest(translateY) {
+function animateToOrigin(translateY) {
   const animation = Animated.timing(translateY, {
     toValue: 0,
     duration: 220,
@@ -23,7 +23,7 @@ export function useSheetMotion(onDismiss) {
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRY_OFFSET));
 
   useEffect(() => {
-    const animation = animateToRest(translateY);
+    const animation = animateToOrigin(translateY);
     return () => animation.stop();
   }, [translateY]);
 
@@ -33,9 +33,9 @@ export function useSheetMotion(onDismiss) {
         // On a phone, Modal takes any touch that no child claims when it starts.
         onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => translateY.setValue(Math.max(0, dy)),
-        onPanResponderTerminate: () => animateToRest(translateY),
+        onPanResponderTerminate: () => animateToOrigin(translateY),
         onPanResponderRelease: (_event, { dy }) => {
-          animateToRest(translateY);
+          animateToOrigin(translateY);
           if (dy > DISMISS_DISTANCE) {
             onDismiss();
           }

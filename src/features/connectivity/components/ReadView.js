@@ -25,8 +25,9 @@ export function ReadView({ read, skeleton, notCachedMessage, style, children }) 
   const retryReads = () => dispatch(refreshRequested());
 
   if (status === 'loading') return skeleton;
-  if (status === 'error')
+  if (status === 'error') {
     return <ErrorState message={getErrorMessage(error)} onRetry={retryReads} />;
+  }
   if (status in ICON_BY_STATUS) {
     return (
       <ErrorState
