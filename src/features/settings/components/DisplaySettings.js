@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
-import { ListCard, ListRow, Row, SectionHeader, SegmentedControl } from '../../../shared/ui';
+import { ListCard, ListRow, Row, SectionHeader, SegmentedControl, Text } from '../../../shared/ui';
 import { useLanguage, usePreferences } from '../../preferences/hooks';
 
 const LANGUAGE_OPTIONS = [
@@ -24,21 +24,21 @@ export function DisplaySettings() {
     <>
       <SectionHeader title={t('display')} />
       <ListCard>
-        <ChoiceRow
+        <SegmentedRow
           icon={TranslateIcon}
           label={t('language')}
           options={LANGUAGE_OPTIONS}
           value={language}
           onChange={chooseLanguage}
         />
-        <ChoiceRow
+        <SegmentedRow
           icon={RulerIcon}
           label={t('chartUnit')}
           options={CHART_UNIT_OPTIONS}
           value={chartUnit}
           onChange={(value) => setPreferences({ chartUnit: value })}
         />
-        <ChoiceRow
+        <SegmentedRow
           icon={MoonIcon}
           label={t('theme.title')}
           options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
@@ -46,12 +46,15 @@ export function DisplaySettings() {
           onChange={(value) => setPreferences({ theme: value })}
         />
       </ListCard>
+      <Text variant="caption" color="textSecondary" style={styles.note}>
+        {t('chartUnitNote')}
+      </Text>
     </>
   );
 }
 
 /** On a narrow screen the control wraps to a full line, and the icon stays beside its label. */
-function ChoiceRow({ icon, ...controlProps }) {
+function SegmentedRow({ icon, ...controlProps }) {
   return (
     <Row wrap style={styles.row}>
       <ListRow icon={icon} title={controlProps.label} style={styles.label} />
@@ -63,5 +66,6 @@ function ChoiceRow({ icon, ...controlProps }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
   label: { flexGrow: 1, flexBasis: 120, minHeight: 0, paddingVertical: 0 },
+  note: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
   control: { flexGrow: 1, flexBasis: 192, maxWidth: 320 },
 });
