@@ -6,7 +6,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { SCENARIO_NAMES } from './demo/meters.js';
-import { createDemoScheme } from './demo/setup.js';
+import { createDemoScheme, formatDemoHomes, waitForDemoHomes } from './demo/setup.js';
 import { createSimulator } from './demo/simulator.js';
 import { DEMO_LOGINS, DEMO_PASSWORD, formatLogins } from './logins.js';
 import { createApiClient, createSessionClient } from './support/apiClient.js';
@@ -60,10 +60,10 @@ const environment = {
 const server = await startServer({ binaryPath, environment, apiUrl, logPath });
 exitTogether([server, startExpo(addresses)]);
 
+const operatorCredentials = { email: DEMO_LOGINS.operator.email, password: DEMO_PASSWORD };
 if (!isSetUp) {
-  const credentials = { email: DEMO_LOGINS.operator.email, password: DEMO_PASSWORD };
-  createOperator({ binaryPath, environment }, credentials);
-  const operator = await createSessionClient(apiUrl, credentials);
+  createOperator({ binaryPath, environment }, operatorCredentials);
+  const operator = await createSessionClient(apiUrl, operatorCredentials);
   if (!options.empty) await createDemoScheme({ apiUrl, operator, smtp });
   writeFileSync(secretsPath, JSON.stringify(secrets), { mode: 0o600 });
 }
@@ -79,9 +79,7 @@ ${formatLogins(logins)}
 `);
 }
 
-if (options.empty) {
-  printSummary([DEMO_LOGINS.operator]);
-} else {
+async function runSimulator(onRecentDaysSent) {
   const simulator = createSimulator({
     ingest: createApiClient(apiUrl, secrets.VOISOL_INGEST_TOKEN),
     progressPath: path.join(dataDirectory, 'progress.json'),
@@ -90,6 +88,29 @@ if (options.empty) {
   });
   simulator.runSnapshots();
   await simulator.sendRecentDays();
-  printSummary(Object.values(DEMO_LOGINS));
+  onRecentDaysSent();
   await simulator.runReadings();
+}
+
+async function runSimulatorAfterImport() {
+  const homesPath = path.join(dataDirectory, 'homes.tsv');
+  writeFileSync(homesPath, formatDemoHomes());
+  console.log(`Paste ${path.relative('.', homesPath)} in Manage homes, and those homes start to report.
+To send readings for homes of your own, use the API address and token above (docs/ingestion.md).
+`);
+  try {
+    await waitForDemoHomes(await createSessionClient(apiUrl, operatorCredentials));
+  } catch (error) {
+    // A reset of the operator's password must not stop the server and the app.
+    console.log(`[simulator] not started: ${error.message}`);
+    return;
+  }
+  await runSimulator(() => console.log('[simulator] recent readings sent; reload the Overview'));
+}
+
+if (options.empty) {
+  printSummary([DEMO_LOGINS.operator]);
+  await runSimulatorAfterImport();
+} else {
+  await runSimulator(() => printSummary(Object.values(DEMO_LOGINS)));
 }

@@ -51,14 +51,24 @@ export function getClearSkyPowerW(home, { dayNumber, utcHour }) {
 }
 
 function getAppliancePowerW(home, { dayNumber, hour }, isOccupied) {
-  const draw = (key) => getRandom(home.index, dayNumber, key);
-  const laundryHour = isOccupied ? 9 + draw(20) * 7 : 18 + draw(20) * 3;
+  const getDailyRandom = (key) => getRandom(home.index, dayNumber, key);
+  const laundryHour = isOccupied ? 9 + getDailyRandom(20) * 7 : 18 + getDailyRandom(20) * 3;
   const cycles = [
-    { powerW: 1500, isOn: isRunning(hour, home.waterHeaterHour, 0.75 + draw(21)) },
-    { powerW: 1700, isOn: draw(22) < 0.55 && isRunning(hour, laundryHour, 0.75) },
-    { powerW: 1900, isOn: isOccupied && draw(23) < 0.7 && isRunning(hour, 11.5 + draw(24), 0.5) },
-    { powerW: 2000, isOn: draw(25) < 0.75 && isRunning(hour, 18.5 + 1.5 * draw(26), 0.5) },
-    { powerW: 1100, isOn: draw(27) < 0.5 && isRunning(hour, 13 + 8 * draw(28), 0.75) },
+    { powerW: 1500, isOn: isRunning(hour, home.waterHeaterHour, 0.75 + getDailyRandom(21)) },
+    { powerW: 1700, isOn: getDailyRandom(22) < 0.55 && isRunning(hour, laundryHour, 0.75) },
+    {
+      powerW: 1900,
+      isOn:
+        isOccupied && getDailyRandom(23) < 0.7 && isRunning(hour, 11.5 + getDailyRandom(24), 0.5),
+    },
+    {
+      powerW: 2000,
+      isOn: getDailyRandom(25) < 0.75 && isRunning(hour, 18.5 + 1.5 * getDailyRandom(26), 0.5),
+    },
+    {
+      powerW: 1100,
+      isOn: getDailyRandom(27) < 0.5 && isRunning(hour, 13 + 8 * getDailyRandom(28), 0.75),
+    },
   ];
   return cycles.reduce((sum, { powerW, isOn }) => (isOn ? sum + powerW : sum), 0);
 }

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../logins.js';
 import { createApiClient } from '../support/apiClient.js';
 import { createTenant } from '../support/invitations.js';
@@ -9,6 +11,7 @@ import {
   VACATED_HOME,
 } from './scheme.js';
 
+const HOME_POLL_INTERVAL_MS = 3000;
 const APPLIANCES = [
   { name: 'Lave-linge', powerW: 2000, cycleMin: 90 },
   { name: 'Lave-vaisselle', powerW: 1200, cycleMin: 120 },
@@ -45,4 +48,23 @@ export async function createDemoScheme(services) {
   await operator('POST', `/homes/${homeIds[INVITED_HOME.index]}/invitations`, {
     email: 'invited@example.org',
   });
+}
+
+/** The demo homes as the tab-separated text that an operator pastes from a spreadsheet. */
+export function formatDemoHomes() {
+  const rows = DEMO_HOMES.map(({ groupName, details }) =>
+    [details.label, groupName, details.meterId, details.peakKWp, details.batteryCapacityKWh].join(
+      '\t',
+    ),
+  );
+  return ['Label\tGroup\tMeter id\tPeak kWp\tBattery kWh', ...rows].join('\n');
+}
+
+/** Resolves once the meter id of every demo home belongs to a home on the server. */
+export async function waitForDemoHomes(operator) {
+  for (;;) {
+    const meterIds = (await operator('GET', '/homes?status=all')).map((home) => home.meterId);
+    if (DEMO_HOMES.every(({ details }) => meterIds.includes(details.meterId))) return;
+    await sleep(HOME_POLL_INTERVAL_MS);
+  }
 }

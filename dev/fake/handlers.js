@@ -44,8 +44,9 @@ function createAccountHandlers({ users }) {
     getHealth: () => ({ status: 'ok' }),
     signIn({ body }) {
       const user = users.find(({ email }) => email === body.email.trim().toLowerCase());
-      if (!user || body.password !== DEMO_PASSWORD)
+      if (!user || body.password !== DEMO_PASSWORD) {
         throw createApiError(401, 'invalid_credentials');
+      }
       return { token: user.id, user };
     },
     signOut: () => null,

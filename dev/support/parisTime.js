@@ -1,3 +1,4 @@
+// Independent of src/shared/time on purpose: the browser tests check the app's dates against these.
 import { fromZonedTime } from 'date-fns-tz';
 
 const TIME_ZONE = 'Europe/Paris';
