@@ -10,6 +10,8 @@ import {
 } from './support/fixtures.js';
 
 const MAY_18_PATH = 'history?period=day&from=2026-05-18';
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const WIDE_VIEWPORT = { width: 1400, height: 900 };
 const MAY_18_READING = createReading('2026-05-18T12:00+02:00', { directSelfWh: 1500 });
 
 async function createLinkedHome(backend, readings, homeDetails) {
@@ -101,11 +103,18 @@ test.describe('navigation', () => {
     await expect(page).toHaveURL(/period=day&from=2026-05-18/);
   });
 
-  test("returns one level with the browser's Back and with the app's", async ({ page }) => {
+  test("returns one level with the browser's Back", async ({ page }) => {
     await page.goBack();
+
     await expect(getVisibleText(page, 'May 2026')).toBeVisible();
+  });
+
+  test("returns one more level with the app's Back after the browser's", async ({ page }) => {
+    await page.goBack();
+    await getVisibleText(page, 'May 2026').waitFor();
 
     await page.getByRole('button', { name: 'Back', exact: true }).click();
+
     await expect(page.getByRole('radio', { name: 'Year' })).toBeChecked();
   });
 
@@ -113,6 +122,39 @@ test.describe('navigation', () => {
     await page.reload();
 
     await expect(page.getByText(/^Monday 18 May/)).toBeVisible();
+  });
+});
+
+test.describe('crossing into the wide layout', () => {
+  test.use({ viewport: PHONE_VIEWPORT });
+
+  test.beforeEach(async ({ page, backend }) => {
+    await createLinkedHome(backend, [MAY_18_READING]);
+    await signIn(page, TENANT_EMAIL, MAY_18_PATH);
+    await getBar(page, /^12:00–13:00/).waitFor();
+  });
+
+  test('keeps the dates typed in the custom range sheet', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Custom' }).click();
+    await page.getByLabel('Start date').fill('03/05/2026');
+
+    await page.setViewportSize(WIDE_VIEWPORT);
+    await page.locator('[aria-label^="12:00–12:15"]').first().waitFor();
+
+    await expect(page.getByLabel('Start date')).toHaveValue('03/05/2026');
+  });
+
+  test('offline, shows the day that was cached by hour', async ({ page, context }) => {
+    await context.setOffline(true);
+    const failedRequest = page.waitForEvent('requestfailed', (request) =>
+      request.url().includes('level=interval'),
+    );
+
+    await page.setViewportSize(WIDE_VIEWPORT);
+    await failedRequest;
+
+    await expect(page.getByText(/^Offline, data from/)).toBeVisible();
+    await expect(getBar(page, /^12:00–13:00, 1\.5 kWh/)).toBeVisible();
   });
 });
 
@@ -155,15 +197,21 @@ test.describe('tooltip', () => {
   });
 });
 
-test('a day of zeros has charts, and a day without data has none', async ({ page, backend }) => {
+test('a day of zeros has a bar for each hour', async ({ page, backend }) => {
   await createLinkedHome(
     backend,
     listIntervalStarts('2026-05-18').map((start) => createReading(start)),
   );
-  await signIn(page, TENANT_EMAIL, MAY_18_PATH);
-  await expect(getBar(page, /, 0\.0 kWh/)).toHaveCount(24);
 
-  await page.getByRole('button', { name: 'Next period' }).click();
+  await signIn(page, TENANT_EMAIL, MAY_18_PATH);
+
+  await expect(getBar(page, /, 0\.0 kWh/)).toHaveCount(24);
+});
+
+test('a day without readings shows the empty state', async ({ page, backend }) => {
+  await createLinkedHome(backend, [MAY_18_READING]);
+
+  await signIn(page, TENANT_EMAIL, 'history?period=day&from=2026-05-19');
 
   await expect(page.getByText('No readings for this period')).toBeVisible();
 });
@@ -176,7 +224,7 @@ test('the wide layout charts the 100 quarter-hours of the autumn DST day', async
     backend,
     listIntervalStarts('2025-10-26').map((start) => createReading(start, { gridImportWh: 50 })),
   );
-  await page.setViewportSize({ width: 1400, height: 900 });
+  await page.setViewportSize(WIDE_VIEWPORT);
 
   await signIn(page, TENANT_EMAIL, 'history?period=day&from=2025-10-26');
 

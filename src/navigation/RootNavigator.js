@@ -13,6 +13,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useCurrentUser } from '../features/auth/sessionHooks';
 import { selectEndReason, selectToken } from '../features/auth/sessionSlice';
+import { RangeSheetHost } from '../features/history/components/RangeSheetHost';
 import { baseApi } from '../shared/api/baseApi';
 import { useIsWide, useTheme } from '../shared/theme';
 import {
@@ -32,6 +33,10 @@ const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 const documentTitle = {
   formatter: (options) => (options?.title ? `${options.title} · Voisol` : 'Voisol'),
 };
+
+function renderScreenLayout({ children }) {
+  return <RangeSheetHost>{children}</RangeSheetHost>;
+}
 
 function useNavigationTheme() {
   const { isDark, colors } = useTheme();
@@ -100,7 +105,11 @@ const RoleStack = memo(function RoleStack({ role }) {
   const { t } = useTranslation('navigation');
 
   return (
-    <Stack.Navigator initialRouteName={FIRST_SCREEN_BY_ROLE[role]} screenOptions={screenOptions}>
+    <Stack.Navigator
+      initialRouteName={FIRST_SCREEN_BY_ROLE[role]}
+      screenOptions={screenOptions}
+      screenLayout={renderScreenLayout}
+    >
       {getRoutesForRole(role).map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} options={{ title: t(name) }} />
       ))}

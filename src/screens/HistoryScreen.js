@@ -6,7 +6,8 @@ import { OfflineBanner } from '../features/connectivity/components/OfflineBanner
 import { HistoryReport } from '../features/history/components/HistoryReport';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
 import { TenancyNote } from '../features/history/components/TenancyNote';
-import { useHistory, usePeriod } from '../features/history/hooks';
+import { useHistory } from '../features/history/useHistory';
+import { usePeriod } from '../features/history/usePeriod';
 import { useIsWide } from '../shared/theme';
 import { EmptyState, Screen } from '../shared/ui';
 

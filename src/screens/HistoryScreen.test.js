@@ -171,6 +171,38 @@ describe('loading', () => {
   });
 });
 
+describe('polling', () => {
+  const POLLING_INTERVAL_MS = 5 * 60_000;
+
+  test('shows readings that arrive while today is on screen', async () => {
+    const { server } = await renderHistory();
+    server.respond({ [HISTORY_ROUTE]: createHistory() });
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(screen.getByText('8.0 kWh')).toBeOnTheScreen();
+  });
+
+  test('does not poll a past period', async () => {
+    const { server } = await renderHistory({ path: 'history?period=day&from=2026-06-10' });
+    const requestCount = getRequestedParams(server).length;
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(getRequestedParams(server)).toHaveLength(requestCount);
+  });
+
+  test('does not poll in the background', async () => {
+    const { server } = await renderHistory();
+    await setAppState('background');
+    const requestCount = getRequestedParams(server).length;
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(getRequestedParams(server)).toHaveLength(requestCount);
+  });
+});
+
 describe('offline', () => {
   test('shows the prefetched previous period', async () => {
     await renderHistory();

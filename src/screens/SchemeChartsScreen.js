@@ -4,7 +4,8 @@ import { OfflineBanner } from '../features/connectivity/components/OfflineBanner
 import { ExportButton } from '../features/history/components/ExportButton';
 import { HistoryReport } from '../features/history/components/HistoryReport';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
-import { useHistory, usePeriod } from '../features/history/hooks';
+import { useHistory } from '../features/history/useHistory';
+import { usePeriod } from '../features/history/usePeriod';
 import { SCHEME_SOURCE } from '../features/scheme/hooks';
 import { useIsWide } from '../shared/theme';
 import { Screen } from '../shared/ui';

@@ -10,7 +10,10 @@ import { DateInput } from './DateInput';
 
 export function CustomRangeSheet({ period, today, onApply, onClose }) {
   const { t } = useTranslation('history');
-  const form = useRangeForm(period, today, onApply);
+  const form = useRangeForm(period, today, (range) => {
+    onClose();
+    onApply({ type: 'custom', ...range });
+  });
   const endInput = useRef(null);
   const rangeError = form.getError('range');
 

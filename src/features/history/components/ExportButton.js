@@ -2,7 +2,7 @@ import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimp
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../../../shared/ui';
-import { useCsvExport } from '../hooks';
+import { useCsvExport } from '../useCsvExport';
 
 /** Downloads `period` as CSV: a home's history, or for the scheme each home's totals. */
 export function ExportButton({ source, period, isIconOnly = false }) {

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { useFormat } from '../../../shared/format';
 import { spacing, useIsExtraWide } from '../../../shared/theme';
 import { SegmentedControl, Text } from '../../../shared/ui';
 import { getPeriodLabel } from '../periodLabels';
-import { CustomRangeSheet } from './CustomRangeSheet';
+import { useOpenRangeSheet } from './RangeSheetHost';
 import { Stepper } from './Stepper';
 
 /**
@@ -30,21 +30,16 @@ export const PeriodSelector = memo(function PeriodSelector({
 }) {
   const { t } = useTranslation('history');
   const format = useFormat();
-  const [isChoosingRange, setIsChoosingRange] = useState(false);
+  const openRangeSheet = useOpenRangeSheet();
   const isExtraWide = useIsExtraWide();
   const firstDate = minDate ?? MIN_DATE;
 
   function selectType(type) {
     if (type === 'custom') {
-      setIsChoosingRange(true);
+      openRangeSheet({ period, today, onApply: setPeriod });
     } else {
       setPeriod(changePeriodType(period, type, today, firstDate));
     }
-  }
-
-  function applyRange(range) {
-    setIsChoosingRange(false);
-    setPeriod({ type: 'custom', ...range });
   }
 
   return (
@@ -68,14 +63,6 @@ export const PeriodSelector = memo(function PeriodSelector({
           {getPeriodLabel(period, today, format)}
         </Text>
       </Stepper>
-      {isChoosingRange && (
-        <CustomRangeSheet
-          period={period}
-          today={today}
-          onApply={applyRange}
-          onClose={() => setIsChoosingRange(false)}
-        />
-      )}
     </View>
   );
 });
