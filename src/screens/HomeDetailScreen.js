@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
 import { ReadView } from '../features/connectivity/components/ReadView';
-import { usePeriod } from '../features/history/hooks';
+import { usePeriod } from '../features/history/usePeriod';
 import { useHomeFormat } from '../features/homes/useHomeFormat';
 import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
 import { HomeDetail } from '../features/scheme/components/HomeDetail';
-import { useHomeDetail, usePageTitle } from '../features/scheme/hooks';
+import { useHomeDetail } from '../features/scheme/hooks';
+import { usePageTitle } from '../features/scheme/routeHooks';
 import { IconButton, Screen } from '../shared/ui';
 
 export function HomeDetailScreen({ navigation, route }) {

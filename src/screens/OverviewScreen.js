@@ -1,46 +1,38 @@
 import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
-import { CreateGroupButton } from '../features/groups/components/CreateGroupButton';
 import { GroupComparison } from '../features/groups/components/GroupComparison';
-import { useGroups, useGroupTotals } from '../features/groups/hooks';
 import { ExportButton } from '../features/history/components/ExportButton';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
-import { usePeriod } from '../features/history/hooks';
+import { usePeriod } from '../features/history/usePeriod';
 import { DataStatus } from '../features/scheme/components/DataStatus';
-import { SchemeHomeList } from '../features/scheme/components/SchemeHomeList';
 import { OverviewActions } from '../features/scheme/components/OverviewActions';
-import { OVERVIEW_TABS, OverviewTabs } from '../features/scheme/components/OverviewTabs';
+import { OverviewTabs } from '../features/scheme/components/OverviewTabs';
+import { SchemeHomeList } from '../features/scheme/components/SchemeHomeList';
 import { SchemeTotals } from '../features/scheme/components/SchemeTotals';
 import { SetupGuide } from '../features/scheme/components/SetupGuide';
-import {
-  SCHEME_SOURCE,
-  useRouteChoice,
-  useScheme,
-  useSchemeSummary,
-} from '../features/scheme/hooks';
+import { StatusRow } from '../features/scheme/components/StatusRow';
+import { SCHEME_SOURCE } from '../features/scheme/hooks';
+import { useOverview } from '../features/scheme/useOverview';
 import { useIsExtraWide, useIsWide } from '../shared/theme';
 import { Screen } from '../shared/ui';
 
 export function OverviewScreen() {
   const periodState = usePeriod('month');
-  const scheme = useScheme(periodState.period);
+  const overview = useOverview(periodState.period);
 
-  return scheme.isEmpty ? (
-    <EmptyOverview scheme={scheme} />
+  return overview.isEmpty ? (
+    <EmptyOverview overview={overview} />
   ) : (
-    <Overview scheme={scheme} periodState={periodState} />
+    <Overview overview={overview} periodState={periodState} />
   );
 }
 
-function Overview({ scheme, periodState }) {
+function Overview({ overview, periodState }) {
   const { t } = useTranslation('scheme');
   const isWide = useIsWide();
   const isExtraWide = useIsExtraWide();
-  const summary = useSchemeSummary(scheme.homesRead.data);
-  const [tab, setTab] = useRouteChoice('tab', OVERVIEW_TABS);
-  const showsGroups = tab === 'groups' && !scheme.hasFailed;
-  const groupsRead = useGroupTotals(periodState.period, { skip: !showsGroups });
+  const { homesRead, historyRead, groupsRead, hasFailed, showsGroups } = overview;
   const selector = <PeriodSelector {...periodState} isInline={isWide} />;
   const exportButton = (
     <ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly={!isExtraWide} />
@@ -49,25 +41,26 @@ function Overview({ scheme, periodState }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={summary}
+      subtitle={overview.summary}
       actions={isWide ? selector : <OverviewActions />}
       width="full"
       scroll={false}
       padded={false}
     >
       <SchemeHomeList
-        read={scheme.homesRead}
+        read={homesRead}
         periodState={periodState}
-        action={!isWide && exportButton}
+        action={exportButton}
         substitute={showsGroups && <GroupComparison read={groupsRead} periodState={periodState} />}
-        onRefresh={() => Promise.all([scheme.refresh(), groupsRead.refetch()])}
+        onRefresh={overview.refresh}
       >
-        {!scheme.hasFailed && <OfflineBanner reads={[...scheme.reads, groupsRead]} />}
+        {!hasFailed && <OfflineBanner reads={overview.reads} />}
         {!isWide && selector}
-        {!scheme.hasFailed && (
+        {!hasFailed && (
           <>
-            <SchemeTotals read={scheme.historyRead} periodState={periodState} />
-            <OverviewTabs tab={tab} onChange={setTab} scheme={scheme} wideAction={exportButton} />
+            <SchemeTotals read={historyRead} periodState={periodState} />
+            <StatusRow overview={overview} wideAction={exportButton} />
+            <OverviewTabs tab={overview.tab} onChange={overview.setTab} />
           </>
         )}
       </SchemeHomeList>
@@ -75,25 +68,21 @@ function Overview({ scheme, periodState }) {
   );
 }
 
-function EmptyOverview({ scheme }) {
+function EmptyOverview({ overview: { summary, statusRead, reads, refresh } }) {
   const { t } = useTranslation('scheme');
   const isWide = useIsWide();
-  const groups = useGroups().data;
 
   return (
     <Screen
       title={t('title')}
-      subtitle={t('summary.empty')}
+      subtitle={summary}
       actions={!isWide && <OverviewActions />}
       width="narrow"
-      onRefresh={scheme.refresh}
+      onRefresh={refresh}
     >
-      <OfflineBanner reads={scheme.reads} />
-      {scheme.statusRead.data?.rejectedCount > 0 && <DataStatus scheme={scheme} />}
-      <SetupGuide
-        groups={groups}
-        groupAction={<CreateGroupButton variant={groups?.length ? 'secondary' : 'primary'} />}
-      />
+      <OfflineBanner reads={reads} />
+      {statusRead.data?.rejectedCount > 0 && <DataStatus read={statusRead} />}
+      <SetupGuide />
     </Screen>
   );
 }

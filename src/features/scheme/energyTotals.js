@@ -1,5 +1,7 @@
 import { getAllocationState, getDirectSelfConsumptionWh } from '../../entities/energy';
 
+const MIN_SEVEN_DIGIT_WH = 1e9;
+
 /**
  * Returns the four amounts that follow production in the Overview. `wh` is undefined without a
  * reading. `allocationState` is 'complete' for the amounts that no allocation changes.
@@ -19,4 +21,9 @@ export function getEnergyTotals(totals) {
     { name: 'surplus', seriesKey: 'surplus', wh: energy?.surplusWh, allocationState },
     { name: 'grid', seriesKey: 'grid', wh: energy?.gridImportWh, allocationState: 'complete' },
   ];
+}
+
+/** Whether an amount of `totals` reaches 1,000,000 kWh, which a range of several years can. */
+export function hasSevenDigitAmount({ energy }) {
+  return Object.values(energy ?? {}).some((wh) => wh >= MIN_SEVEN_DIGIT_WH);
 }

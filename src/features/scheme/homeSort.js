@@ -1,5 +1,5 @@
 import { getSortKey } from '../homes/homeSearch';
-import { FLAGS } from './homeFilters';
+import { FLAGS } from './flags';
 
 const TENANT_ACCESS_ORDER = ['none', 'invited', 'active'];
 

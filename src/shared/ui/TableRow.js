@@ -2,19 +2,18 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, spacing, useIsExtraWide } from '../theme';
-import { Row } from './layout';
 import { Text } from './Text';
 
 /** `columns` maps each column's name to the style that sizes it, in display order. */
 export function TableRow({ columns, renderCell, style }) {
   return (
-    <Row gap={spacing.md} style={style}>
+    <View style={[styles.row, style]}>
       {Object.entries(columns).map(([name, columnStyle]) => (
         <View key={name} style={columnStyle}>
           {renderCell(name)}
         </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -46,5 +45,6 @@ export function useFittingColumns(columns, optionalNames) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   header: { minHeight: MIN_TARGET_SIZE },
 });

@@ -2,7 +2,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,92 +16,106 @@ import { DataStatusDetails } from './DataStatusDetails';
 
 const ICON_BY_TONE = { warning: WarningIcon, neutral: ClockIcon, success: CheckCircleIcon };
 
-function useStatusSummary(status) {
+/** A summary of `read` (GET /scheme/status), which opens the details in a sheet. */
+export function DataStatus({ read, homes = [], style }) {
   const { t } = useTranslation('scheme');
-  const { formatInstantDate } = useFormat();
-  const now = useNow();
-
-  if (!status) {
-    return { tone: 'neutral', message: t('status.unavailable') };
-  }
-  const { latestAllocationAt, rejectedCount } = status;
-  const allocationStatus = getAllocationStatus(latestAllocationAt, now);
-  const date = latestAllocationAt && formatInstantDate(latestAllocationAt, now);
-  const allocationMessage = t(`status.summary.${allocationStatus}`, { date });
-
-  if (rejectedCount > 0) {
-    const rejectedMessage = t('status.summary.rejected', { count: rejectedCount });
-    return { tone: 'warning', message: `${rejectedMessage} · ${allocationMessage}` };
-  }
-  return { tone: ALLOCATION_TONES[allocationStatus], message: allocationMessage };
-}
-
-/** A one-line summary of the data status of `scheme`, which opens the details. */
-export function DataStatus({ scheme: { statusRead: read, homesRead }, style }) {
-  const { t } = useTranslation('scheme');
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const { tone, message } = useStatusSummary(read.data);
-  const { background, text, accent } = colors.tones[tone];
-  const isWarning = tone === 'warning';
-  const Icon = ICON_BY_TONE[tone];
-  const close = () => setIsOpen(false);
-  const skeleton = (
-    <SkeletonGroup style={style}>
-      <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
-    </SkeletonGroup>
-  );
+  const openSheet = useCallback(() => setIsOpen(true), []);
+  const closeSheet = () => setIsOpen(false);
 
   return (
     <>
       {read.status === 'loading' ? (
-        skeleton
+        <StatusSkeleton style={style} />
       ) : (
-        <Card
-          padded={false}
-          aria-label={t('status.label', { message })}
-          onPress={() => setIsOpen(true)}
-          style={[
-            styles.summary,
-            isWarning && { backgroundColor: background, borderColor: background },
-            style,
-          ]}
-        >
-          <Icon size={18} weight="bold" color={isWarning ? text : accent} style={styles.icon} />
-          <Text
-            variant="caption"
-            weight="medium"
-            color={isWarning ? text : 'text'}
-            style={styles.message}
-          >
-            {message}
-          </Text>
-          <CaretRightIcon
-            size={14}
-            weight="bold"
-            color={isWarning ? text : colors.textSecondary}
-            style={styles.icon}
-          />
-        </Card>
+        <StatusButton status={read.data} onPress={openSheet} style={style} />
       )}
-      <Sheet visible={isOpen} title={t('status.title')} onClose={close}>
-        <ReadView read={read} skeleton={skeleton}>
-          {(status) => (
-            <DataStatusDetails status={status} homes={homesRead.data ?? []} onNavigate={close} />
-          )}
+      <Sheet visible={isOpen} title={t('status.title')} onClose={closeSheet}>
+        <ReadView read={read} skeleton={<StatusSkeleton />}>
+          {(status) => <DataStatusDetails status={status} homes={homes} onNavigate={closeSheet} />}
         </ReadView>
       </Sheet>
     </>
   );
 }
 
+/** Returns one line for each fault of `status`; without a fault, the allocation's line. */
+function useStatusSummary(status) {
+  const { t } = useTranslation('scheme');
+  const { formatInstantDate } = useFormat();
+  const now = useNow();
+
+  if (!status) {
+    return { tone: 'neutral', lines: [t('status.unavailable')] };
+  }
+  const { latestAllocationAt, rejectedCount } = status;
+  const allocationStatus = getAllocationStatus(latestAllocationAt, now);
+  const date = latestAllocationAt && formatInstantDate(latestAllocationAt, now);
+  const allocationLine = t(`status.summary.${allocationStatus}`, { date });
+
+  if (rejectedCount === 0) {
+    return { tone: ALLOCATION_TONES[allocationStatus], lines: [allocationLine] };
+  }
+  const rejectionLine = t('status.summary.rejected', { count: rejectedCount });
+  return {
+    tone: 'warning',
+    lines: allocationStatus === 'late' ? [rejectionLine, allocationLine] : [rejectionLine],
+  };
+}
+
+const StatusButton = memo(function StatusButton({ status, onPress, style }) {
+  const { t } = useTranslation('scheme');
+  const { colors } = useTheme();
+  const { tone, lines } = useStatusSummary(status);
+  const { background, text, accent } = colors.tones[tone];
+  const isWarning = tone === 'warning';
+  const Icon = ICON_BY_TONE[tone];
+
+  return (
+    <Card
+      padded={false}
+      aria-label={t('status.label', { message: lines.join(', ') })}
+      onPress={onPress}
+      style={[
+        styles.button,
+        isWarning && { backgroundColor: background, borderColor: background },
+        style,
+      ]}
+    >
+      <Icon size={18} weight="bold" color={isWarning ? text : accent} style={styles.icon} />
+      <Text
+        variant="caption"
+        weight="medium"
+        color={isWarning ? text : 'text'}
+        style={styles.message}
+      >
+        {lines.join('\n')}
+      </Text>
+      <CaretRightIcon
+        size={14}
+        weight="bold"
+        color={isWarning ? text : colors.textSecondary}
+        style={styles.icon}
+      />
+    </Card>
+  );
+});
+
+function StatusSkeleton({ style }) {
+  return (
+    <SkeletonGroup style={style}>
+      <Skeleton height={MIN_TARGET_SIZE} radius={radius.button} />
+    </SkeletonGroup>
+  );
+}
+
 const styles = StyleSheet.create({
-  summary: {
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radius.button,
   },
   icon: { flexShrink: 0 },

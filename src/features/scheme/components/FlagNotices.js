@@ -9,7 +9,7 @@ import { useFormat } from '../../../shared/format';
 import { spacing } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
 import { Card, IconTile, Stack, Text } from '../../../shared/ui';
-import { FLAG_TONES } from '../homeFilters';
+import { FLAG_TONES } from '../flags';
 
 const FLAG_ICONS = {
   no_data: PlugsIcon,

@@ -1,23 +1,61 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
-import { Badge, Row } from '../../../shared/ui';
-import { FLAG_TONES, FLAGS } from '../homeFilters';
+import { Badge } from '../../../shared/ui';
+import { FLAG_TONES, FLAGS } from '../flags';
 
+/** Returns `home`'s flags, most severe first, or ['archived']. An archived home has no flag. */
+function getBadgeNames(home) {
+  return home.status === 'archived'
+    ? ['archived']
+    : FLAGS.filter((flag) => home.flags.includes(flag));
+}
+
+/** Every badge of `home`, in full words. */
 export function HomeBadges({ home, style }) {
-  const { t } = useTranslation('scheme');
-  const isArchived = home.status === 'archived';
-  const flags = FLAGS.filter((flag) => home.flags.includes(flag));
+  const names = getBadgeNames(home);
 
-  if (!isArchived && flags.length === 0) {
+  return names.length > 0 ? (
+    <View style={[styles.badges, style]}>
+      {names.map((name) => (
+        <FullBadge key={name} name={name} />
+      ))}
+    </View>
+  ) : null;
+}
+
+/** The most severe badge of `home` and the number of others. Its spoken label names them all. */
+export function CompactHomeBadge({ home }) {
+  const { t } = useTranslation('scheme');
+  const names = getBadgeNames(home);
+
+  if (names.length === 0) {
     return null;
   }
+  const [firstName, ...otherNames] = names;
+  const suffix = otherNames.length > 0 ? ` +${otherNames.length}` : '';
+
   return (
-    <Row wrap gap={spacing.xs} style={style}>
-      {isArchived ? <Badge label={t('homes:archived')} /> : null}
-      {flags.map((flag) => (
-        <Badge key={flag} tone={FLAG_TONES[flag]} label={t(`badges.${flag}`)} />
-      ))}
-    </Row>
+    <View role="img" aria-label={names.map((name) => t(`badges.${name}`)).join(', ')}>
+      <Badge
+        tone={FLAG_TONES[firstName]}
+        label={`${t(`compactBadges.${firstName}`)}${suffix}`}
+        style={styles.compactBadge}
+      />
+    </View>
   );
 }
+
+const FullBadge = memo(function FullBadge({ name }) {
+  const { t } = useTranslation('scheme');
+
+  return <Badge tone={FLAG_TONES[name]} label={t(`badges.${name}`)} style={styles.fullBadge} />;
+});
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  fullBadge: { maxWidth: '100%' },
+  compactBadge: { paddingHorizontal: spacing.sm, paddingVertical: 3 },
+});

@@ -1,17 +1,20 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing, useIsWide } from '../../../shared/theme';
-import { Row, SegmentedControl } from '../../../shared/ui';
-import { DataStatus } from './DataStatus';
+import { useIsWide } from '../../../shared/theme';
+import { SegmentedControl } from '../../../shared/ui';
+import { OVERVIEW_TABS } from '../useOverview';
 
-export const OVERVIEW_TABS = ['homes', 'groups'];
-
-/** The Homes and Groups tabs: beside the data status and `wideAction`, or below the status. */
-export function OverviewTabs({ tab, onChange, scheme, wideAction }) {
+/** In the wide layout the sidebar leads to the groups, so the tabs appear only to leave them. */
+export const OverviewTabs = memo(function OverviewTabs({ tab, onChange }) {
   const { t } = useTranslation('scheme');
   const isWide = useIsWide();
-  const tabs = (
+
+  if (isWide && tab === 'homes') {
+    return null;
+  }
+  return (
     <SegmentedControl
       label={t('tabs.label')}
       options={OVERVIEW_TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -20,22 +23,8 @@ export function OverviewTabs({ tab, onChange, scheme, wideAction }) {
       style={isWide && styles.wideTabs}
     />
   );
-
-  return isWide ? (
-    <Row gap={spacing.md}>
-      {tabs}
-      <DataStatus scheme={scheme} style={styles.wideStatus} />
-      {wideAction}
-    </Row>
-  ) : (
-    <>
-      <DataStatus scheme={scheme} />
-      {tabs}
-    </>
-  );
-}
+});
 
 const styles = StyleSheet.create({
-  wideTabs: { width: 297 },
-  wideStatus: { flexShrink: 1, minWidth: 260, marginLeft: 'auto' },
+  wideTabs: { width: 296 },
 });

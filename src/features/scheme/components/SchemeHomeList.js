@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
@@ -33,10 +33,7 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
   const columns = useHomeColumns();
   const { height: windowHeight } = useWindowDimensions();
   const refreshProps = usePullToRefresh(onRefresh);
-  // The homes are below the totals, so after a period change they render once those are painted.
-  const deferredHomes = useDeferredValue(read.data);
-  const deferredPeriod = useDeferredValue(periodState.period);
-  const list = useHomeList(deferredHomes ?? read.data);
+  const list = useHomeList(read.data);
   const listRef = useRef(null);
   const [toolbarOffset, setToolbarOffset] = useState(0);
 
@@ -75,11 +72,10 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
       renderItem={({ item, index }) => (
         <SchemeHomeRow
           home={item}
-          period={deferredPeriod}
-          today={periodState.today}
+          periodState={periodState}
           now={now}
           columns={columns}
-          showProduction={list.sortKey === 'production'}
+          sortKey={list.sort.key}
           isLast={index === homes.length - 1}
           isDimmed={read.status === 'previous'}
         />

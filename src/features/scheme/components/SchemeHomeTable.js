@@ -8,11 +8,12 @@ import { NO_VALUE, useFormat } from '../../../shared/format';
 import { spacing, useIsWide, useTheme } from '../../../shared/theme';
 import { TableRow, Text, Touchable, useFittingColumns } from '../../../shared/ui';
 import { HomeLabel } from '../../homes/components/HomeLabel';
+import { useHomeFormat } from '../../homes/useHomeFormat';
 import { HomeBadges } from './HomeBadges';
 import { RateBar } from './RateBar';
 
 // Each column's name is also its sort key.
-const COLUMNS = {
+const COLUMNS = StyleSheet.create({
   label: { flex: 2.6 },
   group: { flex: 1.5 },
   production: { flex: 1.2 },
@@ -20,7 +21,7 @@ const COLUMNS = {
   lastReading: { flex: 1.4, minWidth: 108 },
   tenant: { flex: 1 },
   status: { width: 184 },
-};
+});
 const OPTIONAL_COLUMNS = ['group', 'tenant'];
 
 /** Returns the columns that fit the window; null in the phone layout. */
@@ -31,22 +32,29 @@ export function useHomeColumns() {
   return isWide ? columns : null;
 }
 
-export const SchemeHomeHeader = memo(function SchemeHomeHeader({ columns, list }) {
+/** Each heading sorts by its column; a second press reverses the order. */
+export const SchemeHomeHeader = memo(function SchemeHomeHeader({ columns, sort }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
-  const OrderIcon = list.sortOrder === 'ascending' ? CaretUpIcon : CaretDownIcon;
+  const isAscending = sort.order === 'ascending';
+  const OrderIcon = isAscending ? CaretUpIcon : CaretDownIcon;
 
   function renderHeading(key) {
     const column = t(`columns.${key}`);
-    const isSorted = key === list.sortKey;
+    const isSorted = key === sort.key;
 
     return (
       <Touchable
-        aria-label={t(isSorted ? `sort.${list.sortOrder}` : 'sort.byColumn', { column })}
-        onPress={() => list.sortBy(key)}
+        aria-label={t(isSorted ? `sort.${sort.order}` : 'sort.byColumn', { column })}
+        onPress={() => sort.setSort(key, isSorted && isAscending ? 'descending' : 'ascending')}
         style={styles.heading}
       >
-        <Text variant="label" color={isSorted ? 'text' : 'textSecondary'} numberOfLines={1}>
+        <Text
+          variant="label"
+          color={isSorted ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          style={styles.headingText}
+        >
           {column}
         </Text>
         {isSorted ? <OrderIcon size={12} weight="bold" color={colors.text} /> : null}
@@ -57,23 +65,28 @@ export const SchemeHomeHeader = memo(function SchemeHomeHeader({ columns, list }
   return <TableRow columns={columns} renderCell={renderHeading} />;
 });
 
-export function SchemeHomeCells({ home, columns, lastReading }) {
+// Most cells have the same text in every period.
+const TextCell = memo(Text);
+
+export const SchemeHomeCells = memo(function SchemeHomeCells({ home, columns, now }) {
   const { t } = useTranslation('homes');
   const { formatKWh } = useFormat();
+  const { formatLastReading } = useHomeFormat();
   const cells = {
     label: <HomeLabel home={home} />,
-    group: <Text numberOfLines={2}>{home.groupName ?? NO_VALUE}</Text>,
-    production: <Text>{formatKWh(home.totals.energy?.productionWh)}</Text>,
+    group: <TextCell numberOfLines={2}>{home.groupName ?? NO_VALUE}</TextCell>,
+    production: <TextCell>{formatKWh(home.totals.energy?.productionWh)}</TextCell>,
     rate: <RateBar rate={home.totals.selfConsumptionRate} style={styles.rate} />,
-    lastReading: <Text>{lastReading}</Text>,
-    tenant: <Text>{t(`access.status.${home.tenantAccess}`)}</Text>,
+    lastReading: <TextCell>{formatLastReading(home, now)}</TextCell>,
+    tenant: <TextCell>{t(`access.status.${home.tenantAccess}`)}</TextCell>,
     status: <HomeBadges home={home} />,
   };
 
   return <TableRow columns={columns} renderCell={(name) => cells[name]} />;
-}
+});
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, outlineOffset: -2 },
+  headingText: { flexShrink: 1 },
   rate: { marginRight: spacing.lg },
 });

@@ -8,13 +8,16 @@ import { View } from 'react-native';
 
 import { createStyles, radius, spacing, useTheme } from '../../../shared/theme';
 import { Button, GradientCard, ListCard, Row, Stack, Text } from '../../../shared/ui';
+import { CreateGroupButton } from '../../groups/components/CreateGroupButton';
+import { useGroups } from '../../groups/hooks';
 
-/** The first steps of a scheme without homes. `groupAction` is the button that creates a group. */
-export function SetupGuide({ groups = [], groupAction }) {
+/** The first steps of a scheme without homes. */
+export function SetupGuide() {
   const { t } = useTranslation('scheme');
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const groups = useGroups().data ?? [];
   const hasGroup = groups.length > 0;
   const groupNames = groups.map((group) => group.name).join(', ');
 
@@ -36,7 +39,7 @@ export function SetupGuide({ groups = [], groupAction }) {
           title={t('setup.group.title')}
           message={hasGroup ? t('setup.group.done', { groupNames }) : t('setup.group.message')}
         >
-          {groupAction}
+          <CreateGroupButton variant={hasGroup ? 'secondary' : 'primary'} />
         </Step>
         <Step number={2} title={t('setup.homes.title')} message={t('setup.homes.message')}>
           <Button

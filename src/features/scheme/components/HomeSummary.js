@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useFormat } from '../../../shared/format';
+import { spacing } from '../../../shared/theme';
+import { ProgressBar, Text } from '../../../shared/ui';
+import { HomeLabel } from '../../homes/components/HomeLabel';
+import { useHomeFormat } from '../../homes/useHomeFormat';
+import { CompactHomeBadge, HomeBadges } from './HomeBadges';
+
+const MIN_WIDTH_FOR_INLINE_BADGE = 375;
+
+/** Returns the value that `sortKey` sorts by when the row shows it nowhere else; else the group. */
+function useDetail(home, sortKey) {
+  const { t } = useTranslation('scheme');
+  const { formatKWh } = useFormat();
+
+  switch (sortKey) {
+    case 'production':
+      return home.totals.energy && formatKWh(home.totals.energy.productionWh);
+    case 'tenant':
+      return t(`tenantAccess.${home.tenantAccess}`);
+    default:
+      return home.groupName;
+  }
+}
+
+/** A home in the phone layout. On a small screen or with a large font, its badges go below. */
+export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
+  const { formatPercent } = useFormat();
+  const { formatLastReading } = useHomeFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const hasInlineBadge = width / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
+  const detail = useDetail(home, sortKey);
+  const rate = home.totals.selfConsumptionRate;
+
+  return (
+    <View style={[styles.summary, hasInlineBadge && styles.centered]}>
+      <View style={styles.texts}>
+        <HomeLabel home={home} variant="subheading" />
+        <Caption
+          detail={detail}
+          lastReading={formatLastReading(home, now)}
+          isSingleLine={hasInlineBadge}
+        />
+        {hasInlineBadge ? null : <HomeBadges home={home} style={styles.badges} />}
+      </View>
+      {hasInlineBadge ? <CompactHomeBadge home={home} /> : null}
+      <View style={styles.rate}>
+        <Text variant="subheading" style={styles.percent}>
+          {formatPercent(rate)}
+        </Text>
+        <ProgressBar value={rate} height={6} />
+      </View>
+    </View>
+  );
+});
+
+/** With `isSingleLine`, a long `detail` is truncated and `lastReading` stays whole. */
+const Caption = memo(function Caption({ detail, lastReading, isSingleLine }) {
+  if (!detail || !isSingleLine) {
+    return <CaptionText>{[detail, lastReading].filter(Boolean).join(' · ')}</CaptionText>;
+  }
+  return (
+    <View style={styles.caption}>
+      <CaptionText numberOfLines={1} style={styles.detail}>
+        {detail}
+      </CaptionText>
+      <CaptionText>{` · ${lastReading}`}</CaptionText>
+    </View>
+  );
+});
+
+function CaptionText(textProps) {
+  return <Text variant="caption" color="textSecondary" {...textProps} />;
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  centered: { alignItems: 'center' },
+  texts: { flex: 1 },
+  caption: { flexDirection: 'row' },
+  detail: { flexShrink: 1 },
+  badges: { marginTop: 6 },
+  rate: { minWidth: 50, gap: spacing.xs, paddingBottom: spacing.xs },
+  percent: { textAlign: 'right' },
+});
