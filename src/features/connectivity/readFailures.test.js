@@ -9,6 +9,7 @@ import { reply, TIMEOUT } from '../../testing/stubServer';
 import { OfflineBanner } from './components/OfflineBanner';
 import { ReadView } from './components/ReadView';
 import { useRead } from './hooks';
+import { SILENT_REVALIDATION } from './readState';
 
 const TOAST = 'Could not load the latest data.';
 
@@ -18,9 +19,9 @@ const { useGetReportQuery } = baseApi.injectEndpoints({
   }),
 });
 
-function Report() {
+function Report({ queryOptions }) {
   const [month, setMonth] = useState('june');
-  const read = useRead(useGetReportQuery(month));
+  const read = useRead(useGetReportQuery(month, queryOptions));
 
   return (
     <>
@@ -35,8 +36,8 @@ function Report() {
   );
 }
 
-function renderReport(responses) {
-  return renderWithProviders(<Report />, {
+function renderReport(responses, queryOptions) {
+  return renderWithProviders(<Report queryOptions={queryOptions} />, {
     responses: {
       'GET /reports/june': { title: 'June figures' },
       'GET /reports/may': { title: 'May figures' },
@@ -57,6 +58,15 @@ async function returnToForeground() {
 }
 
 describe('loading', () => {
+  test('keeps the content mounted while a silently revalidated read changes argument', async () => {
+    await renderReport({}, SILENT_REVALIDATION);
+    const content = screen.getByText('June figures');
+
+    await pressButton('May');
+
+    expect(content).toBeOnTheScreen();
+  });
+
   test('shows the skeleton until the first response', async () => {
     await renderReport({ 'GET /reports/june': delayResponse({}, 5000) });
 

@@ -45,7 +45,9 @@ export const SILENT_REVALIDATION = {
     data,
     currentData,
     error,
-    isFetching: isFetching && (currentData === undefined || error !== undefined),
+    // A new argument is uninitialised for one render, before its request starts.
+    isFetching:
+      (isFetching || isUninitialized) && (currentData === undefined || error !== undefined),
     isUninitialized,
     fulfilledTimeStamp,
   }),
