@@ -2,6 +2,7 @@ import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sidebar } from '../shared/ui';
@@ -17,13 +18,16 @@ const PARENT_ROUTES = {
 
 const SECTIONS_WITH_PERIOD = ['Overview', 'Groups'];
 
-/** `route` is the current route, whose period passes to the section that opens. */
-export function OperatorSidebar({ route, onNavigate }) {
+/** Takes the route's name alone, so that a period change does not re-render it. */
+export const OperatorSidebar = memo(function OperatorSidebar({ routeName, navigationRef }) {
   const { t } = useTranslation('ui');
-  const { period, from, to } = route?.params ?? {};
 
   function openSection(name) {
-    onNavigate(name, SECTIONS_WITH_PERIOD.includes(name) ? { period, from, to } : undefined);
+    const { period, from, to } = navigationRef.getCurrentRoute().params ?? {};
+    navigationRef.navigate(
+      name,
+      SECTIONS_WITH_PERIOD.includes(name) ? { period, from, to } : undefined,
+    );
   }
 
   return (
@@ -34,8 +38,8 @@ export function OperatorSidebar({ route, onNavigate }) {
         { key: 'ManageHomes', label: t('sidebar.manageHomes'), icon: HouseLineIcon },
       ]}
       footerItems={[{ key: 'Settings', label: t('sidebar.settings'), icon: GearIcon }]}
-      activeKey={PARENT_ROUTES[route?.name] ?? route?.name}
+      activeKey={PARENT_ROUTES[routeName] ?? routeName}
       onSelect={openSection}
     />
   );
-}
+});

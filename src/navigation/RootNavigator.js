@@ -86,10 +86,7 @@ export function RootNavigator() {
       >
         <View style={styles.layout}>
           {role === 'operator' && isWide && (
-            <OperatorSidebar
-              route={lastRoute}
-              onNavigate={(name, params) => navigationRef.navigate(name, params)}
-            />
+            <OperatorSidebar routeName={lastRoute?.name} navigationRef={navigationRef} />
           )}
           <View style={styles.stack}>
             <RoleStack role={role} />

@@ -15,7 +15,7 @@ import { selectPersistedReads } from './persistedReads';
 // Increment when a response changes shape: reads cached by another version are discarded.
 const CACHE_VERSION = 1;
 // Serialising the cache takes tens of milliseconds, which must not delay the paint of a period.
-const CACHE_WRITE_THROTTLE_MS = 250;
+const CACHE_WRITE_THROTTLE_MS = 1000;
 
 // A session can expire unseen. The other reasons confirm an action, so they are shown only once.
 function selectPersistedEndReason(endReason) {
