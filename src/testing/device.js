@@ -1,12 +1,14 @@
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { stubNetInfo } from './stubNetInfo';
 
+const INITIAL_WINDOW = Dimensions.get('window');
 const appStateListeners = new Set();
 
-/** Puts the device online and the app in the foreground. */
+/** Puts the device online and the app in the foreground, in the narrow layout. */
 export function resetDevice() {
+  Dimensions.set({ window: INITIAL_WINDOW });
   stubNetInfo.setState({ isConnected: true, isInternetReachable: true });
   AppState.currentState = 'active';
   AppState.addEventListener = (eventName, listener) => {
@@ -34,4 +36,8 @@ export async function setAppState(appState) {
     AppState.currentState = appState;
     appStateListeners.forEach((listener) => listener(appState));
   });
+}
+
+export async function setWindowWidth(width) {
+  await act(async () => Dimensions.set({ window: { ...INITIAL_WINDOW, width } }));
 }

@@ -1,4 +1,4 @@
-export { useIsExtraWide, useIsWide } from './breakpoints';
+export { useIsCompact, useIsExtraWide, useIsWide } from './breakpoints';
 export { createStyles } from './createStyles';
 export { fontAssets } from './fontAssets';
 export { HAS_NATIVE_DRIVER, useReducedMotion } from './motion';

@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
       {Icon ? <Icon size={13} weight="bold" color={text} /> : null}
-      <Text variant="small" weight="bold" color={text} style={styles.label}>
+      <Text variant="small" weight="bold" color={text} align="center" style={styles.label}>
         {label}
       </Text>
     </View>
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.button,
   },
   label: { flexShrink: 1 },
 });
