@@ -47,6 +47,7 @@ test.each([
   ['link_revoked', 'This invitation was withdrawn'],
   ['link_used', 'This invitation was already used'],
   ['link_invalid', 'This link does not work'],
+  ['email_has_home', 'This invitation is blocked'],
 ])('explains %s on opening', async (code, expectedTitle) => {
   await openLink({ 'POST /auth/link': reply(400, { code }) });
 

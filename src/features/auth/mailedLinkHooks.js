@@ -14,6 +14,14 @@ import { sessionEnded, sessionStarted } from './sessionSlice';
 import { validateNewPassword } from './validation';
 
 const UNUSABLE_LINK_CODES = ['link_invalid', 'link_expired', 'link_revoked', 'link_used'];
+// Only the operator can resolve these, and their general messages address the operator.
+const INELIGIBLE_CODES = ['email_has_home', 'email_is_operator', 'home_archived', 'tenant_active'];
+
+/** Returns the reason that `error` gives for a link that cannot be used, or null. */
+function getUnusableCode(error) {
+  if (INELIGIBLE_CODES.includes(error?.code)) return 'ineligible';
+  return UNUSABLE_LINK_CODES.includes(error?.code) ? error.code : null;
+}
 
 /**
  * Checks a mailed link without consuming it. The result has `details`, `unusableCode` or `error`,
@@ -33,10 +41,8 @@ export function useMailedLink(kind, token) {
   if (!token) {
     return { unusableCode: 'link_invalid' };
   }
-  if (UNUSABLE_LINK_CODES.includes(error?.code)) {
-    return { unusableCode: error.code };
-  }
-  return { details: data, error, recheck: reset };
+  const unusableCode = getUnusableCode(error);
+  return unusableCode ? { unusableCode } : { details: data, error, recheck: reset };
 }
 
 /** `onLinkUnusable` runs when the link has expired or been used since it was opened. */
@@ -53,7 +59,7 @@ export function useNewPasswordForm(savePassword, onLinkUnusable) {
       try {
         await savePassword(password);
       } catch (error) {
-        if (UNUSABLE_LINK_CODES.includes(error.code)) {
+        if (getUnusableCode(error)) {
           onLinkUnusable();
         }
         throw error;

@@ -18,6 +18,7 @@ const NOTICE_PROPS_BY_CODE = {
   link_expired: { icon: HourglassIcon, tone: 'warning' },
   link_revoked: { icon: LinkBreakIcon, tone: 'warning' },
   link_invalid: { icon: LinkBreakIcon, tone: 'warning' },
+  ineligible: { icon: LinkBreakIcon, tone: 'warning' },
   link_used: { icon: CheckCircleIcon, tone: 'info' },
 };
 
@@ -49,6 +50,7 @@ export function MailedLinkFlow({ kind, token, onSavePassword }) {
           message={getErrorMessage(error)}
         >
           <Button label={t('ui:retry')} onPress={recheck} />
+          <LeaveButton variant="link" />
         </AuthNotice>
       )}
       {!unusableCode && !error && <FormSkeleton />}
@@ -103,13 +105,17 @@ function UnusableLinkNotice({ kind, code }) {
           onPress={() => navigation.replace('ForgotPassword')}
         />
       )}
-      <Button
-        variant={canRequestLink ? 'link' : 'primary'}
-        label={t(user ? 'backToApp' : 'backToSignIn')}
-        onPress={() => navigation.popToTop()}
-      />
+      <LeaveButton variant={canRequestLink ? 'link' : 'primary'} />
     </AuthNotice>
   );
+}
+
+function LeaveButton({ variant }) {
+  const { t } = useTranslation('auth');
+  const navigation = useNavigation();
+  const label = t(useCurrentUser() ? 'backToApp' : 'backToSignIn');
+
+  return <Button variant={variant} label={label} onPress={() => navigation.popToTop()} />;
 }
 
 function FormSkeleton() {
