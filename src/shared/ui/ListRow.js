@@ -14,6 +14,7 @@ export function ListRow({
   value,
   trailing,
   showChevron = false,
+  destructive = false,
   children,
   style,
   ...props
@@ -22,10 +23,19 @@ export function ListRow({
   const isListItem = !Icon && Boolean(leading || subtitle);
   const content = (
     <>
-      {Icon ? <Icon size={22} weight="duotone" color={colors.link} /> : leading}
+      {Icon ? (
+        <Icon size={22} weight="duotone" color={destructive ? colors.danger : colors.link} />
+      ) : (
+        leading
+      )}
       <View style={styles.body}>
         <View style={styles.text}>
-          <Text variant={isListItem ? 'subheading' : 'body'}>{title}</Text>
+          <Text
+            variant={isListItem ? 'subheading' : 'body'}
+            color={destructive ? 'danger' : 'text'}
+          >
+            {title}
+          </Text>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
               {subtitle}

@@ -27,7 +27,7 @@ export function AccountSettings({ onOpenPrivacy }) {
           onPress={onOpenPrivacy}
         />
         <ListRow
-          showChevron
+          destructive
           icon={TrashIcon}
           title={t('deleteAccount.action')}
           onPress={openConfirmation}
