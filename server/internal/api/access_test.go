@@ -170,6 +170,25 @@ func TestTenantGetsTheSameRefusalForAbsentAndExistingHomes(t *testing.T) {
 	assert.Equal(t, string(existing.body), string(absent.body))
 }
 
+func TestUnlinkedTenantIsRefusedAnEmptyHomeID(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	h.createVacatedHome()
+
+	request := h.newRequest(http.MethodGet, "/homes//live", h.startSession(formerTenantEmail), nil)
+
+	requireStatus(t, http.StatusForbidden, h.sendWithoutValidation(request))
+}
+
+func TestTokenUnderAnotherAuthorizationSchemeIsRefused(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	request := h.newRequest(http.MethodGet, "/me", "", nil)
+	request.Header.Set("Authorization", "Basic "+h.operatorToken)
+
+	requireStatus(t, http.StatusUnauthorized, h.send(request))
+}
+
 func TestAccessIsCheckedBeforeParameters(t *testing.T) {
 	t.Parallel()
 	h := newHarness(t)

@@ -149,3 +149,12 @@ func TestReplayedCreateSucceedsAtTheApplianceLimit(t *testing.T) {
 
 	requireStatus(t, http.StatusCreated, h.createAppliance(token, washerInput))
 }
+
+func TestApplianceLimitIsPerTenant(t *testing.T) {
+	t.Parallel()
+	h, token := newTenantHarness(t)
+	h.createFiftyAppliances(token)
+	otherToken := h.createTenant(h.createHome("M2").ID, "other@example.org")
+
+	requireStatus(t, http.StatusCreated, h.createAppliance(otherToken, validAppliance))
+}

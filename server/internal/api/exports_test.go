@@ -1,12 +1,15 @@
 package api
 
 import (
+	"bytes"
+	"encoding/csv"
 	"net/http"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"voisol/internal/ingest/ingesttest"
 	"voisol/internal/openapi"
@@ -82,6 +85,43 @@ func TestHistoryExportLeavesGapsAndPendingSharesEmpty(t *testing.T) {
 		"2026-06-15 00:00,2,1.000,0.750,0.750,,0.000,0.750,0.000,0.000,0.250,,,0.250,75.0,100.0,95,1",
 		"2026-06-16 00:00,2,,,,,,,,,,,,,,,56,0",
 	}, h.downloadRows(h.createHistoryExportPath(home.ID, "2026-06-15", "2026-06-21", "day")))
+}
+
+// downloadJune15 returns the cells of the home's history on 15 June, by English header.
+func (h *harness) downloadJune15(homeID string) map[string]string {
+	h.t.Helper()
+	result := h.request(http.MethodGet, h.createHistoryExportPath(homeID, "2026-06-15", "2026-06-15", "day"), "", nil)
+	rows, err := csv.NewReader(bytes.NewReader(result.body)).ReadAll()
+	require.NoError(h.t, err)
+	cells := map[string]string{}
+	for index, header := range rows[0] {
+		cells[header] = rows[1][index]
+	}
+	return cells
+}
+
+func TestExportReportsBatteryFlowsUnderTheirHeaders(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	home := h.createHome("M1")
+	batteryFlows := ingesttest.Record{"batteryChargeWh": 200, "batteryDischargeWh": 30}
+	h.postRecords("readings", ingesttest.NewReading("M1", "2026-06-15T10:00:00Z", 1000, 0, 0).With(batteryFlows))
+
+	assert.Subset(t, h.downloadJune15(home.ID), map[string]string{
+		"Battery charge (kWh)":          "0.200",
+		"Battery discharge (kWh)":       "0.030",
+		"Direct self-consumption (kWh)": "0.830",
+	})
+}
+
+func TestExportReportsTheAllocatedPartOfAPartlyPendingShare(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	home := h.createHome("M1")
+	h.postRecords("readings", ingesttest.NewReading("M1", "2026-06-15T10:00:00Z", 0, 0, 100).Repeat(2)...)
+	h.postRecords("allocations", ingesttest.NewAllocation("M1", "2026-06-15T10:00:00Z", 40, 0))
+
+	assert.Equal(t, "0.040", h.downloadJune15(home.ID)["Indirect self-consumption (kWh)"])
 }
 
 func TestHistoryExportDistinguishesRepeatedHours(t *testing.T) {

@@ -128,3 +128,21 @@ func TestFormerTenancyStillLimitsTheDateAfterItsInvitationIsPurged(t *testing.T)
 
 	assert.Equal(t, new("2026-08-15"), h.inviteWithoutDate(home.ID, testTenantEmail))
 }
+
+func TestTenancyOfAnotherHomeDoesNotLimitTheDate(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	h.createVacatedHome()
+
+	assert.Nil(t, h.inviteWithoutDate(h.createHome("M2").ID, testTenantEmail))
+}
+
+func TestTenantWhoMovesDoesNotKeepTheDateOfTheirFormerHome(t *testing.T) {
+	t.Parallel()
+	h := newHarness(t)
+	formerHome := h.createHome("M1")
+	h.createTenantFrom(formerHome.ID, testTenantEmail, "2026-03-01")
+	h.revokeTenant(formerHome.ID)
+
+	assert.Nil(t, h.inviteWithoutDate(h.createHome("M2").ID, testTenantEmail))
+}

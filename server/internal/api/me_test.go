@@ -123,3 +123,14 @@ func TestDeletingAnAccountEndsTheTenancy(t *testing.T) {
 
 	assert.Equal(t, openapi.TenantAccess{Status: "none", EarliestHistoryFrom: new("2026-06-17")}, h.getHome(home.ID).TenantAccess)
 }
+
+func TestDeletingAnAccountKeepsOtherTenancies(t *testing.T) {
+	t.Parallel()
+	h, token := newTenantHarness(t)
+	otherHome := h.createHome("M2")
+	h.createTenant(otherHome.ID, "other@example.org")
+
+	requireStatus(t, http.StatusNoContent, h.request(http.MethodDelete, "/me", token, nil))
+
+	assert.Equal(t, openapi.TenantAccessStatusActive, h.getHome(otherHome.ID).TenantAccess.Status)
+}

@@ -49,11 +49,11 @@ func (f *fixture) storeNoonReadings(home homes.Home, exportWh, gridImportWh int,
 	}
 }
 
-// storeSnapshots creates count homes without storage, each with one snapshot.
-func (f *fixture) storeSnapshots(count int, at string, pvW, loadW int) {
+// storeSnapshots creates count homes without storage, each with one snapshot whose loadW is 500.
+func (f *fixture) storeSnapshots(count int, at string, pvW int) {
 	f.t.Helper()
 	for range count {
-		f.Store(ingest.KindSnapshots, ingesttest.NewSnapshot(f.CreateHome(homes.Home{}).MeterID, at, pvW, loadW))
+		f.Store(ingest.KindSnapshots, ingesttest.NewSnapshot(f.CreateHome(homes.Home{}).MeterID, at, pvW, 500))
 	}
 }
 
@@ -122,7 +122,7 @@ func TestSchemeSurplusIsTheRoundedSumOfFreshSnapshots(t *testing.T) {
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.storeSnapshots(test.homeCount, test.at, test.pvW, 500)
+			f.storeSnapshots(test.homeCount, test.at, test.pvW)
 
 			assert.Equal(t, test.expected, f.getSchemeSurplusW())
 		})
@@ -138,11 +138,32 @@ func TestSchemeSurplusOmitsTheSurplusOfAChargingBattery(t *testing.T) {
 	for name, test := range tests {
 		t.Run(name, func(t *testing.T) {
 			f := newFixture(t)
-			f.storeSnapshots(10, now, 1500, 500)
+			f.storeSnapshots(10, now, 1500)
 			f.CreateHome(homes.Home{MeterID: "battery", HasStorage: true})
 			f.Store(ingest.KindSnapshots, ingesttest.NewSnapshot("battery", now, test.pvW, 2000).With(ingesttest.Record{"socPct": test.socPct}))
 
 			assert.Equal(t, &test.expectedW, f.getSchemeSurplusW())
 		})
 	}
+}
+
+func TestSchemeSurplusOmitsAnArchivedHome(t *testing.T) {
+	f := newFixture(t)
+	f.storeSnapshots(10, now, 1500)
+	home := f.CreateHome(homes.Home{MeterID: "M1"})
+	f.Store(ingest.KindSnapshots, ingesttest.NewSnapshot("M1", now, 5000, 0))
+
+	f.ArchiveHome(home, now)
+
+	assert.Equal(t, new(10_000), f.getSchemeSurplusW())
+}
+
+func TestSchemeSurplusIgnoresSocPctOfAHomeWithoutStorage(t *testing.T) {
+	f := newFixture(t)
+	f.storeSnapshots(10, now, 1500)
+	f.CreateHome(homes.Home{MeterID: "M1"})
+
+	f.Store(ingest.KindSnapshots, ingesttest.NewSnapshot("M1", now, 5000, 0).With(ingesttest.Record{"socPct": 0}))
+
+	assert.Equal(t, new(15_000), f.getSchemeSurplusW())
 }

@@ -126,6 +126,14 @@ func TestRateUnderHalfThePeerMedianIsFlagged(t *testing.T) {
 	}
 }
 
+func TestPeerRateOfAnEvenCountIsTheMeanOfTheMiddleTwo(t *testing.T) {
+	f := newFixture(t)
+	f.createHomesWithRate(3, homes.Home{}, 25)
+	home := f.createHomesWithRate(3, homes.Home{}, 75)
+
+	assert.Equal(t, new(0.5), f.getRow(home).PeerSelfConsumptionRate)
+}
+
 func TestHomeWithoutARateIsNotFlaggedForSelfConsumption(t *testing.T) {
 	f := newFixture(t)
 	f.createHomesWithRate(5, homes.Home{}, 60)

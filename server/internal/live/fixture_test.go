@@ -31,6 +31,8 @@ type fixture struct {
 	t   *testing.T
 	hub *live.Hub
 	url string
+	// beforeFirstSnapshot, if set, runs on the socket's goroutine once it is authorised.
+	beforeFirstSnapshot func()
 
 	mutex   sync.Mutex
 	grant   live.Grant
@@ -47,6 +49,9 @@ func newFixture(t *testing.T, limits live.Limits) *fixture {
 			return f.grant, f.refusal
 		},
 		GetSnapshot: func(context.Context, homes.Home) (*openapi.LiveSnapshot, error) {
+			if f.beforeFirstSnapshot != nil {
+				f.beforeFirstSnapshot()
+			}
 			return &openapi.LiveSnapshot{At: noon, PvW: 1000}, nil
 		},
 	}

@@ -59,6 +59,17 @@ func TestSendsNullForSnapshotBeforeTenancy(t *testing.T) {
 	assert.Nil(t, readSnapshot(t, f.authenticate()))
 }
 
+func TestDropsPublishedSnapshotBeforeTenancy(t *testing.T) {
+	f := newFixture(t, live.DefaultLimits())
+	f.setAuthorization(live.Grant{UserID: userID, VisibleFrom: noon.Add(time.Hour)}, nil)
+	f.beforeFirstSnapshot = func() { f.publish(noon.Add(time.Minute), 2000) }
+	connection := f.subscribe()
+
+	f.hub.Close()
+
+	assert.Equal(t, 1001, readCloseCode(t, connection))
+}
+
 func TestPublishDoesNotWaitForStalledSocket(t *testing.T) {
 	f := newFixture(t, live.DefaultLimits())
 	connection := f.subscribe()
@@ -99,14 +110,17 @@ func TestClosesWhenUserIsReauthorizedAndRefused(t *testing.T) {
 }
 
 func TestSendsNothingPublishedAfterRevocation(t *testing.T) {
-	f := newFixture(t, live.DefaultLimits())
-	connection := f.subscribe()
+	// Both signals are pending when the socket's loop starts, and select takes either at random.
+	for range 20 {
+		f := newFixture(t, live.DefaultLimits())
+		f.beforeFirstSnapshot = func() {
+			f.refuse(apperror.Forbidden)
+			f.hub.ReauthorizeHome(homeID)
+			f.publish(noon.Add(time.Second), 2000)
+		}
 
-	f.refuse(apperror.Forbidden)
-	f.hub.ReauthorizeHome(homeID)
-	f.publish(noon.Add(time.Second), 2000)
-
-	assert.Equal(t, 4403, readCloseCode(t, connection))
+		assert.Equal(t, 4403, readCloseCode(t, f.subscribe()))
+	}
 }
 
 func TestPeriodicCheckClosesExpiredSession(t *testing.T) {
