@@ -2,11 +2,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useIsScreenVisible } from '../../shared/hooks/useIsScreenVisible';
 import { selectIsOffline, selectRefreshCount } from './connectivitySlice';
 import { getReadState } from './readState';
 
+const DEFAULT_POLLING_INTERVAL_MS = 5 * 60_000;
+
 export function useIsOffline() {
   return useSelector(selectIsOffline);
+}
+
+/** RTK Query's `pollingInterval` option: 0, which disables polling, while the screen is hidden. */
+export function usePollingInterval(intervalMs = DEFAULT_POLLING_INTERVAL_MS) {
+  return useIsScreenVisible() ? intervalMs : 0;
 }
 
 /** Refetches `query` on foreground, reconnect and Retry, and when `isEnabled` becomes true. */
