@@ -8,7 +8,7 @@ export function PrivacyScreen({ navigation }) {
 
   return (
     <Screen title={t('Privacy')} width="narrow" onBack={navigation.goBack}>
-      <PrivacyNotice />
+      <PrivacyNotice title={t('Privacy')} />
     </Screen>
   );
 }

@@ -17,12 +17,12 @@ const ICON_BY_TOPIC = {
   deletion: TrashIcon,
 };
 
-export function PrivacyNotice() {
+export function PrivacyNotice({ title }) {
   const { t } = useTranslation('settings', { keyPrefix: 'privacy' });
 
   // The page has no control, so keyboard users need a focus target to scroll it.
   return (
-    <Stack tabIndex={0}>
+    <Stack role="region" aria-label={title} tabIndex={0}>
       {Object.entries(ICON_BY_TOPIC).map(([topic, icon]) => (
         <Card key={topic}>
           <Stack gap={spacing.sm}>
