@@ -1,5 +1,6 @@
 import { expect, OPERATOR_EMAIL, signIn, test } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
+import { WIDE_VIEWPORT, widenWindow } from './support/viewport.js';
 
 const PASTE_HEADER = 'Libellé\tGroupe\tCompteur\tPuissance kWc\tBatterie kWh';
 
@@ -110,4 +111,48 @@ test('one invalid pasted row blocks the import', async ({ page }) => {
 
   await expect(page.getByText('Panel peak power: “3200” is not between 0.1 and 100')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Import/ })).toBeHidden();
+});
+
+test('a home is added with the keyboard alone in the wide layout', async ({ page, backend }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await signIn(page, OPERATOR_EMAIL, 'manage-homes');
+  await getButton(page, 'Add a home').press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Label' })).toBeFocused();
+
+  await page.keyboard.type('2 rue du Port\n0041250\n3,2\n');
+
+  await expect(page.getByText('2 rue du Port was added.')).toBeVisible();
+  expect(await backend.operator('GET', '/homes')).toMatchObject([
+    { label: '2 rue du Port', meterId: '0041250', peakKWp: 3.2 },
+  ]);
+});
+
+test('the paste field has the focus in the wide layout', async ({ page }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+
+  await signIn(page, OPERATOR_EMAIL, 'manage-homes/paste');
+
+  await expect(page.getByLabel('Spreadsheet rows')).toBeFocused();
+});
+
+test.describe('a resize to the wide layout', () => {
+  test('keeps the name of a group typed in the form', async ({ page }) => {
+    await signIn(page, OPERATOR_EMAIL, 'manage-homes/form');
+    await getButton(page, 'New group').click();
+    await page.getByLabel('Name of the new group').fill('North');
+
+    await widenWindow(page);
+
+    await expect(page.getByLabel('Name of the new group')).toHaveValue('North');
+  });
+
+  test('keeps the confirmation of an archiving', async ({ page, backend }) => {
+    const home = await backend.createHome();
+    await signIn(page, OPERATOR_EMAIL, `manage-homes/form?homeId=${home.id}`);
+    await getButton(page, 'Archive this home').click();
+
+    await widenWindow(page);
+
+    await expect(getButton(page, 'Archive')).toBeVisible();
+  });
 });

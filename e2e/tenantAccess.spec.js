@@ -10,6 +10,7 @@ import {
   test as baseTest,
 } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
+import { WIDE_VIEWPORT, widenWindow } from './support/viewport.js';
 
 const NEXT_TENANT_EMAIL = 'next-tenant@example.org';
 
@@ -142,4 +143,38 @@ test('staff are told when the mail server is down, and nobody is invited', async
   await expect(page.getByText(/could not be sent, so nobody was invited/)).toBeVisible();
   const { tenantAccess } = await backend.operator('GET', `/homes/${home.id}`);
   expect(tenantAccess).toMatchObject({ status: 'none', email: null });
+});
+
+test('the e-mail field has the focus in the wide layout', async ({ page, backend }) => {
+  const home = await backend.createHome();
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+
+  await getButton(page, 'Invite a tenant').click();
+
+  await expect(page.getByLabel('Tenant’s e-mail')).toBeFocused();
+});
+
+test.describe('a resize to the wide layout', () => {
+  test('keeps a typed invitation', async ({ page, backend }) => {
+    const home = await backend.createHome();
+    await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+    await getButton(page, 'Invite a tenant').click();
+    await page.getByLabel('Tenant’s e-mail').fill(TENANT_EMAIL);
+
+    await widenWindow(page);
+
+    await expect(page.getByLabel('Tenant’s e-mail')).toHaveValue(TENANT_EMAIL);
+  });
+
+  test('keeps the confirmation of a revocation', async ({ page, backend }) => {
+    const home = await backend.createHome();
+    await backend.createTenant(home);
+    await signIn(page, OPERATOR_EMAIL, `homes/${home.id}`);
+    await getButton(page, 'Revoke').click();
+
+    await widenWindow(page);
+
+    await expect(getButton(page, 'Revoke access')).toBeVisible();
+  });
 });

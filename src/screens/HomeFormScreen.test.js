@@ -40,7 +40,7 @@ async function typeNewGroup(name) {
   fillField('Name of the new group', name);
 }
 
-test('dates the edited home when the device is offline', async () => {
+test('shows the offline banner over a cached home', async () => {
   await renderScreen('?homeId=home-1');
 
   await setDeviceOnline(false);
@@ -171,12 +171,45 @@ test('warns that archiving revokes the tenant', async () => {
   expect(screen.getByText(/tenant@example.org loses access/)).toBeOnTheScreen();
 });
 
-test('archives the home only after the confirmation', async () => {
+test('asks for confirmation before archiving', async () => {
   const server = await renderScreen('?homeId=home-1');
 
   await pressButton('Archive this home');
-  expect(server.getRequests('POST /homes/home-1/archive')).toHaveLength(0);
+
+  expect(screen.getByRole('heading', { name: 'Archive this home?' })).toBeOnTheScreen();
+  expect(server.getRequests('POST /homes/home-1/archive')).toEqual([]);
+});
+
+test('archives the home after the confirmation', async () => {
+  const server = await renderScreen('?homeId=home-1');
+  await pressButton('Archive this home');
 
   await pressButton('Archive');
+
   expect(server.getRequests('POST /homes/home-1/archive')).toHaveLength(1);
+});
+
+test('says that the edited home is archived', async () => {
+  await renderScreen('?homeId=home-1', { 'GET /homes/home-1': createHome({ status: 'archived' }) });
+
+  expect(screen.getByText(/^This home is archived/)).toBeOnTheScreen();
+});
+
+test('replaces the meter id with the one of rejected readings', async () => {
+  await renderScreen('?homeId=home-1&rejectedMeterId=0041250');
+
+  await pressButton('Use this id');
+
+  expect(screen.getByLabelText('Meter id')).toHaveDisplayValue('0041250');
+});
+
+test('offers the groups in natural order', async () => {
+  await renderScreen('', {
+    'GET /groups': ['Block 10', 'Block 2'].map((name) => ({ id: name, name, homeCount: 0 })),
+  });
+
+  expect(screen.getAllByText(/^Block/).map((name) => name.props.children)).toEqual([
+    'Block 2',
+    'Block 10',
+  ]);
 });

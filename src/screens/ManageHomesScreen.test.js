@@ -61,7 +61,7 @@ test('reports a failed restore', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/The server has a problem/);
 });
 
-test('invites staff to add a first home', async () => {
+test('prompts staff to add a first home', async () => {
   await renderScreen({ 'GET /homes': [] });
 
   expect(screen.getByRole('heading', { name: 'Add your first home' })).toBeOnTheScreen();

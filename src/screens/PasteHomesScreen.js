@@ -9,26 +9,18 @@ import { DiscardSheet, Screen } from '../shared/ui';
 export function PasteHomesScreen({ navigation }) {
   const { t } = useTranslation('homes');
   const homeImport = useHomeImport();
-  const { preview } = homeImport;
+  const { preview, isPreviewOpen } = homeImport;
 
   return (
     <Screen
       title={t('paste.title')}
-      subtitle={t(preview ? 'paste.previewStep' : 'paste.inputStep')}
+      subtitle={t(isPreviewOpen ? 'paste.previewStep' : 'paste.inputStep')}
       width="narrow"
-      scroll={!preview}
-      onBack={preview ? homeImport.closePreview : () => navigation.goBack()}
+      scroll={!isPreviewOpen}
+      onBack={isPreviewOpen ? homeImport.closePreview : () => navigation.goBack()}
       footer={<PasteActions homeImport={homeImport} />}
     >
-      {preview ? (
-        <PastePreview preview={preview} />
-      ) : (
-        <PasteInput
-          text={homeImport.text}
-          errorMessage={homeImport.errorMessage}
-          onChangeText={homeImport.changeText}
-        />
-      )}
+      {isPreviewOpen ? <PastePreview preview={preview} /> : <PasteInput homeImport={homeImport} />}
       <DiscardSheet {...homeImport.discardGuard.sheetProps} />
     </Screen>
   );

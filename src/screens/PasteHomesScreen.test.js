@@ -82,7 +82,43 @@ test('keeps the pasted text when the preview is closed', async () => {
 
   await pressButton('Edit the rows');
 
-  expect(screen.getByLabelText('Spreadsheet rows').props.value).toBe(TEXT);
+  expect(screen.getByLabelText('Spreadsheet rows')).toHaveDisplayValue(TEXT);
+});
+
+test('keeps the row errors on screen while the text is corrected', async () => {
+  await previewText(createImportResponse([INVALID_ROW]));
+  await pressButton('Edit the rows');
+
+  fireEvent.changeText(screen.getByLabelText('Spreadsheet rows'), `${TEXT}5`);
+
+  expect(screen.getByText(/“3200” is not between/)).toBeOnTheScreen();
+});
+
+test('Clear the rows empties the field', async () => {
+  await previewText(createImportResponse([INVALID_ROW]));
+  await pressButton('Edit the rows');
+
+  await pressButton('Clear the rows');
+
+  expect(screen.getByLabelText('Spreadsheet rows')).toHaveDisplayValue('');
+});
+
+test('drops the row errors when the field is emptied', async () => {
+  await previewText(createImportResponse([INVALID_ROW]));
+  await pressButton('Edit the rows');
+
+  fireEvent.changeText(screen.getByLabelText('Spreadsheet rows'), '');
+
+  expect(screen.queryByText(/“3200” is not between/)).toBeNull();
+});
+
+test('reports a header without rows on the field', async () => {
+  await previewText(createImportResponse([]));
+
+  expect(screen.getByLabelText('Spreadsheet rows')).toHaveProp(
+    'accessibilityHint',
+    'Paste at least one home under the header row.',
+  );
 });
 
 test.each([

@@ -1,14 +1,18 @@
 import { parseDecimal } from '../../shared/format';
 import { validateGroupName } from '../groups/groupName';
 
+/** The form's `groupId` while the user names a group that does not exist yet. */
 export const NEW_GROUP_ID = 'new';
 
 const MAX_LENGTHS = { label: 80, meterId: 64 };
 const MIN_QUANTITY = 0.1;
 const MAX_QUANTITY = 100;
+// More digits than lists show, so that saving an unedited quantity does not round it.
+const MAX_FRACTION_DIGITS = 6;
 
+/** `home` may lack any field. Quantities become text in the user's number format. */
 export function toFormValues(home, formatNumber) {
-  const formatQuantity = (value) => (value == null ? '' : formatNumber(value, 6));
+  const formatQuantity = (value) => (value == null ? '' : formatNumber(value, MAX_FRACTION_DIGITS));
 
   return {
     label: home.label ?? '',

@@ -1,4 +1,6 @@
 const NUMBER_WIDTH = 12;
+// A shorter word is likely a house number, and most 14-digit meter ids contain it by chance.
+const MIN_METER_FRAGMENT_LENGTH = 4;
 
 /** Lower case, without accents, and with one form of apostrophe and of the œ ligature. */
 function normalizeText(text) {
@@ -11,13 +13,20 @@ function normalizeText(text) {
     .trim();
 }
 
-/** The homes whose label and meter id, together, contain every word of `query`. */
+function matchesMeterId(meterId, word) {
+  return word.length < MIN_METER_FRAGMENT_LENGTH
+    ? meterId.startsWith(word)
+    : meterId.includes(word);
+}
+
+/** The homes whose label or meter id matches each word of `query`. */
 export function searchHomes(homes, query) {
   const words = normalizeText(query).split(/\s+/);
 
   return homes.filter((home) => {
-    const text = normalizeText(`${home.label} ${home.meterId}`);
-    return words.every((word) => text.includes(word));
+    const label = normalizeText(home.label);
+    const meterId = normalizeText(home.meterId);
+    return words.every((word) => label.includes(word) || matchesMeterId(meterId, word));
   });
 }
 

@@ -14,7 +14,15 @@ test.each([
 });
 
 test('searchHomes matches part of a meter id', () => {
-  expect(searchHomes(HOMES, '0099')).toEqual([HOMES[1]]);
+  expect(searchHomes(HOMES, '9900')).toEqual([HOMES[1]]);
+});
+
+test('searchHomes matches the first digits of a meter id', () => {
+  expect(searchHomes(HOMES, '009')).toEqual([HOMES[1]]);
+});
+
+test('searchHomes does not match a house number inside a meter id', () => {
+  expect(searchHomes(HOMES, '12 allée')).toEqual([]);
 });
 
 test('searchHomes returns every home for a blank query', () => {

@@ -2,18 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../shared/format';
 import { showToast, useDiscardGuard, useForm } from '../../shared/ui';
-import { useRead } from '../connectivity/hooks';
-import { useCreateGroupMutation, useListGroupsQuery } from '../groups/api';
+import { useCreateGroupMutation } from '../groups/api';
+import { useGroups } from '../groups/hooks';
 import { useCreateHomeMutation, useUpdateHomeMutation } from './api';
 import { NEW_GROUP_ID, toFormValues, toHomeInput, validateHomeForm } from './homeForm';
 
-/** The state of the form that edits `home`, or without `home` creates one for `rejectedMeterId`. */
+/** The form that edits `home`. Without `home` it creates one, prefilled with `rejectedMeterId`. */
 export function useHomeForm(home, rejectedMeterId) {
   const { t } = useTranslation('homes');
   const { formatNumber } = useFormat();
   // Until the list is loaded, the home's own group is the only one known.
   const ownGroups = home?.groupId ? [{ id: home.groupId, name: home.groupName }] : [];
-  const groups = useRead(useListGroupsQuery()).data ?? ownGroups;
+  const groups = useGroups().data ?? ownGroups;
   const [createGroup] = useCreateGroupMutation();
   const [createHome] = useCreateHomeMutation();
   const [updateHome] = useUpdateHomeMutation();

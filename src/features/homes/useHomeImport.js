@@ -1,78 +1,67 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../shared/api/errors';
 import { showToast, useDiscardGuard } from '../../shared/ui';
 import { useImportHomesMutation } from './api';
+import { getRefusalMessage, toPreview } from './homeImport';
 
-function toPreview({ rows, newGroupNames }) {
-  const countRows = (action) => rows.filter((row) => row.action === action).length;
-  const counts = {
-    error: countRows('error'),
-    create: countRows('create'),
-    update: countRows('update'),
-    unchanged: countRows('unchanged'),
-  };
-
-  return {
-    rows: [
-      ...rows.filter((row) => row.action === 'error'),
-      ...rows.filter((row) => row.action !== 'error'),
-    ],
-    counts,
-    changeCount: counts.create + counts.update,
-    newGroupNames,
-  };
-}
-
-/** `fields` of an `invalid_file` error maps the file, or each faulty column, to a reason code. */
-function getRefusalMessage(error, t) {
-  const fields = error.fields ?? {};
-  const [reason = error.code] = Object.values(fields);
-  const columns = Object.keys(fields)
-    .filter((name) => fields[name] === reason)
-    .map((name) => t(`fields.${name}`))
-    .join(', ');
-
-  return t(`paste.refusals.${reason}`, { columns, defaultValue: getErrorMessage(error) });
-}
-
-/** Pasted text, then the server's preview of it (rows with errors first), then the import. */
+/**
+ * Pasted text, then the server's preview of it, then the import. `preview` outlives
+ * `isPreviewOpen`, so that its errors can be read while the text is corrected.
+ */
 export function useHomeImport() {
   const { t } = useTranslation('homes');
   const [text, setText] = useState('');
   const [preview, setPreview] = useState(null);
-  const [importHomes, { isLoading, error, reset }] = useImportHomesMutation();
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const [importHomes, request] = useImportHomesMutation();
   const hasText = text.trim() !== '';
   const discardGuard = useDiscardGuard(hasText);
 
-  const sendText = async (dryRun) => {
+  async function sendText({ dryRun }) {
     const { data } = await importHomes({ text, dryRun });
-    if (data?.applied) {
-      const count = toPreview(data).changeCount;
-      showToast({ tone: 'success', message: t('paste.done', { count }) });
-      discardGuard.leaveScreen();
-    } else if (data) {
-      setPreview(toPreview(data));
+    if (!data) {
+      return;
     }
-  };
+    const nextPreview = toPreview(data);
+    if (data.applied) {
+      showToast({ tone: 'success', message: t('paste.done', { count: nextPreview.changeCount }) });
+      discardGuard.leaveScreen();
+    } else {
+      setPreview(nextPreview);
+      setIsPreviewOpen(nextPreview.rows.length > 0);
+    }
+  }
+
+  function getRequestMessage() {
+    if (request.error) {
+      return getRefusalMessage(request.error, t);
+    }
+    return request.data?.rows.length === 0 ? t('paste.noRows') : null;
+  }
+
+  function changeText(nextText) {
+    request.reset();
+    setText(nextText);
+    if (nextText === '') setPreview(null);
+  }
+
+  function closePreview() {
+    request.reset();
+    setIsPreviewOpen(false);
+  }
 
   return {
     text,
     hasText,
     preview,
-    isLoading,
-    errorMessage: error && getRefusalMessage(error, t),
+    isPreviewOpen,
+    isLoading: request.isLoading,
+    errorMessage: getRequestMessage(),
     discardGuard,
-    changeText: (nextText) => {
-      reset();
-      setText(nextText);
-    },
-    loadPreview: () => sendText(true),
-    confirmImport: () => sendText(false),
-    closePreview: () => {
-      reset();
-      setPreview(null);
-    },
+    changeText,
+    closePreview,
+    loadPreview: () => sendText({ dryRun: true }),
+    confirmImport: () => sendText({ dryRun: false }),
   };
 }

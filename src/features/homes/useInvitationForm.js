@@ -6,6 +6,19 @@ import { showToast, useForm } from '../../shared/ui';
 import { validateEmail } from '../auth/validation';
 import { useInviteTenantMutation } from './api';
 
+const EMAIL_ERROR_CODES = ['email_is_operator', 'email_has_home'];
+
+/** The API names no field when it refuses an address; naming one puts the message under it. */
+function addEmailField(error) {
+  return EMAIL_ERROR_CODES.includes(error.code)
+    ? { ...error, fields: { email: error.code } }
+    : error;
+}
+
+/**
+ * `keepsDate` is true while the typed address is the one last invited: the server keeps its
+ * `historyFrom`, so the form does not ask. `defaultDate` is the move-in date to propose.
+ */
 export function useInvitationForm(home, onSent) {
   const { t, i18n } = useTranslation('homes');
   const { formatDate } = useFormat();
@@ -16,17 +29,29 @@ export function useInvitationForm(home, onSent) {
   const invitedEmail = status === 'active' ? null : email;
   const isInvitedEmail = (text) => text.trim().toLowerCase() === invitedEmail?.toLowerCase();
   const isTooEarly = (date) => earliestHistoryFrom !== null && date < earliestHistoryFrom;
-  const defaultDate = isTooEarly(today) ? earliestHistoryFrom : today;
+  const hasMoveInDate = (values) => !isInvitedEmail(values.email) && values.history === 'movedIn';
 
-  const validateDate = (date) => {
+  function validateDate(date) {
     if (!date) {
       return t('invite.invalidDate');
     }
     return isTooEarly(date) && t('invite.tooEarly', { date: formatDate(earliestHistoryFrom) });
-  };
+  }
 
-  // The server keeps the date of an address that is invited again, so the form does not ask.
-  const hasMoveInDate = (values) => !isInvitedEmail(values.email) && values.history === 'movedIn';
+  async function sendInvitation(values) {
+    const address = values.email.trim();
+    const { error } = await inviteTenant({
+      homeId: home.id,
+      email: address,
+      historyFrom: hasMoveInDate(values) ? values.historyFrom : null,
+      locale: values.locale,
+    });
+    if (error) {
+      throw addEmailField(error);
+    }
+    showToast({ tone: 'success', message: t('invite.done', { email: address }) });
+    onSent();
+  }
 
   const form = useForm({
     initialValues: {
@@ -40,18 +65,12 @@ export function useInvitationForm(home, onSent) {
       history: !isInvitedEmail(values.email) && !values.history && t('invite.historyRequired'),
       historyFrom: hasMoveInDate(values) && validateDate(values.historyFrom),
     }),
-    onSubmit: async (values) => {
-      const address = values.email.trim();
-      await inviteTenant({
-        homeId: home.id,
-        email: address,
-        historyFrom: hasMoveInDate(values) ? values.historyFrom : null,
-        locale: values.locale,
-      }).unwrap();
-      showToast({ tone: 'success', message: t('invite.done', { email: address }) });
-      onSent();
-    },
+    onSubmit: sendInvitation,
   });
 
-  return { form, defaultDate, keepsDate: isInvitedEmail(form.values.email) };
+  return {
+    form,
+    defaultDate: isTooEarly(today) ? earliestHistoryFrom : today,
+    keepsDate: isInvitedEmail(form.values.email),
+  };
 }

@@ -36,8 +36,8 @@ function ArchiveSheet({ home, onArchived, onClose }) {
     <ConfirmSheet
       visible
       destructive
-      title={t('archive.title', { label: home.label })}
-      message={t('archive.message')}
+      title={t('archive.title')}
+      message={t('archive.message', { label: home.label })}
       confirmLabel={t('archive.confirm')}
       loading={archive.isLoading}
       error={archive.errorMessage}

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { Chip, FieldMessage, Text, TextField } from '../../../shared/ui';
 import { NEW_GROUP_ID } from '../homeForm';
+import { sortNaturally } from '../homeSearch';
 
 export function GroupPicker({ form, groups }) {
   const { t } = useTranslation('homes');
   const options = [
     { id: null, name: t('noGroup') },
-    ...groups,
+    ...sortNaturally(groups, 'name'),
     { id: NEW_GROUP_ID, name: t('form.newGroup'), icon: PlusIcon },
   ];
 
@@ -26,7 +27,6 @@ export function GroupPicker({ form, groups }) {
               icon={icon}
               selected={form.values.groupId === id}
               onPress={() => form.setValue('groupId', id)}
-              style={styles.option}
             />
           ))}
         </View>
@@ -46,5 +46,4 @@ export function GroupPicker({ form, groups }) {
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  option: { maxWidth: '100%' },
 });

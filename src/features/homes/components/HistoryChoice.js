@@ -15,18 +15,18 @@ export function HistoryChoice({ form, defaultDate, earliestDate }) {
     <>
       <RadioGroup label={t('invite.history')} error={form.errors.history}>
         <RadioRow
+          label={t(`invite.${undatedOption}.label`)}
+          description={t(`invite.${undatedOption}.description`, { date: formatDate(defaultDate) })}
+          checked={history === 'undated'}
+          onPress={() => form.setValues({ history: 'undated', historyFrom: null })}
+        />
+        <RadioRow
           label={t('invite.movedIn.label')}
           description={t('invite.movedIn.description')}
           checked={history === 'movedIn'}
           onPress={() =>
             form.setValues({ history: 'movedIn', historyFrom: historyFrom ?? defaultDate })
           }
-        />
-        <RadioRow
-          label={t(`invite.${undatedOption}.label`)}
-          description={t(`invite.${undatedOption}.description`, { date: formatDate(defaultDate) })}
-          checked={history === 'undated'}
-          onPress={() => form.setValues({ history: 'undated', historyFrom: null })}
         />
       </RadioGroup>
       {history === 'movedIn' ? (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useIsWide } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
-import { Card, Text } from '../../../shared/ui';
+import { Card, Row, Text } from '../../../shared/ui';
 import { useHomeFormat } from '../useHomeFormat';
 
 export function HomeDetailsCard({ home }) {
@@ -22,22 +22,27 @@ export function HomeDetailsCard({ home }) {
 
   return (
     <Card style={[styles.card, isWide && styles.wideCard]}>
-      {Object.entries(details).map(([name, value]) => (
-        <View key={name} style={styles.detail}>
-          <Text variant="caption" color="textSecondary">
-            {t(`fields.${name}`)}
-          </Text>
-          <Text selectable weight="semibold">
-            {value}
-          </Text>
-        </View>
-      ))}
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('details')}
+      </Text>
+      <Row wrap align="flex-start" gap={spacing.md}>
+        {Object.entries(details).map(([name, value]) => (
+          <View key={name} style={styles.detail}>
+            <Text variant="caption" color="textSecondary">
+              {t(`fields.${name}`)}
+            </Text>
+            <Text selectable weight="semibold">
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'space-around', gap: spacing.md },
+  card: { gap: spacing.md },
   wideCard: { flexGrow: 1 },
   detail: { minWidth: 150, maxWidth: '100%' },
 });

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsWide } from '../../../shared/theme';
 import {
   Banner,
   Button,
   Card,
   DiscardSheet,
   Screen,
+  Stack,
   SwitchRow,
+  Text,
   TextField,
 } from '../../../shared/ui';
+import { NEW_GROUP_ID } from '../homeForm';
 import { useHomeForm } from '../useHomeForm';
 import { ArchiveButton } from './ArchiveButton';
 import { GroupPicker } from './GroupPicker';
@@ -23,7 +25,6 @@ import { RestoreButton } from './RestoreButton';
 export function HomeForm({ home, rejectedMeterId, banner, onBack }) {
   const { t } = useTranslation('homes');
   const { form, groups, discardGuard } = useHomeForm(home, rejectedMeterId);
-  const { hasStorage, meterId } = form.values;
 
   const footer = (
     <>
@@ -45,52 +46,17 @@ export function HomeForm({ home, rejectedMeterId, banner, onBack }) {
       footer={footer}
     >
       {banner}
-      <Card style={styles.card}>
-        <TextField
-          label={t('fields.label')}
-          hint={t('form.labelHint')}
-          autoComplete="off"
-          {...form.getFieldProps('label', 'meterId')}
-        />
-        <TextField
-          label={t('fields.meterId')}
-          hint={t('form.meterIdHint')}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          {...form.getFieldProps('meterId', 'peakKWp')}
-        />
-        {home && rejectedMeterId && rejectedMeterId !== meterId ? (
-          <Banner
-            tone="warning"
-            message={t('form.rejectedMeterId', { meterId: rejectedMeterId })}
-            actionLabel={t('form.useMeterId')}
-            onAction={() => form.setValue('meterId', rejectedMeterId)}
-          />
+      {home?.status === 'archived' ? <Banner tone="warning" message={t('form.archived')} /> : null}
+      <FormSection title={t('form.homeSection')}>
+        <IdentityFields form={form} isNewHome={!home} />
+        {home && rejectedMeterId ? (
+          <MeterIdSuggestion form={form} meterId={rejectedMeterId} />
         ) : null}
         <GroupPicker form={form} groups={groups} />
-      </Card>
-      <Card style={styles.card}>
-        <TextField
-          label={t('fields.peakKWp')}
-          unit={t('units.kWp')}
-          inputMode="decimal"
-          {...form.getFieldProps('peakKWp', hasStorage ? 'batteryCapacityKWh' : undefined)}
-        />
-        <SwitchRow
-          label={t('form.hasStorage')}
-          value={hasStorage}
-          onChange={(value) => form.setValue('hasStorage', value)}
-        />
-        {hasStorage ? (
-          <TextField
-            label={t('fields.batteryCapacityKWh')}
-            unit="kWh"
-            inputMode="decimal"
-            {...form.getFieldProps('batteryCapacityKWh')}
-          />
-        ) : null}
-      </Card>
+      </FormSection>
+      <FormSection title={t('form.installationSection')}>
+        <InstallationFields form={form} />
+      </FormSection>
       {home?.status === 'active' ? (
         <ArchiveButton home={home} onArchived={discardGuard.leaveScreen} />
       ) : null}
@@ -100,6 +66,90 @@ export function HomeForm({ home, rejectedMeterId, banner, onBack }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});
+function FormSection({ title, children }) {
+  return (
+    <Card>
+      <Stack>
+        <Text role="heading" aria-level={2} variant="heading">
+          {title}
+        </Text>
+        {children}
+      </Stack>
+    </Card>
+  );
+}
+
+function IdentityFields({ form, isNewHome }) {
+  const { t } = useTranslation('homes');
+  const isWide = useIsWide();
+  const nextName = form.values.groupId === NEW_GROUP_ID ? 'newGroupName' : 'peakKWp';
+
+  return (
+    <>
+      <TextField
+        autoFocus={isNewHome && isWide}
+        label={t('fields.label')}
+        hint={t('form.labelHint')}
+        autoComplete="off"
+        {...form.getFieldProps('label', 'meterId')}
+      />
+      <TextField
+        label={t('fields.meterId')}
+        hint={t('form.meterIdHint')}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        {...form.getFieldProps('meterId', nextName)}
+      />
+    </>
+  );
+}
+
+function MeterIdSuggestion({ form, meterId }) {
+  const { t } = useTranslation('homes');
+
+  if (form.values.meterId === meterId) {
+    return null;
+  }
+  return (
+    <Stack gap={spacing.sm}>
+      <Banner tone="warning" message={t('form.rejectedMeterId', { meterId })} />
+      <Button
+        variant="secondary"
+        size="medium"
+        label={t('form.useMeterId')}
+        onPress={() => form.setValue('meterId', meterId)}
+      />
+    </Stack>
+  );
+}
+
+function InstallationFields({ form }) {
+  const { t } = useTranslation('homes');
+  const { hasStorage } = form.values;
+
+  return (
+    <>
+      <TextField
+        label={t('fields.peakKWp')}
+        unit={t('units.kWp')}
+        inputMode="decimal"
+        {...form.getFieldProps('peakKWp', hasStorage ? 'batteryCapacityKWh' : undefined)}
+      />
+      <SwitchRow
+        label={t('form.hasStorage')}
+        value={hasStorage}
+        onChange={(value) => form.setValue('hasStorage', value)}
+      />
+      {hasStorage ? (
+        <TextField
+          label={t('fields.batteryCapacityKWh')}
+          hint={t('form.batteryCapacityHint')}
+          unit="kWh"
+          inputMode="decimal"
+          {...form.getFieldProps('batteryCapacityKWh')}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -6,13 +6,17 @@ export function HomeFormSkeleton() {
     <SkeletonGroup>
       <Card>
         <Stack gap={spacing.xl}>
+          <Skeleton width={120} height={18} />
           <FieldSkeleton />
           <FieldSkeleton />
           <FieldSkeleton />
         </Stack>
       </Card>
       <Card>
-        <FieldSkeleton />
+        <Stack gap={spacing.xl}>
+          <Skeleton width={160} height={18} />
+          <FieldSkeleton />
+        </Stack>
       </Card>
     </SkeletonGroup>
   );

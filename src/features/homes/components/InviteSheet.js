@@ -1,7 +1,7 @@
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useTranslation } from 'react-i18next';
 
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsWide } from '../../../shared/theme';
 import {
   Banner,
   Button,
@@ -20,11 +20,15 @@ const LOCALE_OPTIONS = [
   { value: 'en', label: 'English' },
 ];
 
-/** While a tenant is active, the sheet asks to revoke them first and then shows the form. */
+/**
+ * While a tenant is active, the sheet asks to revoke them first and then shows the form. Both steps
+ * render the same Sheet, because iOS cannot swap two sibling modals.
+ */
 export function InviteSheet({ home, onClose }) {
   const { t } = useTranslation('homes');
-  const { form, defaultDate, keepsDate } = useInvitationForm(home, onClose);
+  const invitation = useInvitationForm(home, onClose);
   const revoke = useRevokeTenant(home);
+  const { form } = invitation;
   const access = home.tenantAccess;
 
   if (access.status === 'active') {
@@ -68,7 +72,20 @@ export function InviteSheet({ home, onClose }) {
       onClose={onClose}
       footer={footer}
     >
+      <InvitationFields invitation={invitation} access={access} />
+    </Sheet>
+  );
+}
+
+function InvitationFields({ invitation: { form, defaultDate, keepsDate }, access }) {
+  const { t } = useTranslation('homes');
+  const isWide = useIsWide();
+
+  return (
+    <>
       <TextField
+        // On a phone, the keyboard would hide the question below.
+        autoFocus={isWide}
         label={t('invite.email')}
         hint={t(access.status === 'invited' ? 'invite.replacesHint' : 'invite.emailHint')}
         inputMode="email"
@@ -93,6 +110,6 @@ export function InviteSheet({ home, onClose }) {
           onChange={(locale) => form.setValue('locale', locale)}
         />
       </Stack>
-    </Sheet>
+    </>
   );
 }

@@ -17,6 +17,7 @@ import { useHomeSearch } from '../useHomeSearch';
 import { ManagedHomeHeader, ManagedHomeRow } from './ManagedHomeRow';
 import { NoMatchingHome } from './NoMatchingHome';
 
+const STATUSES = ['active', 'archived'];
 const EMPTY_ICONS = { active: HouseLineIcon, archived: ArchiveIcon };
 
 /** The active or archived `homes` with their settings, each with a button to edit or restore it. */
@@ -40,7 +41,7 @@ export function ManagedHomeList({ homes, onRefresh }) {
       />
       <SegmentedControl
         label={t('manage.statusFilter')}
-        options={['active', 'archived'].map((value) => ({
+        options={STATUSES.map((value) => ({
           value,
           label: t(`manage.status.${value}`, { total: listHomes(value).length }),
         }))}
@@ -59,7 +60,7 @@ export function ManagedHomeList({ homes, onRefresh }) {
       tableHeader={isWide ? <ManagedHomeHeader /> : null}
       ListHeaderComponent={filters}
       ListEmptyComponent={
-        query ? (
+        query.trim() ? (
           <NoMatchingHome onShowAll={() => setQuery('')} />
         ) : (
           <EmptyState
@@ -75,6 +76,7 @@ export function ManagedHomeList({ homes, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
+  // The 1 px padding keeps the list from clipping the search field's focus ring.
   filters: { gap: spacing.sm, paddingHorizontal: 1, paddingTop: 1, paddingBottom: spacing.md },
   wideFilters: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   wideFilter: { width: 320 },

@@ -55,6 +55,7 @@ export function ManagedHomeRow({ home }) {
       </Touchable>
       <View style={isWide && styles.actionColumn}>
         {home.status === 'archived' ? (
+          // The key resets the button's loading state when FlashList recycles this row.
           <RestoreButton key={home.id} home={home} variant="link" />
         ) : (
           <IconButton
@@ -74,7 +75,7 @@ export function ManagedHomeRow({ home }) {
 function SummaryLines({ home }) {
   const { t } = useTranslation('homes');
   const { formatSummary } = useHomeFormat();
-  const tenantText = t(`manage.tenant.${home.tenantAccess.status}`);
+  const { status } = home.tenantAccess;
 
   return (
     <View>
@@ -83,8 +84,15 @@ function SummaryLines({ home }) {
         {formatSummary(home)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {home.status === 'archived' ? home.meterId : `${home.meterId} · ${tenantText}`}
+        {t('meterSummary', { meterId: home.meterId })}
       </Text>
+      {status === 'none' ? null : (
+        <TenantAccessBadge
+          status={status}
+          label={t(`manage.tenant.${status}`)}
+          style={styles.badge}
+        />
+      )}
     </View>
   );
 }
@@ -93,16 +101,26 @@ function TableCells({ home }) {
   const { t } = useTranslation('homes');
   const { formatPeakPower, formatStorage } = useHomeFormat();
   const columns = useFittingColumns(COLUMNS, OPTIONAL_COLUMNS);
+  const { status } = home.tenantAccess;
   const cells = {
     label: <HomeLabel home={home} />,
-    groupName: <Text numberOfLines={2}>{home.groupName ?? t('noGroup')}</Text>,
-    meterId: <Text numberOfLines={2}>{home.meterId}</Text>,
-    peakKWp: <Text>{formatPeakPower(home.peakKWp)}</Text>,
-    storage: <Text>{formatStorage(home)}</Text>,
-    tenant: <TenantAccessBadge status={home.tenantAccess.status} />,
+    groupName: <Cell isAbsent={!home.groupName}>{home.groupName ?? t('noGroup')}</Cell>,
+    meterId: <Cell>{home.meterId}</Cell>,
+    peakKWp: <Cell>{formatPeakPower(home.peakKWp)}</Cell>,
+    storage: <Cell isAbsent={!home.hasStorage}>{formatStorage(home)}</Cell>,
+    tenant:
+      status === 'none' ? (
+        <Cell isAbsent>{t('access.status.none')}</Cell>
+      ) : (
+        <TenantAccessBadge status={status} />
+      ),
   };
 
   return <TableRow columns={columns} renderCell={(name) => cells[name]} />;
+}
+
+function Cell({ isAbsent = false, children }) {
+  return <Text color={isAbsent ? 'textSecondary' : 'text'}>{children}</Text>;
 }
 
 const styles = StyleSheet.create({
@@ -116,6 +134,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     outlineOffset: -2,
   },
+  badge: { alignSelf: 'flex-start', marginTop: 6 },
   actionColumn: { width: ACTION_COLUMN_WIDTH, alignItems: 'flex-end' },
   editButton: { marginRight: -spacing.sm },
 });

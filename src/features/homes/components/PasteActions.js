@@ -4,9 +4,9 @@ import { Banner, Button } from '../../../shared/ui';
 
 export function PasteActions({ homeImport }) {
   const { t } = useTranslation('homes');
-  const { preview, isLoading, errorMessage } = homeImport;
+  const { preview, isPreviewOpen, isLoading, errorMessage } = homeImport;
 
-  if (!preview) {
+  if (!isPreviewOpen) {
     return (
       <Button
         label={t('paste.preview')}

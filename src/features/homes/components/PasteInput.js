@@ -1,75 +1,65 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createStyles, radius, spacing, useIsWide } from '../../../shared/theme';
-import { Card, Text, TextField } from '../../../shared/ui';
+import { useIsWide } from '../../../shared/theme';
+import { Button, ListCard, SectionHeader, Text, TextField } from '../../../shared/ui';
+import { PasteColumnsCard } from './PasteColumnsCard';
+import { PasteRow } from './PasteRow';
 
-export function PasteInput({ text, errorMessage, onChangeText }) {
+// This list is not virtualized; the preview shows every row.
+const MAX_INVALID_ROW_COUNT = 20;
+
+export function PasteInput({ homeImport }) {
   const { t } = useTranslation('homes');
-  const styles = useStyles();
+  const isWide = useIsWide();
+  const { text, hasText, preview, errorMessage, changeText } = homeImport;
 
   return (
     <>
-      <Text>{t('paste.instructions')}</Text>
+      <Text color="textSecondary">{t('paste.instructions')}</Text>
       <TextField
         multiline
+        autoFocus={isWide}
         label={t('paste.rows')}
         placeholder={t('paste.placeholder')}
         value={text}
         error={errorMessage}
-        onChangeText={onChangeText}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
       />
-      <Card style={styles.card}>
-        <Text role="heading" aria-level={2} variant="subheading">
-          {t('paste.columns')}
-        </Text>
-        <ExampleTable />
-        <Text variant="caption" color="textSecondary">
-          {t('paste.rules')}
-        </Text>
-      </Card>
+      {hasText ? (
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t('paste.clear')}
+          onPress={() => changeText('')}
+          style={styles.clearButton}
+        />
+      ) : null}
+      {preview?.invalidRows.length > 0 ? <InvalidRows rows={preview.invalidRows} /> : null}
+      <PasteColumnsCard />
     </>
   );
 }
 
-/** A header row and one example row, transposed on a phone so that every column fits. */
-function ExampleTable() {
+function InvalidRows({ rows }) {
   const { t } = useTranslation('homes');
-  const styles = useStyles();
-  const isWide = useIsWide();
-  const columns = Object.values(t('paste.example', { returnObjects: true }));
-  const cellStyle = [styles.cell, !isWide && styles.share];
 
   return (
-    <View style={[styles.table, isWide && styles.row]}>
-      {columns.map(({ header, value }) => (
-        <View key={header} style={isWide ? styles.share : styles.row}>
-          <Text variant="small" weight="semibold" style={[cellStyle, styles.headerCell]}>
-            {header}
-          </Text>
-          <Text variant="small" color="textSecondary" style={cellStyle}>
-            {value}
-          </Text>
-        </View>
-      ))}
-    </View>
+    <>
+      <SectionHeader variant="heading" title={t('paste.counts.error', { count: rows.length })} />
+      <ListCard>
+        {rows.slice(0, MAX_INVALID_ROW_COUNT).map((row) => (
+          <PasteRow key={row.line} row={row} />
+        ))}
+      </ListCard>
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.md },
-  table: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.field,
-  },
-  row: { flexDirection: 'row' },
-  share: { flex: 1 },
-  cell: { padding: spacing.sm },
-  headerCell: { backgroundColor: colors.track },
-}));
+const styles = StyleSheet.create({
+  clearButton: { alignSelf: 'flex-start' },
+});

@@ -4,14 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../../shared/ui';
 
-const BADGE_PROPS = {
+const PROPS_BY_STATUS = {
   none: { tone: 'neutral' },
   invited: { tone: 'info', icon: EnvelopeSimpleIcon },
+  expired: { tone: 'warning' },
   active: { tone: 'success', icon: CheckIcon },
 };
 
-export function TenantAccessBadge({ status }) {
+/** `status` is a tenant access status, or `expired`. */
+export function TenantAccessBadge({ status, ...badgeProps }) {
   const { t } = useTranslation('homes');
 
-  return <Badge label={t(`access.status.${status}`)} {...BADGE_PROPS[status]} />;
+  return (
+    <Badge label={t(`access.status.${status}`)} {...PROPS_BY_STATUS[status]} {...badgeProps} />
+  );
 }

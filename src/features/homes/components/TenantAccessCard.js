@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormat } from '../../../shared/format';
 import { spacing, useIsWide } from '../../../shared/theme';
-import { countLocalDays, getParisDate, useToday } from '../../../shared/time';
-import { Badge, Button, Card, Row, Stack, Text } from '../../../shared/ui';
+import { Badge, Button, Card, Row, Text } from '../../../shared/ui';
 import { InviteSheet } from './InviteSheet';
 import { RestoreButton } from './RestoreButton';
 import { RevokeSheet } from './RevokeSheet';
 import { TenantAccessBadge } from './TenantAccessBadge';
+import { TenantAccessSummary } from './TenantAccessSummary';
 
 export function TenantAccessCard({ home }) {
   const { t } = useTranslation('homes');
@@ -18,6 +17,8 @@ export function TenantAccessCard({ home }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const access = home.tenantAccess;
+  // The API reports an expired invitation as the status `none` with an address.
+  const status = access.status === 'none' && access.email ? 'expired' : access.status;
   const isArchived = home.status === 'archived';
 
   return (
@@ -29,7 +30,7 @@ export function TenantAccessCard({ home }) {
         {isArchived ? (
           <Badge tone="warning" label={t('archived')} />
         ) : (
-          <TenantAccessBadge status={access.status} />
+          <TenantAccessBadge status={status} />
         )}
       </Row>
       {isArchived ? (
@@ -39,9 +40,9 @@ export function TenantAccessCard({ home }) {
         </>
       ) : (
         <>
-          <AccessSummary access={access} />
+          <TenantAccessSummary access={access} status={status} />
           <AccessActions
-            access={access}
+            status={status}
             onInvite={() => setOpenSheet('invite')}
             onRevoke={() => setOpenSheet('revoke')}
           />
@@ -55,50 +56,15 @@ export function TenantAccessCard({ home }) {
   );
 }
 
-function AccessSummary({ access }) {
-  const { t } = useTranslation('homes');
-  const { formatDate } = useFormat();
-  const today = useToday();
-
-  if (!access.email) {
-    return <Text color="textSecondary">{t('access.none')}</Text>;
-  }
-
-  const describeInvitation = () => {
-    const date = formatDate(getParisDate(access.invitedAt), 'dayMonth');
-    const count = countLocalDays(today, getParisDate(access.expiresAt)) - 1;
-    return count > 0 ? t('access.sent', { date, count }) : t('access.sentLastDay', { date });
-  };
-
-  const describeHistory = () =>
-    access.historyFrom
-      ? t('access.historyFrom', { date: formatDate(access.historyFrom) })
-      : t('access.fullHistory');
-
-  return (
-    <Stack gap={0}>
-      <Text selectable>{access.email}</Text>
-      {access.status === 'invited' ? (
-        <Text variant="caption" color="textSecondary">
-          {describeInvitation()}
-        </Text>
-      ) : null}
-      <Text variant="caption" color={access.status === 'none' ? 'marginal' : 'textSecondary'}>
-        {access.status === 'none' ? t('access.expired') : describeHistory()}
-      </Text>
-    </Stack>
-  );
-}
-
-function AccessActions({ access, onInvite, onRevoke }) {
+function AccessActions({ status, onInvite, onRevoke }) {
   const { t } = useTranslation('homes');
 
-  if (access.status === 'none') {
+  if (status === 'none' || status === 'expired') {
     return (
       <Button
         size="medium"
         icon={EnvelopeSimpleIcon}
-        label={t(access.email ? 'access.inviteAgain' : 'access.invite')}
+        label={t(status === 'expired' ? 'access.inviteAgain' : 'access.invite')}
         onPress={onInvite}
         style={styles.actions}
       />
@@ -109,7 +75,7 @@ function AccessActions({ access, onInvite, onRevoke }) {
       <Button
         variant="secondary"
         size="medium"
-        label={t(access.status === 'active' ? 'access.changeTenant' : 'access.inviteAgain')}
+        label={t(status === 'active' ? 'access.changeTenant' : 'access.inviteAgain')}
         onPress={onInvite}
         style={styles.action}
       />
@@ -125,8 +91,8 @@ function AccessActions({ access, onInvite, onRevoke }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.md },
   wideCard: { flexGrow: 1 },
-  actions: { marginTop: spacing.xs },
+  actions: { marginTop: 'auto' },
   action: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
 });

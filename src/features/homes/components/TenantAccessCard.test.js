@@ -54,6 +54,12 @@ test('says that the last invitation expired', async () => {
   expect(screen.getByText('The invitation expired before it was accepted')).toBeOnTheScreen();
 });
 
+test('marks an expired invitation as Expired', async () => {
+  await renderCard({ ...INVITED_ACCESS, status: 'none' });
+
+  expect(screen.getByText('Expired')).toBeOnTheScreen();
+});
+
 test('sends nothing until staff choose which readings the tenant sees', async () => {
   const server = await renderCard(NO_TENANT_ACCESS);
   await openInvitation();
@@ -129,25 +135,41 @@ test('invites the same address again without asking for a date', async () => {
 });
 
 test.each([
-  [503, 'mail_unavailable', /could not be sent, so nobody was invited/],
-  [409, 'email_is_operator', /belongs to a member of staff/],
-  [409, 'email_has_home', /tenant of another home/],
-])('explains the refusal %i %s', async (status, code, expectedMessage) => {
-  await renderCard(NO_TENANT_ACCESS, { [INVITE]: reply(status, { code }) });
+  ['email_is_operator', /belongs to a member of staff/],
+  ['email_has_home', /tenant of another home/],
+])('shows the refusal %s on the e-mail field', async (code, expectedMessage) => {
+  await renderCard(NO_TENANT_ACCESS, { [INVITE]: reply(409, { code }) });
   await openInvitation(/Moved in on/);
 
   await pressButton('Send invitation');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(screen.getByLabelText('Tenant’s e-mail').props.accessibilityHint).toMatch(expectedMessage);
 });
 
-test('revokes a tenant only after the confirmation', async () => {
+test('says that nobody was invited when the mail cannot be sent', async () => {
+  await renderCard(NO_TENANT_ACCESS, { [INVITE]: reply(503, { code: 'mail_unavailable' }) });
+  await openInvitation(/Moved in on/);
+
+  await pressButton('Send invitation');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be sent, so nobody was invited/);
+});
+
+test('asks for confirmation before revoking a tenant', async () => {
   const server = await renderCard(ACTIVE_ACCESS);
 
   await pressButton('Revoke');
-  expect(server.getRequests(REVOKE)).toHaveLength(0);
+
+  expect(screen.getByRole('heading', { name: 'Revoke this tenant’s access?' })).toBeOnTheScreen();
+  expect(server.getRequests(REVOKE)).toEqual([]);
+});
+
+test('revokes a tenant after the confirmation', async () => {
+  const server = await renderCard(ACTIVE_ACCESS);
+  await pressButton('Revoke');
 
   await pressButton('Revoke access');
+
   expect(server.getRequests(REVOKE)).toHaveLength(1);
 });
 
