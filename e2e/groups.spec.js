@@ -1,5 +1,6 @@
 import { createReading, expect, OPERATOR_EMAIL, signIn, test } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
+import { widenWindow } from './support/viewport.js';
 
 const MAY_NOON = '2026-05-12T12:00:00+02:00';
 
@@ -133,4 +134,55 @@ test('a deleted group leaves its homes ungrouped', async ({ page, backend }) => 
   await expect(page.getByRole('link', { name: /^12 rue des Lilas/ })).toContainText(
     '12 rue des LilasNo reading yet',
   );
+});
+
+test.describe('a resize to the wide layout', () => {
+  for (const path of ['groups', 'overview?tab=groups']) {
+    test(`keeps the name of a new group on ${path}`, async ({ page, backend }) => {
+      await backend.createHome();
+      await signIn(page, OPERATOR_EMAIL, path);
+      await getButton(page, 'Create a group').click();
+      await page.getByLabel('Group name').fill('North');
+
+      await widenWindow(page);
+
+      await expect(page.getByLabel('Group name')).toHaveValue('North');
+    });
+  }
+
+  test('keeps the new name of a listed group', async ({ page, backend }) => {
+    await backend.createGroup('North');
+    await signIn(page, OPERATOR_EMAIL, 'groups');
+    await getButton(page, 'Actions for North').click();
+    await getButton(page, 'Rename').click();
+    await page.getByLabel('Group name').fill('North bank');
+
+    await widenWindow(page);
+
+    await expect(page.getByLabel('Group name')).toHaveValue('North bank');
+  });
+
+  test('keeps the homes selected for a group', async ({ page, backend }) => {
+    const group = await backend.createGroup('North');
+    await backend.createHome({ groupId: group.id });
+    await signIn(page, OPERATOR_EMAIL, `groups/${group.id}`);
+    await expect(page.getByRole('link', { name: /^12 rue des Lilas/ })).toBeVisible();
+    await getButton(page, 'Assign homes').click();
+    await page.getByRole('checkbox').click();
+
+    await widenWindow(page);
+
+    await expect(page.getByRole('checkbox')).not.toBeChecked();
+  });
+
+  test('keeps the confirmation of a deletion', async ({ page, backend }) => {
+    const group = await backend.createGroup('North');
+    await signIn(page, OPERATOR_EMAIL, `groups/${group.id}`);
+    await getButton(page, 'Actions for North').click();
+    await getButton(page, 'Delete').click();
+
+    await widenWindow(page);
+
+    await expect(getButton(page, 'Delete group')).toBeVisible();
+  });
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../testing/renderApp';
+import { advanceTime, pressButton } from '../testing/renderApp';
 import { createSchemeHome, getLinkTexts, NORTH, renderScheme } from '../testing/scheme';
 import { reply } from '../testing/stubServer';
 
@@ -21,7 +21,7 @@ function renderGroup(path = 'groups/north', responses = {}) {
   });
 }
 
-async function press(role, name) {
+async function pressControl(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
@@ -37,7 +37,7 @@ test('lists the active homes of the group', async () => {
 test('requests the history with the chosen storage filter', async () => {
   const { server } = await renderGroup();
 
-  await press('radio', 'Without storage');
+  await pressControl('radio', 'Without storage');
 
   expect(server.getRequests('GET /groups/north/history').at(-1).params.storage).toBe('without');
 });
@@ -60,6 +60,14 @@ test('says when no home matches the storage filter', async () => {
   expect(screen.getByRole('heading', { name: 'No home with storage' })).toBeOnTheScreen();
 });
 
+test('Show all homes clears a storage filter that matches no home', async () => {
+  await renderGroup('groups/north?storage=with', { 'GET /scheme/homes': [HOMES[1]] });
+
+  await pressButton('Show all homes');
+
+  expect(getHomeLabels()).toEqual(['2 rue Haute']);
+});
+
 test('offers no filters for a group without homes', async () => {
   await renderGroup('groups/north', {
     'GET /groups': [{ ...NORTH, homeCount: 0 }],
@@ -78,10 +86,10 @@ test('shows Not found for an unknown group', async () => {
 
 test('returns to the Groups tab after a deletion', async () => {
   await renderGroup('groups/north', { 'DELETE /groups/north': reply(204) });
-  await press('button', 'Actions for North');
-  await press('button', 'Delete');
+  await pressButton('Actions for North');
+  await pressButton('Delete');
 
-  await press('button', 'Delete group');
+  await pressButton('Delete group');
 
   expect(screen.getByRole('radio', { name: 'Groups' })).toBeChecked();
 });
@@ -89,7 +97,7 @@ test('returns to the Groups tab after a deletion', async () => {
 describe('assignment', () => {
   async function openAssignment(responses) {
     const app = await renderGroup('groups/north', responses);
-    await press('button', 'Assign homes');
+    await pressButton('Assign homes');
     await advanceTime();
     return app;
   }
@@ -102,10 +110,18 @@ describe('assignment', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(4);
   });
 
+  test('leads to Manage homes when the scheme has no home', async () => {
+    await openAssignment({ 'GET /homes': [] });
+
+    await pressButton('Manage homes');
+
+    expect(screen.getByRole('heading', { name: 'Add your first home' })).toBeOnTheScreen();
+  });
+
   test('names the group that a selected home leaves', async () => {
     await openAssignment();
 
-    await press('checkbox', /3 rue Basse/);
+    await pressControl('checkbox', /3 rue Basse/);
 
     expect(screen.getByText('Leaves South · METER')).toBeOnTheScreen();
   });
@@ -113,17 +129,17 @@ describe('assignment', () => {
   test('counts only the homes that leave another group', async () => {
     await openAssignment();
 
-    await press('button', 'Select all');
+    await pressButton('Select all');
 
     expect(screen.getByText('1 home will leave its current group.')).toBeOnTheScreen();
   });
 
   test('saves additions and removals', async () => {
     const { server } = await openAssignment();
-    await press('checkbox', /2 rue Haute/);
-    await press('checkbox', /4 rue Basse/);
+    await pressControl('checkbox', /2 rue Haute/);
+    await pressControl('checkbox', /4 rue Basse/);
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect(getSavedIds(server)).toEqual(['storage', 'ungrouped']);
   });
@@ -131,18 +147,18 @@ describe('assignment', () => {
   test('keeps the members that a search hides', async () => {
     const { server } = await openAssignment();
     fireEvent.changeText(screen.getAllByPlaceholderText('Search homes or meters').at(0), '3 basse');
-    await press('button', 'Select all');
+    await pressButton('Select all');
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect(getSavedIds(server)).toEqual(['storage', 'no-storage', 'south']);
   });
 
   test('keeps the selection when saving fails', async () => {
     await openAssignment({ 'PUT /groups/north/homes': reply(500, { code: 'internal' }) });
-    await press('checkbox', /4 rue Basse/);
+    await pressControl('checkbox', /4 rue Basse/);
 
-    await press('button', 'Save');
+    await pressButton('Save');
 
     expect(screen.getByText('The server has a problem. Try again in a moment.')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: /4 rue Basse/ })).toBeChecked();

@@ -4,7 +4,7 @@ import { OfflineBanner } from '../features/connectivity/components/OfflineBanner
 import { GroupComparison } from '../features/groups/components/GroupComparison';
 import { useGroupTotals } from '../features/groups/hooks';
 import { PeriodSelector } from '../features/history/components/PeriodSelector';
-import { usePeriod } from '../features/history/hooks';
+import { usePeriod } from '../features/history/usePeriod';
 import { useIsWide } from '../shared/theme';
 import { Screen } from '../shared/ui';
 

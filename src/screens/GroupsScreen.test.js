@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTotals } from '../testing/historyFixtures';
-import { advanceTime } from '../testing/renderApp';
+import { pressButton } from '../testing/renderApp';
 import { getLinkTexts, NORTH, renderScheme } from '../testing/scheme';
 import { reply } from '../testing/stubServer';
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function createGroup(name) {
   await pressButton('Create a group');
@@ -27,6 +22,15 @@ test('shows each group’s amounts and rates', async () => {
   expect(screen.getByRole('link', { name: /North/ })).toHaveTextContent(
     'North2 homes · 1 with storageProduction10.0 kWhDirect use5.2 kWhIndirect use0.80 kWhSelf-consumption60 %Self-sufficiency75 %',
   );
+});
+
+test('shows no figures for a group without homes', async () => {
+  const totals = { ...createTotals(), energy: null };
+  await renderScheme('groups', {
+    'GET /scheme/groups': [{ ...NORTH, homeCount: 0, storageHomeCount: 0, totals }],
+  });
+
+  expect(screen.getByRole('link', { name: /North/ })).toHaveTextContent('NorthNo homes yet');
 });
 
 test('lists groups in natural order', async () => {

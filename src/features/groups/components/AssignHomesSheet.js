@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ import { ReadView } from '../../connectivity/components/ReadView';
 import { NoMatchingHome } from '../../homes/components/NoMatchingHome';
 import { useHomeSearch } from '../../homes/useHomeSearch';
 import { getMembershipChange } from '../assignment';
-import { useHomeAssignment } from '../hooks';
+import { useHomeAssignment } from '../useHomeAssignment';
 
 const CHANGE_TONES = { add: 'success', move: 'warning', remove: 'neutral' };
 
@@ -49,21 +50,17 @@ export function AssignHomesSheet({ group, onClose }) {
     <Sheet
       visible
       scroll={false}
-      title={t('assign.title', { name: group.name })}
+      title={t('assign.action')}
       isDirty={isDirty}
       onClose={onClose}
-      footer={footer}
+      footer={candidates.length > 0 ? footer : null}
     >
       <ReadView read={read} skeleton={<ListSkeleton />} style={styles.body}>
         {() =>
           candidates.length > 0 ? (
-            <CandidateList groupId={group.id} assignment={assignment} />
+            <CandidateList group={group} assignment={assignment} />
           ) : (
-            <EmptyState
-              icon={HouseLineIcon}
-              title={t('assign.noHomes.title')}
-              message={t('assign.noHomes.message')}
-            />
+            <NoCandidates onClose={onClose} />
           )
         }
       </ReadView>
@@ -71,11 +68,31 @@ export function AssignHomesSheet({ group, onClose }) {
   );
 }
 
-function CandidateList({ groupId, assignment: { candidates, selectedIds, setSelected } }) {
+function NoCandidates({ onClose }) {
+  const { t } = useTranslation('groups');
+  const navigation = useNavigation();
+
+  function openManageHomes() {
+    onClose();
+    navigation.navigate('ManageHomes');
+  }
+
+  return (
+    <EmptyState
+      icon={HouseLineIcon}
+      title={t('assign.noHomes.title')}
+      message={t('assign.noHomes.message')}
+      actionLabel={t('homes:manage.title')}
+      onAction={openManageHomes}
+    />
+  );
+}
+
+function CandidateList({ group, assignment: { candidates, selectedIds, setSelected } }) {
   const { t } = useTranslation('groups');
   const listRef = useRef(null);
   const { query, setQuery, matchingHomes: homes } = useHomeSearch(candidates);
-  const areAllSelected = homes.every((home) => selectedIds.has(home.id));
+  const areAllSelected = homes.length > 0 && homes.every((home) => selectedIds.has(home.id));
 
   function changeQuery(text) {
     setQuery(text);
@@ -86,15 +103,15 @@ function CandidateList({ groupId, assignment: { candidates, selectedIds, setSele
     <>
       <SearchField placeholder={t('homes:search')} value={query} onChangeText={changeQuery} />
       <Row justify="space-between">
-        <Text variant="label" color="textSecondary" aria-live="polite" style={styles.shrink}>
-          {t('assign.selectedCount', { count: selectedIds.size })}
+        <Text variant="label" color="textSecondary" aria-live="polite" style={styles.count}>
+          {t('assign.selectedCount', { count: selectedIds.size, name: group.name })}
         </Text>
         <Button
           variant="link"
           label={t(areAllSelected ? 'assign.deselectAll' : 'assign.selectAll')}
           disabled={homes.length === 0}
           onPress={() => setSelected(homes, !areAllSelected)}
-          style={styles.shrink}
+          style={styles.selectAll}
         />
       </Row>
       <VirtualList
@@ -104,12 +121,12 @@ function CandidateList({ groupId, assignment: { candidates, selectedIds, setSele
         renderItem={({ item: home }) => (
           <CandidateRow
             home={home}
-            groupId={groupId}
+            groupId={group.id}
             isSelected={selectedIds.has(home.id)}
             onChange={(isSelected) => setSelected([home], isSelected)}
           />
         )}
-        ListEmptyComponent={<NoMatchingHome />}
+        ListEmptyComponent={<NoMatchingHome onShowAll={() => changeQuery('')} />}
         style={styles.list}
         contentContainerStyle={styles.listContent}
       />
@@ -140,7 +157,8 @@ function CandidateRow({ home, groupId, isSelected, onChange }) {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: 0 },
-  shrink: { flexShrink: 1 },
+  count: { flex: 1 },
+  selectAll: { maxWidth: '50%' },
   list: { marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.lg },
 });

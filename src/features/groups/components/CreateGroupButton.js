@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet } from '../../../shared/ui';
-import { useGroupNameSheet } from './useGroupNameSheet';
+import { useGroupNameSheet } from '../useGroupNameSheet';
 
 export function CreateGroupButton(buttonProps) {
   const { t } = useTranslation('groups');

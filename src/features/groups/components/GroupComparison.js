@@ -11,35 +11,28 @@ import { GroupRow, GroupTableHeader } from './GroupRow';
 
 /** The totals of every group in `read`, one row each, on the same scales. */
 export function GroupComparison({ read, periodState }) {
+  return (
+    <ReadView read={read} skeleton={<ListSkeleton rowCount={4} />} style={styles.content}>
+      {(groups) =>
+        groups.length > 0 ? <GroupTable groups={groups} periodState={periodState} /> : <NoGroups />
+      }
+    </ReadView>
+  );
+}
+
+function NoGroups() {
   const { t } = useTranslation('groups');
-  const isWide = useIsWide();
 
   return (
-    <ReadView read={read} skeleton={<ListSkeleton rowCount={4} />}>
-      {(groups) => (
-        <>
-          {groups.length > 0 ? (
-            <GroupTable groups={groups} periodState={periodState} />
-          ) : (
-            <EmptyState
-              icon={UsersThreeIcon}
-              title={t('empty.title')}
-              message={t('empty.message')}
-              style={styles.empty}
-            />
-          )}
-          <CreateGroupButton
-            variant={groups.length > 0 ? 'secondary' : 'primary'}
-            style={groups.length > 0 ? isWide && styles.wideButton : styles.emptyButton}
-          />
-        </>
-      )}
-    </ReadView>
+    <EmptyState icon={UsersThreeIcon} title={t('empty.title')} message={t('empty.message')}>
+      <CreateGroupButton size="large" style={styles.firstGroupButton} />
+    </EmptyState>
   );
 }
 
 function GroupTable({ groups, periodState }) {
   const { t } = useTranslation('groups');
+  const isWide = useIsWide();
   const isExtraWide = useIsExtraWide();
   const sortedGroups = sortNaturally(groups, 'name');
   const hasPendingAllocation = groups.some((group) => group.totals.pendingIntervalCount > 0);
@@ -62,13 +55,14 @@ function GroupTable({ groups, periodState }) {
           {t('comparison.provisional')}
         </Text>
       ) : null}
+      <CreateGroupButton variant="secondary" style={isWide && styles.wideButton} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingBottom: spacing.sm },
-  emptyButton: { alignSelf: 'center' },
+  content: { flexGrow: 1 },
+  firstGroupButton: { marginTop: spacing.md },
   wideButton: { alignSelf: 'flex-start' },
   footnote: { paddingHorizontal: spacing.xs },
 });

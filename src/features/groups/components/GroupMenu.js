@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfirmSheet, Divider, IconButton, ListRow, Sheet } from '../../../shared/ui';
-import { useGroupDeletion } from '../hooks';
+import { useDeleteGroup } from '../hooks';
+import { useGroupNameSheet } from '../useGroupNameSheet';
 import { AssignHomesSheet } from './AssignHomesSheet';
-import { useGroupNameSheet } from './useGroupNameSheet';
 
 /** A button that opens the actions of `group`: assign homes, rename and delete. */
 export function GroupMenu({ group, onDeleted, ...buttonProps }) {
@@ -60,7 +60,12 @@ function ActionSheet({ group, onDeleted, onClose }) {
           onPress={() => setAction('rename')}
         />
         <Divider />
-        <ListRow icon={TrashIcon} title={t('delete.action')} onPress={() => setAction('delete')} />
+        <ListRow
+          destructive
+          icon={TrashIcon}
+          title={t('delete.action')}
+          onPress={() => setAction('delete')}
+        />
         {action === 'assign' ? <AssignHomesSheet group={group} onClose={onClose} /> : null}
         {action === 'delete' ? (
           <DeleteSheet group={group} onDeleted={handleDeleted} onClose={onClose} />
@@ -72,7 +77,7 @@ function ActionSheet({ group, onDeleted, onClose }) {
 
 function DeleteSheet({ group, onDeleted, onClose }) {
   const { t } = useTranslation('groups');
-  const deletion = useGroupDeletion(group, onDeleted);
+  const deletion = useDeleteGroup(group, onDeleted);
 
   return (
     <ConfirmSheet

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
-import { MIN_TARGET_SIZE, radius, spacing, useTheme } from '../../../shared/theme';
+import { MIN_TARGET_SIZE, radius, spacing, useIsCompact, useTheme } from '../../../shared/theme';
 import { Row, Stack, TableHeader, TableRow, Text, Touchable } from '../../../shared/ui';
 import { RateBar } from '../../scheme/components/RateBar';
-import { usePeriodLink } from '../../scheme/hooks';
+import { usePeriodLink } from '../../scheme/routeHooks';
 import { GroupMenu } from './GroupMenu';
 
 // Below this width, three amounts in body text no longer fit on one line.
@@ -14,7 +14,7 @@ const MIN_WIDTH_FOR_BODY_TEXT = 380;
 const AMOUNT_COLUMNS = ['production', 'direct', 'indirect'];
 const RATE_COLUMNS = ['selfConsumption', 'selfSufficiency'];
 const COLUMNS = {
-  name: { flex: 1.9 },
+  name: { flex: 2.1 },
   production: { flex: 1.2 },
   direct: { flex: 1.2 },
   indirect: { flex: 1.2 },
@@ -48,7 +48,7 @@ export function GroupRow({ group, periodState, isTableRow }) {
             style={styles.beforeMenu}
           />
         ) : (
-          <Summary cells={cells} />
+          <Summary cells={cells} hasFigures={group.homeCount > 0 || group.totals.energy !== null} />
         )}
       </Touchable>
       <GroupMenu
@@ -92,19 +92,16 @@ function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
 }
 
 function Amount({ children }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompact(MIN_WIDTH_FOR_BODY_TEXT);
 
   return (
-    <Text
-      variant={width / fontScale < MIN_WIDTH_FOR_BODY_TEXT ? 'label' : 'body'}
-      weight="semibold"
-    >
+    <Text variant={isCompact ? 'label' : 'body'} weight="semibold">
       {children}
     </Text>
   );
 }
 
-function Summary({ cells }) {
+function Summary({ cells, hasFigures }) {
   const { t } = useTranslation('groups');
   const renderColumn = (column, style) => (
     <View key={column} style={style}>
@@ -116,14 +113,18 @@ function Summary({ cells }) {
   );
 
   return (
-    <Stack gap={spacing.sm}>
+    <Stack style={styles.summary}>
       <View style={styles.beforeMenu}>{cells.name}</View>
-      <Row wrap gap={spacing.xs} justify="space-between">
-        {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
-      </Row>
-      <Row wrap gap={spacing.sm} justify="space-between">
-        {RATE_COLUMNS.map((column) => renderColumn(column, styles.rate))}
-      </Row>
+      {hasFigures ? (
+        <>
+          <Row wrap gap={spacing.xs} justify="space-between">
+            {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
+          </Row>
+          <Row wrap gap={spacing.sm} justify="space-between">
+            {RATE_COLUMNS.map((column) => renderColumn(column, styles.rate))}
+          </Row>
+        </>
+      ) : null}
     </Stack>
   );
 }
@@ -139,7 +140,8 @@ const styles = StyleSheet.create({
   },
   row: { justifyContent: 'center' },
   menu: { position: 'absolute', right: -spacing.sm },
-  summaryMenu: { top: 10 },
+  summary: { paddingVertical: spacing.xs },
+  summaryMenu: { top: 14 },
   // A cell that outgrows its minimum, with large text, wraps instead of breaking a word.
   amount: { minWidth: '31%' },
   rate: { flexGrow: 1, minWidth: '48%' },

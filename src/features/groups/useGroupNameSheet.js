@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, TextField } from '../../../shared/ui';
-import { useGroupNameForm } from '../hooks';
+import { Banner, Button, showToast, TextField, useForm } from '../../shared/ui';
+import { useCreateGroupMutation, useRenameGroupMutation } from './api';
+import { validateGroupName } from './groupName';
 
 /**
  * Returns the props of a Sheet that renames `group`, or creates a group when it is undefined.
@@ -32,4 +33,23 @@ export function useGroupNameSheet(group, onClose) {
       </>
     ),
   };
+}
+
+function useGroupNameForm(group, onSaved) {
+  const { t } = useTranslation('groups');
+  const [createGroup] = useCreateGroupMutation();
+  const [renameGroup] = useRenameGroupMutation();
+
+  async function saveName(name) {
+    await (group ? renameGroup({ groupId: group.id, name }) : createGroup({ name })).unwrap();
+    showToast({ tone: 'success', message: t(group ? 'rename.done' : 'create.done', { name }) });
+    onSaved();
+  }
+
+  return useForm({
+    initialValues: { name: group?.name ?? '' },
+    validate: ({ name }) => ({ name: validateGroupName(name, t) }),
+    serverMessages: { name: { duplicate: t('form.duplicate') } },
+    onSubmit: ({ name }) => saveName(name.trim()),
+  });
 }
