@@ -19,6 +19,9 @@ export function shouldRetry(error) {
  * @param {(change, listenerApi) => Promise<boolean>} queue.send Resolves to false to retry later.
  */
 export function addReplayListener(startListening, { queued, selectNext, send }) {
+  // `unsubscribe` is not enough: a dispatch that is under way still runs the listeners it began with.
+  let isReplaying = false;
+
   function isRetryTrigger(action, state, previousState) {
     return (
       queued.match(action) ||
@@ -34,19 +37,22 @@ export function addReplayListener(startListening, { queued, selectNext, send }) 
   }
 
   async function replayQueue(_, listenerApi) {
-    const { condition, getState, subscribe, unsubscribe } = listenerApi;
+    const { condition, getState } = listenerApi;
 
     // One replay at a time keeps the changes in order.
-    unsubscribe();
+    isReplaying = true;
     try {
       while (selectNext(getState())) {
         const canContinue = await runWithTabLock(queued.type, () => sendNext(listenerApi));
         if (!canContinue) await condition(isRetryTrigger, RETRY_INTERVAL_MS);
       }
     } finally {
-      subscribe();
+      isReplaying = false;
     }
   }
 
-  startListening({ predicate: (_, state) => Boolean(selectNext(state)), effect: replayQueue });
+  startListening({
+    predicate: (_, state) => !isReplaying && Boolean(selectNext(state)),
+    effect: replayQueue,
+  });
 }
