@@ -54,6 +54,21 @@ test('an appliance added from a preset reaches the server', async ({ page, backe
   await expect.poll(listApplianceNames).toEqual(['Washer', 'Dishwasher']);
 });
 
+test('a tenant adds an appliance by keyboard alone', async ({ page, backend }) => {
+  const { listApplianceNames } = await createTenantWithData(backend);
+  await page.setViewportSize({ width: 1400, height: 900 });
+  await signIn(page, TENANT_EMAIL, 'appliances');
+  await page.getByRole('button', { name: 'Add an appliance' }).press('Enter');
+  await expect(page.getByLabel('Name')).toBeFocused();
+
+  for (const text of ['Kettle', '1800', '5']) {
+    await page.keyboard.type(text);
+    await page.keyboard.press('Enter');
+  }
+
+  await expect.poll(listApplianceNames).toEqual(['Washer', 'Kettle']);
+});
+
 test('an edited name reaches the server', async ({ page, backend }) => {
   const { listApplianceNames } = await createTenantWithData(backend);
   await signIn(page, TENANT_EMAIL, 'appliances');

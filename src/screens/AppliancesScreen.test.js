@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { hideToast } from '../shared/ui';
 import {
   addPreset,
   deleteAppliance,
@@ -7,9 +8,11 @@ import {
   renameAppliance,
   renderAppliances,
 } from '../testing/appliances';
-import { setDeviceOnline } from '../testing/device';
+import { setDeviceOnline, setWindowWidth } from '../testing/device';
 import { SNAPSHOT, TENANT, WASHER } from '../testing/fixtures';
+import { createSurplusProfile } from '../testing/homeNow';
 import { pressButton } from '../testing/renderApp';
+import { reply } from '../testing/stubServer';
 
 const getRow = (name) => within(screen.getByRole('button', { name: new RegExp(name) }));
 
@@ -71,6 +74,31 @@ describe('list', () => {
     expect(screen.queryByText(/^(Good|Marginal|Wait)$/)).toBeNull();
   });
 
+  test("captions a surplus that includes the battery's 500 W", async () => {
+    await renderWasher({ socPct: 95 });
+
+    expect(screen.getByText(/^Surplus includes 0.5 kW/)).toBeOnTheScreen();
+  });
+
+  test('explains the states in the narrow layout', async () => {
+    await renderAppliances({ appliances: [WASHER] });
+
+    expect(screen.getByRole('heading', { name: 'What the advice means' })).toBeOnTheScreen();
+  });
+
+  test('shows the states after Retry when only the snapshot failed to load', async () => {
+    const { server } = await renderAppliances({
+      appliances: [WASHER],
+      responses: { 'GET /homes/home-1/live': reply(500) },
+    });
+    server.respond({ 'GET /homes/home-1/live': SNAPSHOT });
+    await act(async () => hideToast());
+
+    await pressButton('Retry');
+
+    expect(getRow('Washer').getByText('Good')).toBeOnTheScreen();
+  });
+
   test('tells an unlinked tenant why there is no advice', async () => {
     await renderAppliances({ appliances: [WASHER], user: { ...TENANT, homeId: null, home: null } });
 
@@ -78,9 +106,7 @@ describe('list', () => {
   });
 
   test('shows the recommended window of an appliance added offline', async () => {
-    const surplusProfileW = Array.from({ length: 96 }, (_, index) =>
-      index >= 56 && index < 64 ? 1500 : 0,
-    );
+    const surplusProfileW = createSurplusProfile({ startHour: 14, endHour: 16 });
     await renderAppliances({
       responses: { 'GET /homes/home-1/insights': { surplusProfileW, schemeSurplusW: null } },
     });
@@ -130,6 +156,16 @@ describe('form', () => {
 
     expect(screen.getByText('Between 50 and 5,000 W')).toBeOnTheScreen();
     expect(getEditMethods(server)).toEqual([]);
+  });
+
+  test('keeps the typed text when the layout changes', async () => {
+    await renderAppliances({ appliances: [WASHER] });
+    await pressButton('Add an appliance');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Kettle');
+
+    await setWindowWidth(1024);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kettle');
   });
 
   test('asks before deleting', async () => {

@@ -1,18 +1,48 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { setDeviceOnline } from '../testing/device';
-import { HOME, TENANT } from '../testing/fixtures';
-import { createSnapshot, createTodayHistory, renderHomeNow } from '../testing/homeNow';
-import { advanceTime } from '../testing/renderApp';
-import { reply } from '../testing/stubServer';
+import { hideToast } from '../shared/ui';
+import { setDeviceOnline, setWindowWidth } from '../testing/device';
+import { HOME, TENANT, WASHER } from '../testing/fixtures';
+import {
+  createSnapshot,
+  createSurplusProfile,
+  createTodayHistory,
+  renderHomeNow,
+} from '../testing/homeNow';
+import { advanceTime, pressButton } from '../testing/renderApp';
+import { NETWORK_ERROR, reply } from '../testing/stubServer';
 
-const WASHER = { id: 'appliance-1', name: 'Washer', powerW: 2000, cycleMin: 90 };
 const OVEN = { id: 'appliance-2', name: 'Oven', powerW: 3000, cycleMin: 45 };
 const TENANT_WITHOUT_STORAGE = { ...TENANT, home: { ...HOME, hasStorage: false } };
-// A surplus from 12:15 to 13:45.
-const SURPLUS_PROFILE_W = Array.from({ length: 96 }, (_, index) =>
-  index >= 49 && index < 55 ? 1500 : 0,
-);
+const FRENCH_TENANT = { ...TENANT, locale: 'fr', isLocaleChosen: true };
+const SURPLUS_PROFILE_W = createSurplusProfile({ startHour: 12.25, endHour: 13.75 });
+
+/** Hides the toast first, because its own Retry refetches every read. */
+async function pressCardRetry() {
+  await act(async () => hideToast());
+  await pressButton('Retry');
+}
+
+describe('header', () => {
+  test.each([
+    ['2026-06-16T13:40:00+02:00', 'Dernier relevé à 13:40'],
+    ['2026-06-13T23:25:00+02:00', 'Dernier relevé le 13 juin, 23:25'],
+  ])('words a reading of %s in French as "%s"', async (at, expectedText) => {
+    await renderHomeNow({ live: createSnapshot({ at }), user: FRENCH_TENANT });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Waiting for a reading', null],
+    ['No live data', reply(500)],
+    ['Loading…', () => new Promise(() => {})],
+  ])('reads "%s" for the matching response without a snapshot', async (expectedText, live) => {
+    await renderHomeNow({ live });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
 
 describe('figures', () => {
   test.each(['Solar 3.0 kW', 'Home 0.8 kW', 'Surplus 2.2 kW'])('shows %s', async (name) => {
@@ -37,6 +67,7 @@ describe('figures', () => {
 describe('indicator', () => {
   test.each([
     [2800, 'Good'],
+    [2799, 'Marginal'],
     [1800, 'Marginal'],
     [1799, 'Wait'],
   ])('rates pvW %i as %s for the default 2,000 W', async (pvW, name) => {
@@ -45,7 +76,7 @@ describe('indicator', () => {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
-  test('does not blame the night for no production in daylight', async () => {
+  test('gives no production, not night, as the reason for Wait in daylight', async () => {
     await renderHomeNow({ live: createSnapshot({ pvW: 0 }) });
 
     expect(screen.getByText('Your panels are not producing.')).toBeOnTheScreen();
@@ -59,7 +90,7 @@ describe('indicator', () => {
 
   test('remembers the picked appliance after a restart', async () => {
     const app = await renderHomeNow({ appliances: [WASHER, OVEN] });
-    fireEvent.press(screen.getByRole('button', { name: 'Washer' }));
+    await pressButton('Washer');
     fireEvent.press(screen.getByRole('radio', { name: /Oven/ }));
 
     await app.restart();
@@ -74,12 +105,20 @@ describe('indicator', () => {
     expect(screen.getByText('12:15 – 13:45')).toBeOnTheScreen();
   });
 
+  test('recommends a window of two hours without an appliance', async () => {
+    const surplusProfileW = createSurplusProfile({ startHour: 14, endHour: 16 });
+
+    await renderHomeNow({ insights: { surplusProfileW } });
+
+    expect(screen.getByText('14:00 – 16:00')).toBeOnTheScreen();
+  });
+
   test('says tomorrow once the window has passed', async () => {
     await renderHomeNow({ appliances: [WASHER], insights: { surplusProfileW: SURPLUS_PROFILE_W } });
 
     await advanceTime(4 * 60_000);
 
-    expect(screen.getByText('Tomorrow, usually')).toBeOnTheScreen();
+    expect(screen.getByText('Usually best tomorrow')).toBeOnTheScreen();
   });
 });
 
@@ -134,18 +173,53 @@ describe('cards', () => {
   });
 });
 
-describe('states', () => {
-  test('shows the stale banner for a 20-minute-old snapshot', async () => {
-    await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
+describe('a change to the wide layout', () => {
+  test.each([
+    ['the appliance picker', 'Washer', 'Choose an appliance'],
+    ['the explanation of the figures', /^Solar/, 'Your power right now'],
+    ["the explanation of today's series", /^Today so far/, /^The electricity used since midnight/],
+  ])('keeps %s open', async (_, buttonName, sheetText) => {
+    await renderHomeNow({ appliances: [WASHER] });
+    await pressButton(buttonName);
 
-    expect(screen.getByText('Stale data: no reading for 20 minutes.')).toBeOnTheScreen();
+    await setWindowWidth(1024);
+    await advanceTime();
+
+    expect(screen.getByText(sheetText)).toBeOnTheScreen();
+  });
+
+  test("keeps today's figures offline", async () => {
+    await renderHomeNow();
+    await setDeviceOnline(false);
+
+    await setWindowWidth(1024);
+    await advanceTime();
+
+    expect(screen.getByText('7.2 kWh used')).toBeOnTheScreen();
+  });
+});
+
+describe('states', () => {
+  test.each([
+    ['2026-06-16T11:22:00Z', 'Stale data: no reading for 20 minutes.'],
+    ['2026-06-16T09:42:00Z', 'Stale data: no reading for 2 hours.'],
+    ['2026-06-14T11:42:00Z', 'Stale data: no reading for 2 days. Tell your housing operator.'],
+  ])('warns of a snapshot of %s with "%s"', async (at, expectedText) => {
+    await renderHomeNow({ live: createSnapshot({ at }) });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('shows no stale banner for a snapshot under 15 minutes old', async () => {
+    await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:27:30Z' }) });
+
+    expect(screen.queryByText(/^Stale data/)).toBeNull();
   });
 
   test('shows the stale banner on a timer, without a new request', async () => {
     const { server } = await renderHomeNow({
       live: createSnapshot({ at: '2026-06-16T11:27:30Z' }),
     });
-    expect(screen.queryByText(/^Stale data/)).toBeNull();
 
     await advanceTime(45_000);
 
@@ -164,7 +238,7 @@ describe('states', () => {
     expect(screen.queryByText(/^Stale data/)).toBeNull();
   });
 
-  test('puts a stale verdict in the past', async () => {
+  test('words a stale state in the past tense', async () => {
     await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
 
     expect(screen.getByRole('heading', { name: 'Was good' })).toBeOnTheScreen();
@@ -192,10 +266,36 @@ describe('states', () => {
     const { server } = await renderHomeNow({ live: reply(500, { code: 'internal' }) });
     server.respond({ 'GET /homes/home-1/live': createSnapshot() });
 
-    fireEvent.press(screen.getAllByRole('button', { name: 'Retry' })[0]);
-    await advanceTime();
+    await pressCardRetry();
 
     expect(screen.getByRole('heading', { name: 'Good' })).toBeOnTheScreen();
+  });
+
+  test("reloads today's figures on the indicator's Retry", async () => {
+    const { server } = await renderHomeNow({ live: reply(500), history: reply(500) });
+    server.respond({ 'GET /homes/home-1/history': createTodayHistory() });
+
+    await pressCardRetry();
+
+    expect(screen.getByText('7.2 kWh used')).toBeOnTheScreen();
+  });
+
+  test("offers Retry when only today's figures failed", async () => {
+    const { server } = await renderHomeNow({ history: reply(500) });
+    server.respond({ 'GET /homes/home-1/history': createTodayHistory() });
+
+    await pressCardRetry();
+
+    expect(screen.getByText('7.2 kWh used')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a 500', reply(500), 'Today’s figures could not be loaded.'],
+    ['a network error', NETWORK_ERROR, /They load once the connection is back/],
+  ])("explains today's missing figures after %s", async (_, history, expectedText) => {
+    await renderHomeNow({ history });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('tells a tenant without a home whom to contact', async () => {

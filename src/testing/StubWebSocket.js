@@ -1,4 +1,4 @@
-/** A WebSocket that connects to nothing. Tests play the server with `open`, `receive` and `drop`. */
+/** A WebSocket with no connection. Tests simulate the server with `open`, `receive` and `drop`. */
 export class StubWebSocket {
   static CONNECTING = 0;
   static OPEN = 1;

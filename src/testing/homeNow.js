@@ -1,9 +1,16 @@
+import { SNAPSHOT } from './fixtures';
 import { renderApp } from './renderApp';
 
 /** A snapshot taken now. With the default 2,000 W appliance its state is good. */
 export function createSnapshot(values) {
-  const at = new Date().toISOString();
-  return { homeId: 'home-1', at, pvW: 3000, loadW: 800, socPct: 50, ...values };
+  return { ...SNAPSHOT, at: new Date().toISOString(), ...values };
+}
+
+/** A day's 96 quarter-hours, with 1,500 W of surplus from `startHour` until `endHour`. */
+export function createSurplusProfile({ startHour, endHour }) {
+  return Array.from({ length: 96 }, (_, index) =>
+    index >= startHour * 4 && index < endHour * 4 ? 1500 : 0,
+  );
 }
 
 export function createTodayHistory(totals) {

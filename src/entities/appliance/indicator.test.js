@@ -18,6 +18,13 @@ describe('getApplianceState', () => {
     expect(getApplianceState({ pvW, loadW: 800, socPct: 50 }, 2000)).toBe(expectedState);
   });
 
+  test.each([
+    [49, 'wait'],
+    [50, 'good'],
+  ])('rates pvW %i with loadW 0 and powerW 50 as %s', (pvW, expectedState) => {
+    expect(getApplianceState({ pvW, loadW: 0, socPct: null }, 50)).toBe(expectedState);
+  });
+
   test('returns wait under 50 W of production even with a full battery', () => {
     expect(getApplianceState({ pvW: 49, loadW: 0, socPct: 100 }, 50)).toBe('wait');
   });
@@ -61,11 +68,4 @@ describe('isSnapshotStale', () => {
   test('returns true past 15 minutes', () => {
     expect(isSnapshotStale(snapshot, Date.parse('2026-06-16T12:15:01Z'))).toBe(true);
   });
-});
-
-test.each([
-  [49, 'wait'],
-  [50, 'good'],
-])('at pvW %i with no load, a 50 W appliance is %s', (pvW, expectedState) => {
-  expect(getApplianceState({ pvW, loadW: 0, socPct: null }, 50)).toBe(expectedState);
 });

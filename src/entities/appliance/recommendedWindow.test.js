@@ -16,6 +16,15 @@ describe('getRecommendedWindow', () => {
     });
   });
 
+  test('returns the earliest of equal windows', () => {
+    const profileW = buildProfile(NOON_INDEX, [900, 900, 900]);
+
+    expect(getRecommendedWindow(profileW, { powerW: 2000, cycleMin: 15 })).toEqual({
+      startMinute: 720,
+      endMinute: 735,
+    });
+  });
+
   test('weights a partial last interval by its minutes', () => {
     const profileW = buildProfile(NOON_INDEX, [900, 1000, 800]);
 

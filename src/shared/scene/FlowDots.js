@@ -1,7 +1,7 @@
 import { memo, useEffect, useState } from 'react';
-import { Animated, Easing, Platform, StyleSheet } from 'react-native';
+import { Animated, Easing, StyleSheet } from 'react-native';
 
-import { useReducedMotion } from '../theme';
+import { HAS_NATIVE_DRIVER, useReducedMotion } from '../theme';
 
 const DOT_SIZE = 3.6;
 const STEP_DURATION_MS = 520;
@@ -22,7 +22,7 @@ export const FlowDots = memo(function FlowDots({ curve, scale, color, isAnimated
         duration: STEP_DURATION_MS,
         easing: Easing.linear,
         isInteraction: false,
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: HAS_NATIVE_DRIVER,
       }),
     );
     animation.start();

@@ -1,55 +1,76 @@
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useFormat } from '../../../shared/format';
-import { spacing, useTheme } from '../../../shared/theme';
-import { IconTile, ListRow, Row, Text } from '../../../shared/ui';
+import { radius, spacing, useIsCompact, useTheme } from '../../../shared/theme';
+import { IconTile, Row, Text, Touchable } from '../../../shared/ui';
 import { getApplianceIcon } from '../presets';
+import { useApplianceFormat } from '../useApplianceFormat';
 
-const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
+// Below these widths, the icon or the badge would make the longest line of text wrap.
+const MIN_WIDTH_FOR_ICON = 360;
+const MIN_WIDTH_FOR_TRAILING_BADGE = 300;
 
-function formatCycle(cycleMin, t) {
-  const hours = Math.floor(cycleMin / 60);
-  const minutes = cycleMin % 60;
-
-  if (hours === 0) return t('cycle.minutes', { minutes });
-  if (minutes === 0) return t('cycle.hours', { hours });
-  return t('cycle.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
-}
-
-/** `children` are extra lines under the power and the cycle. */
-export function ApplianceRow({ appliance, badge, onPress, children }) {
+/** `badge` narrows only the name's line, so that `children` have the same width in every row. */
+export function ApplianceRow({ appliance, badge, badgeCaption, onPress, children }) {
   const { t } = useTranslation('appliances');
-  const { formatNumber } = useFormat();
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeTrailing = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
-  const { name, powerW, cycleMin, isUnsent } = appliance;
+  const { formatSummary } = useApplianceFormat();
+  const isIconHidden = useIsCompact(MIN_WIDTH_FOR_ICON);
+  const isBadgeBelowName = useIsCompact(MIN_WIDTH_FOR_TRAILING_BADGE);
 
   return (
-    <ListRow
-      title={name}
-      subtitle={t('summary', { power: formatNumber(powerW), cycle: formatCycle(cycleMin, t) })}
-      leading={<IconTile icon={getApplianceIcon(name)} />}
-      trailing={isBadgeTrailing && badge}
+    <Touchable
+      highlight
       accessibilityHint={t('form.editTitle')}
       onPress={onPress}
+      style={styles.row}
     >
-      {isUnsent && (
-        <Row gap={spacing.xs}>
-          <CloudArrowUpIcon size={15} weight="bold" color={colors.marginal} />
-          <Text variant="caption" color="marginal">
-            {t('unsent')}
+      {!isIconHidden && <IconTile icon={getApplianceIcon(appliance.name)} />}
+      <View style={styles.lines}>
+        <Row wrap={isBadgeBelowName} align="flex-start">
+          <Text variant="subheading" style={isBadgeBelowName ? styles.fullWidthName : styles.name}>
+            {appliance.name}
           </Text>
+          {badge}
         </Row>
-      )}
-      {children}
-      {!isBadgeTrailing && <Row style={styles.badgeLine}>{badge}</Row>}
-    </ListRow>
+        <Row wrap justify="space-between" gap={0} style={styles.summaryLine}>
+          <Text variant="caption" color="textSecondary">
+            {formatSummary(appliance)}
+          </Text>
+          {badgeCaption && (
+            <Text variant="small" color="textSecondary">
+              {badgeCaption}
+            </Text>
+          )}
+        </Row>
+        {children}
+        {appliance.isUnsent && (
+          <Row gap={spacing.xs}>
+            <CloudArrowUpIcon size={15} weight="bold" color={colors.marginal} />
+            <Text variant="caption" color="marginal">
+              {t('unsent')}
+            </Text>
+          </Row>
+        )}
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  badgeLine: { marginTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    borderRadius: radius.field,
+    outlineOffset: -2,
+  },
+  lines: { flex: 1, gap: 1 },
+  name: { flex: 1, minWidth: 0, alignSelf: 'center' },
+  fullWidthName: { width: '100%' },
+  summaryLine: { columnGap: spacing.sm },
 });

@@ -3,16 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsCompact, useIsWide } from '../../../shared/theme';
 import { Button, Chip, ChipRow, ConfirmSheet, Row, Sheet, TextField } from '../../../shared/ui';
 import { useApplianceEdits } from '../hooks';
 import { PRESETS } from '../presets';
 import { toFormValues, useApplianceForm } from '../useApplianceForm';
 
+const MIN_WIDTH_FOR_FIELD_PAIR = 320;
+
 /** Edits `appliance`, or creates one when it is null. */
 export function ApplianceSheet({ appliance, onClose }) {
   const { t } = useTranslation('appliances');
   const form = useApplianceForm(appliance, onClose);
+  const isWide = useIsWide();
+  const areFieldsStacked = useIsCompact(MIN_WIDTH_FOR_FIELD_PAIR);
 
   return (
     <Sheet
@@ -31,6 +35,8 @@ export function ApplianceSheet({ appliance, onClose }) {
       <TextField
         label={t('form.name')}
         autoComplete="off"
+        // On a phone, the keyboard would open before the tenant can see the presets.
+        autoFocus={isWide}
         {...form.getFieldProps('name', 'powerW')}
       />
       <Row align="flex-start" gap={spacing.md} wrap>
@@ -38,7 +44,7 @@ export function ApplianceSheet({ appliance, onClose }) {
           label={t('form.power')}
           unit="W"
           inputMode="numeric"
-          style={styles.power}
+          style={areFieldsStacked ? styles.fullWidth : styles.power}
           {...form.getFieldProps('powerW', 'cycleMin')}
         />
         <TextField
@@ -106,6 +112,7 @@ function DeleteButton({ appliance, onDeleted }) {
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   power: { flexGrow: 1, flexBasis: 150 },
   cycle: { flexGrow: 2, flexBasis: 110 },
 });

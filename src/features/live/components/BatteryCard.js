@@ -8,6 +8,9 @@ import { spacing, useTheme } from '../../../shared/theme';
 import { Card, Figure, IconTile, ProgressBar, Row, Stack, Text } from '../../../shared/ui';
 import { AmountRow } from '../../history/components/AmountRow';
 
+// At a larger scale, the figure leaves too little width for the title.
+const MAX_FIGURE_FONT_SCALE = 1.3;
+
 export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
   const { t } = useTranslation('live');
   const { colors } = useTheme();
@@ -34,6 +37,7 @@ export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
             value={format.formatPercentValue(chargeRatio)}
             unit={socPct === null ? undefined : '%'}
             color={live.isCurrent ? 'text' : 'textSecondary'}
+            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
           />
         </Row>
         <ProgressBar

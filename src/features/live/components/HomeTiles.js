@@ -1,25 +1,28 @@
 import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { WashingMachineIcon } from 'phosphor-react-native/src/icons/WashingMachine';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getApplianceState } from '../../../entities/appliance';
-import { createStyles, radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  useIsCompact,
+  useIsWide,
+  useTheme,
+} from '../../../shared/theme';
 import { Row, Text, Touchable } from '../../../shared/ui';
-
-const MIN_WIDTH_FOR_SUBTITLES = 350;
 
 export function HomeTiles({ live, appliances, onOpenHistory, onOpenAppliances }) {
   const { t } = useTranslation('live');
 
   function describeAppliances() {
-    if (!appliances?.length) {
-      return t(appliances ? 'tiles.noAppliance' : 'tiles.appliances');
-    }
-    const runnableCount = live.isCurrent
-      ? appliances.filter(({ powerW }) => getApplianceState(live.snapshot, powerW) === 'good')
-          .length
-      : 0;
+    if (!appliances) return t('tiles.appliances');
+    if (appliances.length === 0) return t('tiles.noAppliance');
+
+    const isRunnable = ({ powerW }) => getApplianceState(live.snapshot, powerW) === 'good';
+    const runnableCount = live.isCurrent ? appliances.filter(isRunnable).length : 0;
     return runnableCount > 0
       ? t('tiles.runnable', { count: runnableCount })
       : t('tiles.saved', { count: appliances.length });
@@ -47,8 +50,7 @@ function Tile({ icon: Icon, title, subtitle, onPress }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const isWide = useIsWide();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_WIDTH_FOR_SUBTITLES;
+  const isCompact = useIsCompact();
 
   return (
     <Touchable
@@ -61,7 +63,7 @@ function Tile({ icon: Icon, title, subtitle, onPress }) {
         color={colors.link}
         duotoneColor={colors.link}
       />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text weight="bold" color="link" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
@@ -87,5 +89,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   wideTile: { gap: spacing.md, padding: spacing.lg },
   compactTile: { gap: 6, paddingHorizontal: 10 },
-  words: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2 },
 }));

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { IconTile, Row, Stack, Text } from '../../../shared/ui';
 
-/** Explains why there is no verdict, in about the space that a verdict takes. */
+/** Explains why there is no appliance state, in about the space that IndicatorState takes. */
 export function IndicatorNotice({ icon, tone, title, message }) {
   return (
     <Row gap={spacing.md} align="flex-start">
       <IconTile icon={icon} tone={tone} size={56} />
-      <Stack gap={2} style={styles.words}>
+      <Stack gap={2} style={styles.text}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>
@@ -19,5 +19,5 @@ export function IndicatorNotice({ icon, tone, title, message }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppliances } from '../../appliances/hooks';
 import { OfflineBanner } from '../../connectivity/components/OfflineBanner';
-import { useInsights, useLive } from '../hooks';
+import { useInsights } from '../useInsights';
+import { useLive } from '../useLive';
+import { useSelectedAppliance } from '../useSelectedAppliance';
 import { useTodayHistory } from '../useTodayHistory';
+import { AppliancePicker } from './AppliancePicker';
 import { BatteryCard } from './BatteryCard';
 import { HomeTiles } from './HomeTiles';
 import { IndicatorCard } from './IndicatorCard';
@@ -19,64 +23,92 @@ import { TodayCard } from './TodayCard';
 export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenAppliances }) {
   const { t } = useTranslation('live');
   const live = useLive();
-  const insights = useInsights();
-  const today = useTodayHistory(home.id);
-  const appliances = useAppliances();
+  const insightsRead = useInsights();
+  const todayRead = useTodayHistory(home.id);
+  const appliancesRead = useAppliances();
+  const appliances = appliancesRead.data ?? [];
+  const { selectedAppliance, selectAppliance } = useSelectedAppliance(appliances);
+  // The picker is outside IndicatorCard, which SkyLayout remounts when the layout changes.
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   // The scheme's surplus is a live figure, so a cached one is not shown.
   const schemeSurplusW =
-    live.isCurrent && insights.status === 'ready' ? insights.data.schemeSurplusW : null;
-  const refresh = () =>
-    Promise.all([live.read, insights, today, appliances].map((read) => read.refetch()));
+    live.isCurrent && insightsRead.status === 'ready' ? insightsRead.data.schemeSurplusW : null;
+  const refetchReads = () =>
+    Promise.all([live.read, insightsRead, todayRead, appliancesRead].map((read) => read.refetch()));
 
   return (
-    <SkyLayout
-      isDaylight={live.isDaylight}
-      header={
-        <>
-          <LiveHeader
-            title={home.label}
-            subtitle={
-              live.snapshot ? t('lastReading', { time: live.readingTime }) : t('awaitingReading')
-            }
-            dotColorName={live.isCurrent ? 'liveDot' : 'staleDot'}
-            onOpenSettings={onOpenSettings}
+    <>
+      <SkyLayout
+        sky={live.sky}
+        header={
+          <>
+            <LiveHeader
+              title={home.label}
+              subtitle={t(getSubtitleKey(live), live.readingTimeParams)}
+              dotColorName={live.isCurrent ? 'liveDot' : 'staleDot'}
+              onOpenSettings={onOpenSettings}
+            />
+            <OfflineBanner reads={[live.read]} />
+            {live.shouldWarnOfStaleData && <StaleBanner snapshot={live.snapshot} now={live.now} />}
+          </>
+        }
+        figures={<PowerFigures snapshot={live.snapshot} />}
+        scene={<LiveScene live={live} hasBattery={home.hasStorage} />}
+        mainCard={
+          <IndicatorCard
+            live={live}
+            appliance={selectedAppliance}
+            isApplianceLoading={appliancesRead.status === 'loading'}
+            surplusProfileW={insightsRead.data?.surplusProfileW}
+            onOpenPicker={() => setIsPickerOpen(true)}
+            onRetry={refetchReads}
           />
-          <OfflineBanner reads={[live.read]} />
-          {live.shouldWarnOfStaleData && <StaleBanner snapshot={live.snapshot} now={live.now} />}
-        </>
-      }
-      figures={<PowerFigures snapshot={live.snapshot} />}
-      scene={<LiveScene live={live} hasBattery={home.hasStorage} />}
-      mainCard={
-        <IndicatorCard
-          live={live}
-          appliancesRead={appliances}
-          onOpenAppliances={onOpenAppliances}
-        />
-      }
-      tiles={
-        <HomeTiles
-          live={live}
-          appliances={appliances.data}
-          onOpenHistory={onOpenHistory}
-          onOpenAppliances={onOpenAppliances}
-        />
-      }
-      lastCard={schemeSurplusW > 0 && <SchemeSurplusCard schemeSurplusW={schemeSurplusW} />}
-      onRefresh={refresh}
-    >
-      {home.hasStorage && (
-        <BatteryCard
-          capacityKWh={home.batteryCapacityKWh}
-          live={live}
-          todayTotals={today.data?.totals}
+        }
+        tiles={
+          <HomeTiles
+            live={live}
+            appliances={appliancesRead.data}
+            onOpenHistory={onOpenHistory}
+            onOpenAppliances={onOpenAppliances}
+          />
+        }
+        lastCard={schemeSurplusW > 0 && <SchemeSurplusCard schemeSurplusW={schemeSurplusW} />}
+        onRefresh={refetchReads}
+      >
+        {home.hasStorage && (
+          <BatteryCard
+            capacityKWh={home.batteryCapacityKWh}
+            live={live}
+            todayTotals={todayRead.data?.totals}
+            style={styles.card}
+          />
+        )}
+        <TodayCard
+          read={todayRead}
+          hasStorage={home.hasStorage}
+          // Without live data, IndicatorCard already has a Retry button.
+          onRetry={live.read.data && refetchReads}
           style={styles.card}
         />
+      </SkyLayout>
+      {isPickerOpen && (
+        <AppliancePicker
+          appliances={appliances}
+          selectedAppliance={selectedAppliance}
+          onSelect={selectAppliance}
+          onOpenAppliances={onOpenAppliances}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
-      <TodayCard read={today} hasStorage={home.hasStorage} style={styles.card} />
-    </SkyLayout>
+    </>
   );
+}
+
+function getSubtitleKey({ snapshot, read }) {
+  if (snapshot) return 'subtitle.lastReading';
+  if (read.status === 'loading') return 'subtitle.loading';
+  return read.data ? 'subtitle.noSnapshot' : 'subtitle.unavailable';
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setAppState, setDeviceOnline } from '../../../testing/device';
 import { TENANT } from '../../../testing/fixtures';
 import { createSnapshot, renderHomeNow } from '../../../testing/homeNow';
-import { advanceTime } from '../../../testing/renderApp';
+import { advanceTime, pressButton } from '../../../testing/renderApp';
 import { reply } from '../../../testing/stubServer';
 import { StubWebSocket } from '../../../testing/StubWebSocket';
 
@@ -59,8 +59,7 @@ test('caches a streamed snapshot each minute for offline use', async () => {
 test('keeps one socket across screens', async () => {
   await renderHomeNow();
 
-  fireEvent.press(screen.getByRole('button', { name: /^Appliances/ }));
-  await advanceTime();
+  await pressButton(/^Appliances/);
 
   expect(StubWebSocket.instances).toHaveLength(1);
 });

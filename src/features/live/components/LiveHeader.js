@@ -2,17 +2,21 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../../shared/theme';
+import { spacing, useTheme } from '../../../shared/theme';
 import { IconButton, Row, Text } from '../../../shared/ui';
+
+// A home's label has up to 80 characters, and is shown in full.
+const LONG_TITLE_LENGTH = 32;
 
 export function LiveHeader({ title, subtitle, dotColorName, onOpenSettings }) {
   const { t } = useTranslation('navigation');
   const { colors } = useTheme();
+  const titleVariant = title.length > LONG_TITLE_LENGTH ? 'heading' : 'largeTitle';
 
   return (
-    <Row gap={12}>
+    <Row gap={spacing.md} align="flex-start">
       <View style={styles.titles}>
-        <Text role="heading" variant="largeTitle" color="onSky" numberOfLines={2}>
+        <Text role="heading" variant={titleVariant} weight="extrabold" color="onSky">
           {title}
         </Text>
         <Row gap={6}>

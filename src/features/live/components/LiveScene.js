@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsScreenVisible } from '../../../shared/hooks/useIsScreenVisible';
 import { Scene } from '../../../shared/scene';
-import { useIsScreenVisible } from '../hooks';
 import { getFlows } from '../sceneState';
 
 export function LiveScene({ live, hasBattery }) {

@@ -16,7 +16,7 @@ export function NotLinkedHome({ onOpenSettings }) {
 
   return (
     <SkyLayout
-      isDaylight={sky !== 'night'}
+      sky={sky}
       header={
         <LiveHeader title="Voisol" subtitle={t('auth:tagline')} onOpenSettings={onOpenSettings} />
       }

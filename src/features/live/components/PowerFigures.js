@@ -5,14 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  BATTERY_BONUS_W,
-  getAvailableSurplusW,
-  hasBatteryBonus,
-} from '../../../entities/appliance';
+import { getAvailableSurplusW } from '../../../entities/appliance';
 import { useFormat } from '../../../shared/format';
-import { radius, useIsWide, useTheme } from '../../../shared/theme';
+import { radius, useIsCompact, useIsWide, useTheme } from '../../../shared/theme';
 import { Figure, IconTile, ListRow, Row, Sheet, Text, Touchable } from '../../../shared/ui';
+import { BatteryBonusCaption } from './BatteryBonusCaption';
 
 const FIGURES = [
   { key: 'solar', icon: SunIcon, getPowerW: (snapshot) => snapshot.pvW },
@@ -25,6 +22,7 @@ export function PowerFigures({ snapshot }) {
   const { colors } = useTheme();
   const format = useFormat();
   const isWide = useIsWide();
+  const phoneFigureSize = useIsCompact() ? 'medium' : 'large';
   const [isExplaining, setIsExplaining] = useState(false);
 
   return (
@@ -37,15 +35,15 @@ export function PowerFigures({ snapshot }) {
             <Touchable
               key={key}
               aria-label={`${name} ${format.formatKW(powerW)}`}
+              aria-haspopup="dialog"
               onPress={() => setIsExplaining(true)}
               style={styles.figure}
             >
               <Figure
                 value={format.formatKWValue(powerW)}
                 unit={snapshot ? 'kW' : undefined}
-                size={isWide ? 'hero' : 'large'}
+                size={isWide ? 'hero' : phoneFigureSize}
                 color="onSky"
-                unitColor="onSkySecondary"
               />
               <Row gap={5}>
                 <Icon size={15} weight="fill" color={colors.onSky} />
@@ -57,11 +55,7 @@ export function PowerFigures({ snapshot }) {
           );
         })}
       </View>
-      {snapshot && hasBatteryBonus(snapshot) && (
-        <Text variant="small" color="onSky" align="center" style={styles.caption}>
-          {t('figures.batteryBonus', { power: format.formatKW(BATTERY_BONUS_W) })}
-        </Text>
-      )}
+      {snapshot && <BatteryBonusCaption snapshot={snapshot} color="onSky" style={styles.caption} />}
       <Sheet
         visible={isExplaining}
         title={t('figures.title')}
@@ -83,5 +77,5 @@ export function PowerFigures({ snapshot }) {
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap' },
   figure: { flexGrow: 1, minWidth: '33%', alignItems: 'center', borderRadius: radius.button },
-  caption: { marginTop: 6 },
+  caption: { marginTop: 6, textAlign: 'center' },
 });

@@ -14,7 +14,7 @@ export function SchemeSurplusCard({ schemeSurplusW }) {
     <Card>
       <Row gap={spacing.md}>
         <IconTile icon={UsersThreeIcon} />
-        <Stack gap={2} style={styles.words}>
+        <Stack gap={2} style={styles.text}>
           <Text weight="semibold">
             {t('schemeSurplus.title', { kilowatts: formatNumber(schemeSurplusW / 1000, 0) })}
           </Text>
@@ -28,5 +28,5 @@ export function SchemeSurplusCard({ schemeSurplusW }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  text: { flex: 1 },
 });

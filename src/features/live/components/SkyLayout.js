@@ -9,10 +9,11 @@ const CARD_OVERLAP = 34;
 
 /**
  * Home Now's frame. On a phone, `mainCard` overlaps the sky and `tiles` are pinned; in the wide
- * layout both are beside the scene, and `children` form a row beneath it.
+ * layout both are beside the scene, and `children` form a row beneath it. A layout change therefore
+ * remounts `mainCard` and `tiles`, which must hold no state.
  */
 export function SkyLayout({
-  isDaylight,
+  sky,
   header,
   figures,
   scene,
@@ -24,7 +25,7 @@ export function SkyLayout({
 }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const gradient = isDaylight ? 'day' : 'night';
+  const gradient = sky === 'night' ? 'night' : 'day';
   const contentStyle = isWide ? styles.wideContent : styles.content;
   const hasCardsBelowSky = !isWide || Boolean(children);
 
@@ -40,23 +41,18 @@ export function SkyLayout({
             ]}
           >
             <Stack style={contentStyle}>{header}</Stack>
-            {isWide ? (
-              <View style={[contentStyle, styles.wideHero]}>
-                <View style={styles.wideScene}>
-                  {figures}
-                  {scene}
-                </View>
+            <View style={isWide ? [contentStyle, styles.wideHero] : styles.hero}>
+              <View style={isWide && styles.wideScene}>
+                <View style={!isWide && styles.content}>{figures}</View>
+                {scene}
+              </View>
+              {isWide && (
                 <Stack style={styles.wideCard}>
                   {mainCard}
                   {tiles}
                 </Stack>
-              </View>
-            ) : (
-              <View style={styles.hero}>
-                <View style={styles.content}>{figures}</View>
-                {scene}
-              </View>
-            )}
+              )}
+            </View>
           </Sky>
           {hasCardsBelowSky && (
             <Stack style={[contentStyle, styles.cards, isWide && styles.wideCards]}>

@@ -5,7 +5,7 @@ import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getAvailableSurplusW, isProducing } from '../../../entities/appliance';
+import { getAvailableSurplusW } from '../../../entities/appliance';
 import { useFormat } from '../../../shared/format';
 import { radius, spacing, useTheme } from '../../../shared/theme';
 import {
@@ -18,17 +18,20 @@ import {
   Text,
 } from '../../../shared/ui';
 import { useCurrentUser } from '../../auth/sessionHooks';
+import { BatteryBonusCaption } from './BatteryBonusCaption';
 
 const CARD_HEIGHT = 88;
+const ICON_BY_SKY = { sunny: SunIcon, cloudy: CloudIcon, night: MoonStarsIcon };
 
 /** The available surplus that the appliances' states refer to, or the reason why there is none. */
 export function SurplusCard({ live }) {
-  const { t } = useTranslation('live');
+  const { t } = useTranslation('appliances');
   const home = useCurrentUser()?.home;
 
-  if (!home) return <Banner tone="info" message={t('notLinked.title')} />;
-  if (live.snapshot)
-    return live.isCurrent ? <CurrentSurplus live={live} /> : <PastSurplus live={live} />;
+  if (!home) return <Banner tone="info" message={t('live:notLinked.title')} />;
+  if (live.isCurrent) return <CurrentSurplus live={live} />;
+  if (live.snapshot) return <PastSurplus live={live} />;
+  if (live.read.data) return <Banner message={t('surplus.noSnapshot')} />;
   if (live.read.status === 'loading') {
     return (
       <SkeletonGroup>
@@ -38,9 +41,10 @@ export function SurplusCard({ live }) {
   }
   return (
     <Banner
-      message={t(
-        live.read.data ? 'appliances:surplus.noSnapshot' : 'appliances:surplus.unavailable',
-      )}
+      tone="warning"
+      message={t('surplus.unavailable')}
+      actionLabel={t('ui:retry')}
+      onAction={live.read.refetch}
     />
   );
 }
@@ -48,20 +52,19 @@ export function SurplusCard({ live }) {
 function CurrentSurplus({ live }) {
   const { t } = useTranslation('appliances');
   const { colors } = useTheme();
-  const daylightIcon = isProducing(live.snapshot) ? SunIcon : CloudIcon;
-  const Icon = live.isDaylight ? daylightIcon : MoonStarsIcon;
+  const Icon = ICON_BY_SKY[live.sky];
 
   return (
     <GradientCard
       style={styles.card}
-      colors={live.isDaylight ? colors.gradients.card : colors.gradients.night}
+      colors={live.sky === 'night' ? colors.gradients.night : colors.gradients.card}
     >
       <SurplusFigure
-        label={t('surplus.current', { time: live.readingTime })}
+        label={t('surplus.current', live.readingTimeParams)}
         snapshot={live.snapshot}
         color="onSky"
       />
-      <Icon size={52} weight="fill" color={Icon === CloudIcon ? colors.onSky : colors.sun} />
+      <Icon size={52} weight="fill" color={live.sky === 'cloudy' ? colors.onSky : colors.sun} />
     </GradientCard>
   );
 }
@@ -73,7 +76,7 @@ function PastSurplus({ live }) {
   return (
     <Card style={[styles.card, { backgroundColor: colors.track }]}>
       <SurplusFigure
-        label={t('surplus.past', { time: live.readingTime })}
+        label={t('surplus.past', live.readingTimeParams)}
         snapshot={live.snapshot}
         color="textOnTrack"
       />
@@ -97,6 +100,7 @@ function SurplusFigure({ label, snapshot, color }) {
         color={color}
         unitColor={color}
       />
+      <BatteryBonusCaption snapshot={snapshot} color={color} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { MARGINAL_POWER_RATIO } from '../../../entities/appliance';
 import { useFormat } from '../../../shared/format';
 import { createStyles } from '../../../shared/theme';
 import { ProgressBar, Text } from '../../../shared/ui';
+import { useApplianceFormat } from '../../appliances/useApplianceFormat';
 
 // The fractions of the bar at which the state becomes good and marginal.
 const GOOD_POSITION = 0.8;
@@ -12,15 +13,15 @@ const MARGINAL_POSITION = GOOD_POSITION * MARGINAL_POWER_RATIO;
 
 export function SurplusGauge({ surplusW, powerW, color }) {
   const { t } = useTranslation('live');
-  const { formatKW, formatNumber } = useFormat();
+  const { formatKW } = useFormat();
+  const { formatWatts } = useApplianceFormat();
   const styles = useStyles();
-  const formatPower = (watts) =>
-    powerW < 1000 ? `${formatNumber(watts, 0)}\u00a0W` : formatKW(watts);
+  const formatPower = powerW < 1000 ? formatWatts : formatKW;
 
   return (
     <View>
       <View aria-hidden>
-        <ProgressBar value={Math.min(1, (surplusW / powerW) * GOOD_POSITION)} color={color} />
+        <ProgressBar value={(surplusW / powerW) * GOOD_POSITION} color={color} />
         {[MARGINAL_POSITION, GOOD_POSITION].map((position) => (
           <View key={position} style={[styles.tick, { left: `${position * 100}%` }]} />
         ))}

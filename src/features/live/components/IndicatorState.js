@@ -10,11 +10,14 @@ import { isSunUp } from '../sceneState';
 import { APPLIANCE_STATE_ICONS } from './applianceStates';
 import { SurplusGauge } from './SurplusGauge';
 
+// At a larger scale, the longest state no longer fits beside the icon.
+const MAX_HEADING_FONT_SCALE = 1.3;
+
 /** Good, Marginal or Wait for `powerW`; grey and in the past tense unless `live.isCurrent`. */
-export function IndicatorVerdict({ live, powerW }) {
+export function IndicatorState({ live, powerW }) {
   const { t } = useTranslation('live');
   const { colors } = useTheme();
-  const { snapshot, isCurrent, readingTime } = live;
+  const { snapshot, isCurrent, readingTimeParams } = live;
 
   const state = getApplianceState(snapshot, powerW);
   const reason = getReason(snapshot, state);
@@ -24,23 +27,24 @@ export function IndicatorVerdict({ live, powerW }) {
   const Icon = isCurrent ? currentIcon : ClockCounterClockwiseIcon;
   const message = isCurrent
     ? t(`indicator.current.${reason}`)
-    : `${t('asOf', { time: readingTime })}. ${t(`indicator.past.${reason}`)}`;
+    : `${t('asOf', readingTimeParams)}. ${t(`indicator.past.${reason}`)}`;
 
   return (
     <Stack gap={spacing.md}>
       <Row gap={spacing.sm}>
-        <View style={styles.emblem}>
+        <View style={styles.icon}>
           <View style={[styles.halo, { backgroundColor: fillColor }]} />
           <View style={[styles.disc, { backgroundColor: fillColor }]}>
             <Icon size={32} weight="bold" color={colors.onButton} />
           </View>
         </View>
-        <View aria-live="polite" style={styles.words}>
+        <View aria-live="polite" style={styles.text}>
           <Text
             role="heading"
             aria-level={2}
             variant="largeTitle"
             color={colorName}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
             style={isCurrent && styles.currentState}
           >
             {t(isCurrent ? `state.${state}` : `pastState.${state}`)}
@@ -61,9 +65,9 @@ function getReason(snapshot, state) {
 }
 
 const styles = StyleSheet.create({
-  emblem: { width: 72, height: 72, marginLeft: -2, alignItems: 'center', justifyContent: 'center' },
+  icon: { width: 72, height: 72, marginLeft: -2, alignItems: 'center', justifyContent: 'center' },
   halo: { position: 'absolute', width: 72, height: 72, borderRadius: 36, opacity: 0.16 },
   disc: { width: 60, height: 60, borderRadius: 30, alignItems: 'center', justifyContent: 'center' },
-  words: { flex: 1 },
+  text: { flex: 1 },
   currentState: { fontSize: 28, lineHeight: 34 },
 });
