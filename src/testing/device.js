@@ -39,5 +39,5 @@ export async function setAppState(appState) {
 }
 
 export async function setWindowWidth(width) {
-  await act(async () => Dimensions.set({ window: { ...INITIAL_WINDOW, width } }));
+  await act(async () => Dimensions.set({ window: { ...INITIAL_WINDOW, width, fontScale: 1 } }));
 }
