@@ -51,7 +51,7 @@ test.describe('a scheme of three homes', () => {
     );
   });
 
-  test('the search ignores case and accents, and keeps the focus', async ({ page }) => {
+  test('the search field keeps the focus while the list shrinks', async ({ page }) => {
     await signIn(page, OPERATOR_EMAIL, 'overview');
 
     await page.getByRole('searchbox').pressSequentially('EGLISE');
@@ -66,6 +66,14 @@ test.describe('a scheme of three homes', () => {
     await page.getByRole('searchbox').fill('0042');
 
     await expectHomeOrder(page, ['12 rue des Lilas']);
+  });
+
+  test('a flagged row is as tall as the others on a phone', async ({ page }) => {
+    await signIn(page, OPERATOR_EMAIL, `overview?${MAY}`);
+    const flaggedBox = await page.getByRole('link', { name: /^30 rue du Moulin/ }).boundingBox();
+    const healthyBox = await page.getByRole('link', { name: /^12 rue des Lilas/ }).boundingBox();
+
+    expect(flaggedBox.height).toBe(healthyBox.height);
   });
 
   test('the no-data filter survives a reload', async ({ page }) => {
@@ -109,12 +117,17 @@ test.describe('a scheme of three homes', () => {
 
   test('a link to Home Detail survives sign-in and a reload', async ({ page }) => {
     await signIn(page, OPERATOR_EMAIL, `homes/${homes.eglise.id}?${MAY}`);
-    await expect(page).toHaveTitle('2 rue de l’Église · Voisol');
+    await expect(page.getByRole('heading', { name: '2 rue de l’Église' })).toBeVisible();
 
     await page.reload();
 
-    await expect(page.getByRole('heading', { name: '2 rue de l’Église' })).toBeVisible();
     await expect(page.getByRole('button', { name: /^Self-consumption/ })).toContainText('75 %');
+  });
+
+  test('the browser tab is named after the home', async ({ page }) => {
+    await signIn(page, OPERATOR_EMAIL, `homes/${homes.eglise.id}`);
+
+    await expect(page).toHaveTitle('2 rue de l’Église · Voisol');
   });
 
   test('Home Detail downloads the period as CSV', async ({ page }) => {

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setWindowWidth } from '../testing/device';
 import { createHistory } from '../testing/historyFixtures';
 import { createHome } from '../testing/homes';
+import { advanceTime, pressButton } from '../testing/renderApp';
 import { createSchemeHome, renderScheme } from '../testing/scheme';
 
 function renderHome(rowOverrides, label = '12 rue des Lilas') {
@@ -57,6 +59,26 @@ test('does not explain a flag that the home lacks', async () => {
   await renderHome({ flags: ['no_data'] });
 
   expect(screen.queryByText('Low yield')).toBeNull();
+});
+
+test('updates the last reading on a screen that stays open', async () => {
+  const { server } = await renderHome();
+  const home = createHome({ lastReadingAt: '2026-06-16T13:46:00+02:00' });
+  server.respond({ 'GET /homes/home-1': home });
+
+  await advanceTime(5 * 60_000);
+
+  expect(screen.getByText('1 min ago')).toBeOnTheScreen();
+});
+
+test('keeps a typed invitation after a rotation to the wide layout', async () => {
+  await renderHome();
+  await pressButton('Invite a tenant');
+  fireEvent.changeText(screen.getByLabelText('Tenant’s e-mail'), 'camille@example.org');
+
+  await setWindowWidth(1180);
+
+  expect(screen.getByLabelText('Tenant’s e-mail')).toHaveDisplayValue('camille@example.org');
 });
 
 test('shows Not found for an unknown home', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { setDeviceOnline } from '../testing/device';
+import { setAppState, setDeviceOnline, setWindowWidth } from '../testing/device';
 import { createHistory, NO_READINGS, PENDING_ENERGY } from '../testing/historyFixtures';
 import { advanceTime } from '../testing/renderApp';
 import { createSchemeHome, getLinkTexts, HEALTHY_STATUS, renderScheme } from '../testing/scheme';
@@ -19,6 +19,8 @@ const HOMES = [
   }),
   createSchemeHome('4 rue Haute', { status: 'archived' }),
 ];
+
+const POLLING_INTERVAL_MS = 5 * 60_000;
 
 const renderHomes = (path = 'overview') => renderScheme(path, { 'GET /scheme/homes': HOMES });
 const getHomeLabels = () => getLinkTexts(/^\d+ rue/);
@@ -51,6 +53,29 @@ describe('totals', () => {
     );
   });
 
+  test('explains the empty totals of a period without readings', async () => {
+    await renderScheme('overview', {
+      'GET /scheme/history': createHistory({ totals: NO_READINGS }),
+    });
+
+    expect(screen.getByText('No readings for this period.')).toBeOnTheScreen();
+  });
+
+  test('says that the scheme share is partly pending', async () => {
+    const history = createHistory({ totals: { pendingIntervalCount: 1 } });
+    await renderScheme('overview', { 'GET /scheme/history': history });
+
+    expect(screen.getByText('The scheme share is partly pending.')).toBeOnTheScreen();
+  });
+
+  test.each([390, 1400])('counts the missing readings once at %i px', async (width) => {
+    await setWindowWidth(width);
+    const history = createHistory({ totals: { missingIntervalCount: 1622 } });
+    await renderScheme('overview', { 'GET /scheme/history': history });
+
+    expect(screen.getByText(/1,622/)).toHaveTextContent('1,622 quarter-hour readings are missing.');
+  });
+
   test('opens the charts of the same period', async () => {
     await renderScheme('overview?period=month&from=2026-04-01');
 
@@ -76,6 +101,13 @@ describe('list of homes', () => {
     expect(screen.getByText('3 homes · 2 reporting')).toBeOnTheScreen();
   });
 
+  test('omits the separator when the counts take two lines', async () => {
+    await setWindowWidth(320);
+    await renderHomes();
+
+    expect(screen.getByText('3 homes 2 reporting')).toBeOnTheScreen();
+  });
+
   test('lists the active homes, flagged ones first, then in natural order', async () => {
     await renderHomes();
 
@@ -96,6 +128,39 @@ describe('list of homes', () => {
     expect(screen.getByRole('link', { name: /Moulin/ })).toHaveTextContent(
       '30 rue du MoulinNorth · No reading yetNo data—',
     );
+  });
+
+  test('speaks an abbreviated badge in full', async () => {
+    const home = createSchemeHome('1 rue Haute', { flags: ['low_self_consumption'] });
+    await renderScheme('overview', { 'GET /scheme/homes': [home] });
+
+    expect(screen.getByLabelText('Low self-consumption')).toHaveTextContent('Low self-use');
+  });
+
+  test('counts several flags in one badge', async () => {
+    const home = createSchemeHome('1 rue Haute', { flags: ['low_yield', 'missing_intervals'] });
+    await renderScheme('overview', { 'GET /scheme/homes': [home] });
+
+    expect(screen.getByLabelText('Missing readings, Low yield')).toHaveTextContent('2 flags');
+  });
+
+  test('shows every badge in full on a small screen', async () => {
+    await setWindowWidth(320);
+    const home = createSchemeHome('1 rue Haute', { flags: ['low_yield', 'missing_intervals'] });
+    await renderScheme('overview', { 'GET /scheme/homes': [home] });
+
+    expect(screen.getByRole('link', { name: /Haute/ })).toHaveTextContent(
+      /Missing readingsLow yield/,
+    );
+  });
+
+  test.each([
+    ['production', /10\.0 kWh · 2 min ago/],
+    ['tenant', /No access · 2 min ago/],
+  ])('shows the value of the sort key %s', async (sortKey, expectedText) => {
+    await renderHomes(`overview?sort=${sortKey}`);
+
+    expect(screen.getByRole('link', { name: /Lilas/ })).toHaveTextContent(expectedText);
   });
 
   test('searches labels without case or accents', async () => {
@@ -150,6 +215,16 @@ describe('list of homes', () => {
     ).toBeOnTheScreen();
   });
 
+  test('takes an order and a key in one opening of the sort sheet', async () => {
+    await renderHomes();
+    await press('button', 'Sort: Flagged first, ascending');
+
+    await press('radio', 'Descending');
+    await press('radio', 'Production');
+
+    expect(screen.getByRole('button', { name: 'Sort: Production, descending' })).toBeOnTheScreen();
+  });
+
   test('reads the sort from the URL', async () => {
     await renderHomes('overview?sort=label&order=descending');
 
@@ -200,6 +275,19 @@ describe('data status', () => {
     expect(screen.getByText('No allocation since 31 Jul 2025')).toBeOnTheScreen();
   });
 
+  test('names a late allocation beside rejected records', async () => {
+    const status = {
+      ...HEALTHY_STATUS,
+      latestAllocationAt: '2026-06-12T23:45:00+02:00',
+      rejectedCount: 3,
+    };
+    await renderScheme('overview', { 'GET /scheme/status': status });
+
+    expect(screen.getByRole('button', { name: /^Data status/ })).toHaveTextContent(
+      '3 records rejected No allocation since 12 Jun',
+    );
+  });
+
   test('lists rejected records by meter and reason', async () => {
     await openRejection({ meterId: 'FR-OO42' });
 
@@ -229,11 +317,89 @@ describe('data status', () => {
   });
 });
 
+describe('polling', () => {
+  test('updates the last readings on a screen that stays open', async () => {
+    const { server } = await renderScheme('overview?period=month&from=2026-04-01');
+    const home = createSchemeHome('1 rue Haute', { lastReadingAt: '2026-06-16T13:46:00+02:00' });
+    server.respond({ 'GET /scheme/homes': [home] });
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(screen.getByRole('link', { name: /Haute/ })).toHaveTextContent(/1 min ago/);
+  });
+
+  test('updates the data status on a screen that stays open', async () => {
+    const { server } = await renderHomes();
+    server.respond({ 'GET /scheme/status': { ...HEALTHY_STATUS, rejectedCount: 3 } });
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(screen.getByText('3 records rejected')).toBeOnTheScreen();
+  });
+
+  test('stops in the background', async () => {
+    const { server } = await renderHomes();
+    await setAppState('background');
+
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(server.getRequests('GET /scheme/homes')).toHaveLength(1);
+  });
+});
+
+describe('a rotation to the wide layout', () => {
+  test('keeps the data status open', async () => {
+    await renderHomes();
+    await press('button', /^Data status/);
+
+    await setWindowWidth(1180);
+
+    expect(screen.getByText('No record was rejected.')).toBeOnTheScreen();
+  });
+
+  test('keeps the sort sheet open', async () => {
+    await renderHomes();
+    await press('button', 'Sort: Flagged first, ascending');
+
+    await setWindowWidth(1180);
+
+    expect(screen.getByRole('heading', { name: 'Sort homes' })).toBeOnTheScreen();
+  });
+
+  test('keeps the search text', async () => {
+    await renderHomes();
+    await search('lilas');
+
+    await setWindowWidth(1180);
+
+    expect(screen.getByPlaceholderText('Search homes or meters')).toHaveDisplayValue('lilas');
+  });
+
+  test('keeps a way back from the Groups tab', async () => {
+    await renderHomes('overview?tab=groups');
+    await setWindowWidth(1180);
+
+    await press('radio', 'Homes');
+
+    expect(getHomeLabels()).toHaveLength(3);
+  });
+});
+
 describe('states', () => {
   test('shows skeletons while the homes load', async () => {
     await renderScheme('overview', { 'GET /scheme/homes': () => new Promise(() => {}) });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test('keeps the rows mounted while another period loads', async () => {
+    const { server } = await renderHomes();
+    const row = screen.getByRole('link', { name: /Lilas/ });
+    server.respond({ 'GET /scheme/homes': () => new Promise(() => {}) });
+
+    await press('radio', 'Year');
+
+    expect(row).toBeOnTheScreen();
   });
 
   test('guides an empty scheme to its first group and home', async () => {
@@ -269,13 +435,20 @@ describe('states', () => {
     expect(screen.queryByText(/^Offline, data from/)).toBeNull();
   });
 
-  test('opens from the cache after a cold start without a network', async () => {
+  test('lists the cached homes after a cold start without a network', async () => {
     const app = await renderHomes();
     await setDeviceOnline(false);
 
     await app.restart();
 
-    expect(screen.getByText('Offline, data from 13:42')).toBeOnTheScreen();
     expect(getHomeLabels()).toHaveLength(3);
+  });
+
+  test('gives the time of the cached data while offline', async () => {
+    await renderHomes();
+
+    await setDeviceOnline(false);
+
+    expect(screen.getByText('Offline, data from 13:42')).toBeOnTheScreen();
   });
 });

@@ -2,8 +2,6 @@ import { INTERVAL_MS } from '../../entities/energy';
 
 const MAX_ALLOCATION_DELAY_MS = 2 * 24 * 60 * 60_000;
 
-export const ALLOCATION_TONES = { none: 'neutral', late: 'warning', current: 'success' };
-
 /**
  * Returns 'none', 'late' or 'current'. `latestAllocationAt` is the start of the newest allocated
  * interval, which is late once it has been over for more than 2 days.

@@ -1,19 +1,22 @@
-import { useRead } from '../connectivity/hooks';
+import { usePollingInterval, useRead } from '../connectivity/hooks';
 import { SILENT_REVALIDATION } from '../connectivity/readState';
 import { useHistory } from '../history/useHistory';
-import { useHome } from '../homes/hooks';
+import { useGetHomeQuery } from '../homes/api';
 import { useGetSchemeStatusQuery, useListSchemeHomesQuery } from './api';
-
-export { usePageTitle, usePeriodLink, useRouteChoice } from './routeHooks';
 
 export const SCHEME_SOURCE = { scope: 'scheme' };
 
+// Last readings, flags and rejections describe the present, so they are polled in any period.
+function useQueryOptions() {
+  return { ...SILENT_REVALIDATION, pollingInterval: usePollingInterval() };
+}
+
 export function useSchemeHomes({ from, to }) {
-  return useRead(useListSchemeHomesQuery({ from, to }, SILENT_REVALIDATION));
+  return useRead(useListSchemeHomesQuery({ from, to }, useQueryOptions()));
 }
 
 export function useSchemeStatus() {
-  return useRead(useGetSchemeStatusQuery());
+  return useRead(useGetSchemeStatusQuery(undefined, useQueryOptions()));
 }
 
 /** Returns `namedReads`, their list as `reads`, and `refresh`, which refetches all of them. */
@@ -27,7 +30,7 @@ export function combineReads(namedReads) {
 /** `schemeHome` is the home's row of GET /scheme/homes; undefined while that loads. */
 export function useHomeDetail(homeId, period) {
   const detail = combineReads({
-    homeRead: useHome(homeId),
+    homeRead: useRead(useGetHomeQuery(homeId, useQueryOptions())),
     historyRead: useHistory({ scope: 'home', id: homeId }, period),
     homesRead: useSchemeHomes(period),
   });

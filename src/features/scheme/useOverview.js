@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsCompact, useIsWide } from '../../shared/theme';
 import { useGroupTotals } from '../groups/hooks';
 import { useHistory } from '../history/useHistory';
 import { countHomesByFilter } from './homeFilters';
@@ -8,21 +9,26 @@ import { useRouteChoice } from './routeHooks';
 
 export const OVERVIEW_TABS = ['homes', 'groups'];
 
-/** Returns "123 homes · 120 reporting". */
-function formatSummary(homes, t) {
-  if (homes.length === 0) {
-    return t('summary.empty');
-  }
+// The window widths from which the summary fits on one line beside the header's controls.
+const MIN_SUMMARY_WIDTHS = { phone: 340, wide: 1100 };
+
+/** Returns "123 homes · 120 reporting", on two lines in a compact header. */
+function useSummary(homes) {
+  const { t } = useTranslation('scheme');
+  const isCompact = useIsCompact(MIN_SUMMARY_WIDTHS[useIsWide() ? 'wide' : 'phone']);
+
+  if (!homes) return undefined;
+  if (homes.length === 0) return t('summary.empty');
+
   const counts = countHomesByFilter(homes);
-  return t('summary.counts', {
-    homes: t('summary.homes', { count: counts.all }),
-    reporting: t('summary.reporting', { count: counts.all - counts.no_data }),
-  });
+  return [
+    t('summary.homes', { count: counts.all }),
+    t('summary.reporting', { count: counts.all - counts.no_data }),
+  ].join(isCompact ? '\n' : ' · ');
 }
 
 /** The Overview's reads over `period`, and its tab. `hasFailed` means that no home can be listed. */
 export function useOverview(period) {
-  const { t } = useTranslation('scheme');
   const [tab, setTab] = useRouteChoice('tab', OVERVIEW_TABS);
   const homesRead = useSchemeHomes(period);
   const homes = homesRead.data;
@@ -37,7 +43,7 @@ export function useOverview(period) {
 
   return {
     ...reads,
-    summary: homes && formatSummary(homes, t),
+    summary: useSummary(homes),
     isEmpty: homes?.length === 0,
     hasFailed,
     showsGroups,

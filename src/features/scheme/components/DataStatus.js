@@ -6,12 +6,10 @@ import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormat } from '../../../shared/format';
 import { MIN_TARGET_SIZE, radius, spacing, useTheme } from '../../../shared/theme';
-import { useNow } from '../../../shared/time';
 import { Card, Sheet, Skeleton, SkeletonGroup, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
-import { ALLOCATION_TONES, getAllocationStatus } from '../allocationStatus';
+import { useAllocationStatus } from '../useAllocationStatus';
 import { DataStatusDetails } from './DataStatusDetails';
 
 const ICON_BY_TONE = { warning: WarningIcon, neutral: ClockIcon, success: CheckCircleIcon };
@@ -42,24 +40,21 @@ export function DataStatus({ read, homes = [], style }) {
 /** Returns one line for each fault of `status`; without a fault, the allocation's line. */
 function useStatusSummary(status) {
   const { t } = useTranslation('scheme');
-  const { formatInstantDate } = useFormat();
-  const now = useNow();
+  const allocation = useAllocationStatus(status?.latestAllocationAt ?? null);
 
   if (!status) {
     return { tone: 'neutral', lines: [t('status.unavailable')] };
   }
-  const { latestAllocationAt, rejectedCount } = status;
-  const allocationStatus = getAllocationStatus(latestAllocationAt, now);
-  const date = latestAllocationAt && formatInstantDate(latestAllocationAt, now);
-  const allocationLine = t(`status.summary.${allocationStatus}`, { date });
+  const { rejectedCount } = status;
+  const allocationLine = t(`status.summary.${allocation.status}`, { date: allocation.date });
 
   if (rejectedCount === 0) {
-    return { tone: ALLOCATION_TONES[allocationStatus], lines: [allocationLine] };
+    return { tone: allocation.tone, lines: [allocationLine] };
   }
   const rejectionLine = t('status.summary.rejected', { count: rejectedCount });
   return {
     tone: 'warning',
-    lines: allocationStatus === 'late' ? [rejectionLine, allocationLine] : [rejectionLine],
+    lines: allocation.status === 'late' ? [rejectionLine, allocationLine] : [rejectionLine],
   };
 }
 

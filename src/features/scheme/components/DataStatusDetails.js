@@ -2,30 +2,27 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormat } from '../../../shared/format';
 import { spacing } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
 import { Banner, Divider, Stack, Text } from '../../../shared/ui';
-import { ALLOCATION_TONES, getAllocationStatus } from '../allocationStatus';
+import { useAllocationStatus } from '../useAllocationStatus';
 import { RejectionRow } from './RejectionRow';
 
 /** `onNavigate` is called before a rejection opens another screen. */
 export function DataStatusDetails({ status, homes, onNavigate }) {
   const { t } = useTranslation('scheme');
-  const { formatInstant } = useFormat();
   const now = useNow();
   const { latestAllocationAt, rejectedCount, rejections } = status;
-  const allocationStatus = getAllocationStatus(latestAllocationAt, now);
-  const unlistedCount = rejections.reduce((rest, { count }) => rest - count, rejectedCount);
+  const allocation = useAllocationStatus(latestAllocationAt);
+  const listedCount = rejections.reduce((sum, { count }) => sum + count, 0);
+  const unlistedCount = rejectedCount - listedCount;
 
   return (
     <Stack gap={spacing.lg}>
       <Section title={t('status.allocation.title')} hint={t('status.allocation.hint')}>
         <Banner
-          tone={ALLOCATION_TONES[allocationStatus]}
-          message={t(`status.allocation.${allocationStatus}`, {
-            time: formatInstant(latestAllocationAt, now),
-          })}
+          tone={allocation.tone}
+          message={t(`status.allocation.${allocation.status}`, { date: allocation.date })}
         />
       </Section>
       <Section title={t('status.rejections.title')} hint={t('status.rejections.hint')}>

@@ -26,7 +26,7 @@ export function HomeBadges({ home, style }) {
   ) : null;
 }
 
-/** The most severe badge of `home` and the number of others. Its spoken label names them all. */
+/** One short badge for `home`, which counts several flags. Its spoken label has the full words. */
 export function CompactHomeBadge({ home }) {
   const { t } = useTranslation('scheme');
   const names = getBadgeNames(home);
@@ -34,14 +34,14 @@ export function CompactHomeBadge({ home }) {
   if (names.length === 0) {
     return null;
   }
-  const [firstName, ...otherNames] = names;
-  const suffix = otherNames.length > 0 ? ` +${otherNames.length}` : '';
+  const [firstName] = names;
+  const labelKey = names.length > 1 ? 'several' : firstName;
 
   return (
     <View role="img" aria-label={names.map((name) => t(`badges.${name}`)).join(', ')}>
       <Badge
         tone={FLAG_TONES[firstName]}
-        label={`${t(`compactBadges.${firstName}`)}${suffix}`}
+        label={t(`compactBadges.${labelKey}`, { flagCount: names.length })}
         style={styles.compactBadge}
       />
     </View>

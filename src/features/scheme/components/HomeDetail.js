@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useIsWide } from '../../../shared/theme';
-import { Columns, Row, SectionHeader } from '../../../shared/ui';
+import { Columns, Row } from '../../../shared/ui';
 import { ExportButton } from '../../history/components/ExportButton';
 import { HistoryReport } from '../../history/components/HistoryReport';
 import { PeriodSelector } from '../../history/components/PeriodSelector';
@@ -15,7 +13,6 @@ const PERIOD_FLAGS = ['low_self_consumption'];
 
 /** `schemeHome` is the home's row of GET /scheme/homes; undefined while it loads. */
 export function HomeDetail({ home, schemeHome, historyRead, periodState }) {
-  const { t } = useTranslation('scheme');
   const isWide = useIsWide();
   const selector = <PeriodSelector {...periodState} isInline={isWide} />;
   const exportButton = (
@@ -42,7 +39,6 @@ export function HomeDetail({ home, schemeHome, historyRead, periodState }) {
       {!isWide && (
         <>
           {exportButton}
-          <SectionHeader variant="heading" title={t('home.details')} />
           <HomeDetailsCard home={home} />
         </>
       )}

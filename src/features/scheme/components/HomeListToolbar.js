@@ -52,6 +52,6 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
 const styles = StyleSheet.create({
   search: { flex: 1 },
   wideControls: { paddingTop: spacing.lg },
-  wideSearch: { width: 248 },
+  wideSearch: { width: 260 },
   wideChips: { flex: 1, paddingTop: 1 },
 });

@@ -1,15 +1,16 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsCompact } from '../../../shared/theme';
 import { ProgressBar, Text } from '../../../shared/ui';
 import { HomeLabel } from '../../homes/components/HomeLabel';
 import { useHomeFormat } from '../../homes/useHomeFormat';
 import { CompactHomeBadge, HomeBadges } from './HomeBadges';
 
 const MIN_WIDTH_FOR_INLINE_BADGE = 375;
+const MIN_WIDTH_FOR_FULL_BADGES = 700;
 
 /** Returns the value that `sortKey` sorts by when the row shows it nowhere else; else the group. */
 function useDetail(home, sortKey) {
@@ -30,8 +31,8 @@ function useDetail(home, sortKey) {
 export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
   const { formatPercent } = useFormat();
   const { formatLastReading } = useHomeFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const hasInlineBadge = width / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
+  const hasInlineBadge = !useIsCompact(MIN_WIDTH_FOR_INLINE_BADGE);
+  const InlineBadges = useIsCompact(MIN_WIDTH_FOR_FULL_BADGES) ? CompactHomeBadge : HomeBadges;
   const detail = useDetail(home, sortKey);
   const rate = home.totals.selfConsumptionRate;
 
@@ -46,7 +47,7 @@ export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
         />
         {hasInlineBadge ? null : <HomeBadges home={home} style={styles.badges} />}
       </View>
-      {hasInlineBadge ? <CompactHomeBadge home={home} /> : null}
+      {hasInlineBadge ? <InlineBadges home={home} /> : null}
       <View style={styles.rate}>
         <Text variant="subheading" style={styles.percent}>
           {formatPercent(rate)}
@@ -67,7 +68,7 @@ const Caption = memo(function Caption({ detail, lastReading, isSingleLine }) {
       <CaptionText numberOfLines={1} style={styles.detail}>
         {detail}
       </CaptionText>
-      <CaptionText>{` · ${lastReading}`}</CaptionText>
+      <CaptionText style={styles.lastReading}>{` · ${lastReading}`}</CaptionText>
     </View>
   );
 });
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   caption: { flexDirection: 'row' },
   detail: { flexShrink: 1 },
+  lastReading: { flexShrink: 0 },
   badges: { marginTop: 6 },
   rate: { minWidth: 50, gap: spacing.xs, paddingBottom: spacing.xs },
   percent: { textAlign: 'right' },

@@ -16,10 +16,10 @@ import { RateBar } from './RateBar';
 const COLUMNS = StyleSheet.create({
   label: { flex: 2.6 },
   group: { flex: 1.5 },
-  production: { flex: 1.2 },
-  rate: { flex: 1.9 },
-  lastReading: { flex: 1.4, minWidth: 108 },
-  tenant: { flex: 1 },
+  production: { flex: 1.2, minWidth: 88 },
+  rate: { flex: 1.9, minWidth: 144 },
+  lastReading: { flex: 1.2, minWidth: 108 },
+  tenant: { flex: 1, minWidth: 80 },
   status: { width: 184 },
 });
 const OPTIONAL_COLUMNS = ['group', 'tenant'];

@@ -6,7 +6,7 @@ import { SolarRoofIcon } from 'phosphor-react-native/src/icons/SolarRoof';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles, radius, spacing, useTheme } from '../../../shared/theme';
+import { createStyles, radius, spacing, useIsWide, useTheme } from '../../../shared/theme';
 import { Button, GradientCard, ListCard, Row, Stack, Text } from '../../../shared/ui';
 import { CreateGroupButton } from '../../groups/components/CreateGroupButton';
 import { useGroups } from '../../groups/hooks';
@@ -65,6 +65,7 @@ export function SetupGuide() {
 
 function Step({ number, isDone = false, title, message, children }) {
   const styles = useStyles();
+  const isWide = useIsWide();
   const { success } = useTheme().colors.tones;
 
   return (
@@ -87,7 +88,9 @@ function Step({ number, isDone = false, title, message, children }) {
             {message}
           </Text>
         </View>
-        {children}
+        {children ? (
+          <View style={isWide ? styles.wideActions : styles.actions}>{children}</View>
+        ) : null}
       </Stack>
     </Row>
   );
@@ -97,6 +100,8 @@ const useStyles = createStyles(({ colors }) => ({
   welcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1 },
   step: { paddingVertical: spacing.lg },
+  actions: { gap: spacing.sm },
+  wideActions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   marker: {
     minWidth: 32,
     minHeight: 32,

@@ -2,9 +2,9 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { SolarPanelIcon } from 'phosphor-react-native/src/icons/SolarPanel';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '../../../shared/theme';
+import { spacing, useIsCompact, useTheme } from '../../../shared/theme';
 import { Card, GradientCard, Text } from '../../../shared/ui';
 import { getEnergyTotals, hasSevenDigitAmount } from '../energyTotals';
 import { usePeriodLink } from '../routeHooks';
@@ -19,11 +19,10 @@ export const TotalsCard = memo(function TotalsCard({ totals, periodState }) {
   const { t } = useTranslation('scheme');
   const { colors } = useTheme();
   const linkProps = usePeriodLink('SchemeCharts', {}, periodState);
-  const { width, fontScale } = useWindowDimensions();
   const minWidth = hasSevenDigitAmount(totals)
     ? MIN_WIDTH_FOR_SEVEN_DIGITS
     : MIN_WIDTH_FOR_TWO_COLUMNS;
-  const hasTwoColumns = width / fontScale >= minWidth;
+  const hasTwoColumns = !useIsCompact(minWidth);
 
   return (
     <Card padded={false} {...linkProps} style={styles.card}>
@@ -48,6 +47,11 @@ export const TotalsCard = memo(function TotalsCard({ totals, periodState }) {
           />
         ))}
       </View>
+      {totals.energy ? null : (
+        <Text variant="small" color="textSecondary" style={styles.footnote}>
+          {t('totals.noReadings')}
+        </Text>
+      )}
       <TotalsFootnote totals={totals} style={styles.footnote} />
     </Card>
   );
@@ -56,7 +60,7 @@ export const TotalsCard = memo(function TotalsCard({ totals, periodState }) {
 function TotalCell({ total: { name, seriesKey, wh, allocationState }, style }) {
   return (
     <View style={[styles.cell, style]}>
-      <TotalLabel name={name} seriesKey={seriesKey} variant="small" />
+      <TotalLabel name={name} seriesKey={seriesKey} />
       <View style={styles.value}>
         <TotalValue wh={wh} allocationState={allocationState} size="small" style={styles.figure} />
         {allocationState === 'partial' ? <PartialMark /> : null}

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsExtraWide } from '../../../shared/theme';
+import { spacing, useIsCompact, useIsExtraWide } from '../../../shared/theme';
 import { Card, GradientCard, Text } from '../../../shared/ui';
 import { getEnergyTotals, hasSevenDigitAmount } from '../energyTotals';
 import { PartialMark, TotalLabel, TotalValue } from './totalParts';
@@ -12,10 +12,9 @@ const MIN_WIDTH_FOR_ONE_ROW = 960;
 /** The wide layout's totals. With a large font, the five tiles take two rows. */
 export const TotalsTiles = memo(function TotalsTiles({ totals }) {
   const { t } = useTranslation('scheme');
-  const { width, fontScale } = useWindowDimensions();
   const isExtraWide = useIsExtraWide();
   const sizeStyles = isExtraWide ? largeStyles : smallStyles;
-  const hasOneRow = width / fontScale >= MIN_WIDTH_FOR_ONE_ROW;
+  const hasOneRow = !useIsCompact(MIN_WIDTH_FOR_ONE_ROW);
   const tileStyle = [styles.tile, sizeStyles.tile, !hasOneRow && styles.wrappedTile];
   const figureProps = {
     size: isExtraWide ? 'large' : 'small',
@@ -31,13 +30,9 @@ export const TotalsTiles = memo(function TotalsTiles({ totals }) {
         <TotalValue wh={totals.energy?.productionWh} color="onSky" {...figureProps} />
       </GradientCard>
       {getEnergyTotals(totals).map(({ name, seriesKey, wh, allocationState }) => (
-        <Card key={name} style={[tileStyle, name === 'direct' && sizeStyles.longLabelTile]}>
+        <Card key={name} style={[tileStyle, name === 'direct' && styles.longLabelTile]}>
           <View style={styles.heading}>
-            <TotalLabel
-              name={name}
-              seriesKey={seriesKey}
-              variant={isExtraWide ? 'caption' : 'small'}
-            />
+            <TotalLabel name={name} seriesKey={seriesKey} />
             {allocationState === 'partial' ? <PartialMark /> : null}
           </View>
           <View style={[styles.value, sizeStyles.value]}>
@@ -52,6 +47,7 @@ export const TotalsTiles = memo(function TotalsTiles({ totals }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: 0, justifyContent: 'space-between', gap: 2 },
+  longLabelTile: { flexGrow: 1.12 },
   wrappedTile: { flexBasis: '30%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   value: { flexDirection: 'row', alignItems: 'center' },
@@ -60,14 +56,12 @@ const styles = StyleSheet.create({
 
 // `value` has the height of a figure, so that a pending badge does not resize the tile.
 const largeStyles = StyleSheet.create({
-  longLabelTile: { flexGrow: 1.15 },
   value: { minHeight: 34 },
-  sevenDigitFigure: { fontSize: 22 },
+  sevenDigitFigure: { fontSize: 23 },
 });
 
 const smallStyles = StyleSheet.create({
   tile: { paddingHorizontal: 10 },
-  longLabelTile: { flexGrow: 1.12 },
   value: { minHeight: 26 },
-  sevenDigitFigure: { fontSize: 16 },
+  sevenDigitFigure: { fontSize: 17 },
 });

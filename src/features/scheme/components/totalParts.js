@@ -10,13 +10,13 @@ import { AllocationBadge } from '../../history/components/AllocationBadge';
 import { SeriesSwatch } from '../../history/components/SeriesSwatch';
 
 /** `name` and `seriesKey` are those of an item of getEnergyTotals. */
-export const TotalLabel = memo(function TotalLabel({ name, seriesKey, variant }) {
+export const TotalLabel = memo(function TotalLabel({ name, seriesKey }) {
   const { t } = useTranslation('scheme');
 
   return (
     <Row gap={6} style={styles.shrink}>
       <SeriesSwatch seriesKey={seriesKey} />
-      <Text variant={variant} color="textSecondary" style={styles.shrink}>
+      <Text variant="small" color="textSecondary" style={styles.shrink}>
         {t(`totals.${name}`)}
       </Text>
     </Row>
