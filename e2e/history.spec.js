@@ -153,7 +153,7 @@ test.describe('crossing into the wide layout', () => {
     await page.setViewportSize(WIDE_VIEWPORT);
     await failedRequest;
 
-    await expect(page.getByText(/^Offline, data from/)).toBeVisible();
+    await expect(getVisibleText(page, /^Offline, data from/)).toBeVisible();
     await expect(getBar(page, /^12:00–13:00, 1\.5 kWh/)).toBeVisible();
   });
 });

@@ -4,7 +4,7 @@ import { preferencesChanged } from '../features/preferences/preferencesSlice';
 import { setAppState, setDeviceOnline } from '../testing/device';
 import { HOME, TENANT } from '../testing/fixtures';
 import { createHistory, ENERGY } from '../testing/historyFixtures';
-import { advanceTime, renderApp } from '../testing/renderApp';
+import { advanceTime, pressButton, renderApp } from '../testing/renderApp';
 import { reply } from '../testing/stubServer';
 
 const HISTORY_ROUTE = 'GET /homes/home-1/history';
@@ -22,16 +22,16 @@ function renderHistory({ path = 'history', respond = respondWithHistory, user } 
   return renderApp({ path, user, responses: { [HISTORY_ROUTE]: respond } });
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function selectPeriodType(name) {
+  fireEvent.press(screen.getByRole('radio', { name }));
   await advanceTime();
 }
 
 async function applyTypedRange(from, to) {
-  await press('radio', 'Custom');
+  await selectPeriodType('Custom');
   fireEvent.changeText(screen.getByLabelText('Start date'), from);
   fireEvent.changeText(screen.getByLabelText('End date'), to);
-  await press('button', 'Apply');
+  await pressButton('Apply');
 }
 
 function getRequestedParams(server) {
@@ -54,7 +54,7 @@ describe('period', () => {
   test('requests a year by month', async () => {
     const { server } = await renderHistory();
 
-    await press('radio', 'Year');
+    await selectPeriodType('Year');
 
     expect(getRequestedParams(server)).toContainEqual({
       from: '2026-01-01',
@@ -79,7 +79,7 @@ describe('period', () => {
   test('opens the month of a tapped bar', async () => {
     await renderHistory({ path: 'history?period=year' });
 
-    await press('button', /^January 2026, 101 kWh/);
+    await pressButton(/^January 2026, 101 kWh/);
 
     expect(screen.getByRole('radio', { name: 'Month' })).toBeChecked();
     expect(screen.getByText('January 2026')).toBeOnTheScreen();
@@ -87,9 +87,9 @@ describe('period', () => {
 
   test('returns to the year on Back after a drill-down', async () => {
     await renderHistory({ path: 'history?period=year' });
-    await press('button', /^January 2026, 101 kWh/);
+    await pressButton(/^January 2026, 101 kWh/);
 
-    await press('button', 'Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('radio', { name: 'Year' })).toBeChecked();
   });
@@ -99,10 +99,10 @@ describe('custom range', () => {
   test('applies a range picked on the calendar', async () => {
     await renderHistory();
 
-    await press('radio', 'Custom');
-    await press('button', 'Wednesday 3 June 2026');
-    await press('button', 'Friday 12 June 2026');
-    await press('button', 'Apply');
+    await selectPeriodType('Custom');
+    await pressButton('Wednesday 3 June 2026');
+    await pressButton('Friday 12 June 2026');
+    await pressButton('Apply');
 
     expect(screen.getByText('3 Jun – 12 Jun')).toBeOnTheScreen();
   });
@@ -115,6 +115,23 @@ describe('custom range', () => {
 
     expect(screen.getByText('Choose a range of 3 years or less.')).toBeOnTheScreen();
     expect(server.requests).toHaveLength(requestCount);
+  });
+
+  test('reports only the length of a long range that ends in the future', async () => {
+    await renderHistory();
+
+    await applyTypedRange('01/01/2024', '31/12/2027');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a range of 3 years or less.');
+  });
+
+  test('moves the calendar to the month of a typed date', async () => {
+    await renderHistory();
+    await selectPeriodType('Custom');
+
+    fireEvent.changeText(screen.getByLabelText('Start date'), '14/02/2025');
+
+    expect(screen.getByText('February 2025')).toBeOnTheScreen();
   });
 
   test('refuses a date that does not exist', async () => {
@@ -143,7 +160,7 @@ describe('loading', () => {
   test('keeps the old figures while the next period loads', async () => {
     await renderHistory({ respond: delayResponse('2026-06-01').respond });
 
-    await press('radio', 'Month');
+    await selectPeriodType('Month');
 
     expect(screen.getByText('116 kWh')).toBeOnTheScreen();
   });
@@ -151,8 +168,8 @@ describe('loading', () => {
   test('never replaces the current period with a slow earlier reply', async () => {
     const { respond, release } = delayResponse('2026-06-01');
     await renderHistory({ respond });
-    await press('radio', 'Month');
-    await press('radio', 'Week');
+    await selectPeriodType('Month');
+    await selectPeriodType('Week');
 
     release();
     await advanceTime();
@@ -208,7 +225,7 @@ describe('offline', () => {
     await renderHistory();
     await setDeviceOnline(false);
 
-    await press('button', 'Previous period');
+    await pressButton('Previous period');
 
     expect(screen.getByText('115 kWh')).toBeOnTheScreen();
   });
@@ -217,7 +234,7 @@ describe('offline', () => {
     await renderHistory();
     await setDeviceOnline(false);
 
-    await press('radio', 'Year');
+    await selectPeriodType('Year');
 
     expect(screen.getByText(/^This period is not saved on this device/)).toBeOnTheScreen();
     expect(screen.queryByText('116 kWh')).toBeNull();
@@ -225,7 +242,7 @@ describe('offline', () => {
 
   test('keeps an opened period in the offline cache ahead of later prefetches', async () => {
     const app = await renderHistory();
-    await press('button', 'Previous period');
+    await pressButton('Previous period');
     // With their prefetches, these 11 periods add 22 reads to a cache that keeps 20.
     for (let year = 2015; year <= 2025; year += 1) {
       await applyTypedRange(`10/06/${year}`, `10/06/${year}`);
@@ -261,6 +278,14 @@ describe('tenancy', () => {
     await renderHistory({ path: 'history?period=month', user });
 
     expect(screen.getByRole('button', { name: 'Previous period' })).toBeDisabled();
+  });
+
+  test('disables the calendar days before the tenancy', async () => {
+    await renderHistory({ user });
+
+    await selectPeriodType('Custom');
+
+    expect(screen.getByRole('button', { name: 'Tuesday 9 June 2026' })).toBeDisabled();
   });
 
   test('tells a tenant without a home that it is not linked', async () => {

@@ -7,15 +7,16 @@ import { PeriodSelector } from '../features/history/components/PeriodSelector';
 import { useHistory } from '../features/history/useHistory';
 import { usePeriod } from '../features/history/usePeriod';
 import { SCHEME_SOURCE } from '../features/scheme/hooks';
-import { useIsWide } from '../shared/theme';
+import { useIsExtraWide } from '../shared/theme';
 import { Screen } from '../shared/ui';
 
 export function SchemeChartsScreen({ navigation }) {
   const { t } = useTranslation('history');
-  const isWide = useIsWide();
+  // Beside the sidebar, a narrower header has no room for both the title and the selector.
+  const isExtraWide = useIsExtraWide();
   const periodState = usePeriod('month');
   const read = useHistory(SCHEME_SOURCE, periodState.period);
-  const selector = <PeriodSelector {...periodState} isInline={isWide} />;
+  const selector = <PeriodSelector {...periodState} isInline={isExtraWide} />;
 
   return (
     <Screen
@@ -24,14 +25,14 @@ export function SchemeChartsScreen({ navigation }) {
       onBack={() => navigation.goBack()}
       actions={
         <>
-          {isWide && selector}
+          {isExtraWide && selector}
           <ExportButton source={SCHEME_SOURCE} period={periodState.period} isIconOnly />
         </>
       }
       onRefresh={read.refetch}
     >
       <OfflineBanner reads={[read]} />
-      {!isWide && selector}
+      {!isExtraWide && selector}
       <HistoryReport read={read} audience="operator" onDrillDown={periodState.drillDown} />
     </Screen>
   );

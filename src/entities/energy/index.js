@@ -1,11 +1,10 @@
+export { getAllocationState } from './allocation';
+export { getAveragePowerW, INTERVAL_MS } from './intervals';
 export { getPercentages } from './percentages';
+export { getRateTerms, isRateProvisional } from './rates';
 export {
-  getAllocationState,
-  getAveragePowerW,
   getConsumptionSeries,
   getDirectSelfConsumptionWh,
   getProductionSeries,
-  INTERVAL_MS,
-  isRateProvisional,
   SERIES_COLOR_NAMES,
 } from './series';

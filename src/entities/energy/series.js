@@ -1,5 +1,3 @@
-export const INTERVAL_MS = 15 * 60_000;
-
 /** Maps a series key to its colour in the theme's `colors.series`. */
 export const SERIES_COLOR_NAMES = {
   directSolar: 'solar',
@@ -40,22 +38,4 @@ export function getProductionSeries(energy) {
     { key: 'surplus', wh: energy.surplusWh },
     { key: 'pendingExport', wh: energy.pendingExportWh },
   ];
-}
-
-/** Returns 'complete', 'partial' or 'pending' when all, some or no readings have an allocation. */
-export function getAllocationState({ readingCount, pendingIntervalCount }) {
-  if (pendingIntervalCount === 0) {
-    return 'complete';
-  }
-  return pendingIntervalCount < readingCount ? 'partial' : 'pending';
-}
-
-/** Returns the mean power in W of `wh` over `intervalCount` quarter-hours. */
-export function getAveragePowerW(wh, intervalCount) {
-  return (wh * 4) / intervalCount;
-}
-
-/** Self-sufficiency includes the scheme share, so it can still rise while allocations are due. */
-export function isRateProvisional(rateName, totals) {
-  return rateName === 'selfSufficiency' && getAllocationState(totals) !== 'complete';
 }

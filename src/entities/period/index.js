@@ -1,6 +1,7 @@
 export {
   canDrillDown,
   changePeriodType,
+  clampDate,
   containsDate,
   getPeriod,
   getPeriodLevel,

@@ -7,7 +7,9 @@ import { addLocalDays, addLocalMonths, countLocalDays, getWeekdayIndex } from '.
  * @property {string} to Last local date, inclusive.
  */
 
-export const PERIOD_TYPES = ['day', 'week', 'month', 'year', 'custom'];
+const CALENDAR_PERIOD_TYPES = ['day', 'week', 'month', 'year'];
+
+export const PERIOD_TYPES = [...CALENDAR_PERIOD_TYPES, 'custom'];
 
 /** The server accepts no reading before this date. */
 export const MIN_DATE = '2015-01-01';
@@ -39,10 +41,18 @@ export function getPeriod(type, localDate) {
 
 /** Returns the day, week, month or year that `from`..`to` covers exactly, else a custom period. */
 export function getRangePeriod({ from, to }) {
-  const calendarPeriod = ['day', 'week', 'month', 'year']
-    .map((type) => getPeriod(type, from))
-    .find((period) => period.from === from && period.to === to);
+  const calendarPeriod = CALENDAR_PERIOD_TYPES.map((type) => getPeriod(type, from)).find(
+    (period) => period.from === from && period.to === to,
+  );
   return calendarPeriod ?? { type: 'custom', from, to };
+}
+
+/** Returns the date from `minDate` to `maxDate` that is nearest to `localDate`. */
+export function clampDate(localDate, minDate, maxDate) {
+  if (localDate < minDate) {
+    return minDate;
+  }
+  return localDate > maxDate ? maxDate : localDate;
 }
 
 export function containsDate(period, localDate) {
@@ -79,8 +89,7 @@ export function shiftPeriod(period, direction) {
   const from = addLocalDays(period.from, dayOffset);
   const to = addLocalDays(period.to, dayOffset);
   // Three years with a leap day are one day longer than three years without.
-  const maxTo = getMaxRangeEnd(from);
-  return { type: 'custom', from, to: to > maxTo ? maxTo : to };
+  return { type: 'custom', from, to: clampDate(to, from, getMaxRangeEnd(from)) };
 }
 
 export function hasPreviousPeriod(period, minDate) {

@@ -1,5 +1,6 @@
 import {
   changePeriodType,
+  clampDate,
   getPeriod,
   getPeriodLevel,
   getRangeErrorCode,
@@ -67,6 +68,14 @@ test.each([
   ['2026-03-04', 'month'],
 ])('charts 2026-01-01 to %s by %s', (to, expected) => {
   expect(getPeriodLevel({ type: 'custom', from: '2026-01-01', to })).toBe(expected);
+});
+
+test.each([
+  ['2026-04-30', '2026-05-01'],
+  ['2026-05-18', '2026-05-18'],
+  ['2026-06-01', '2026-05-31'],
+])('clamps %s to %s within May', (localDate, expected) => {
+  expect(clampDate(localDate, '2026-05-01', '2026-05-31')).toBe(expected);
 });
 
 test('charts a day by quarter-hour in the wide layout', () => {

@@ -7,19 +7,23 @@ import { API_URL } from '../../shared/config/env';
 import { showToast } from '../../shared/ui';
 import { useCreateExportMutation } from './api';
 
+function getExportContent(source, period) {
+  if (source.scope !== 'home') {
+    return { kind: 'scheme_homes' };
+  }
+  // The file has the finer levels of the wide layout on every device.
+  return { kind: 'home_history', homeId: source.id, level: getPeriodLevel(period, true) };
+}
+
 /** Downloads a home's history, or the per-home totals of the scheme, as CSV. */
 export function useCsvExport(source, period) {
   const { t, i18n } = useTranslation('history');
   const [createExport, { isLoading }] = useCreateExportMutation();
 
   async function downloadCsv() {
-    const content =
-      source.scope === 'home'
-        ? { kind: 'home_history', homeId: source.id, level: getPeriodLevel(period, true) }
-        : { kind: 'scheme_homes' };
     try {
       const { path } = await createExport({
-        ...content,
+        ...getExportContent(source, period),
         from: period.from,
         to: period.to,
         locale: i18n.language,

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
@@ -9,10 +8,9 @@ import {
   MIN_DATE,
   shiftPeriod,
 } from '../../entities/period';
-import { useIsForeground } from '../../shared/hooks/useIsForeground';
 import { useIsWide } from '../../shared/theme';
 import { useToday } from '../../shared/time';
-import { useRead } from '../connectivity/hooks';
+import { usePollingInterval, useRead } from '../connectivity/hooks';
 import { SILENT_REVALIDATION } from '../connectivity/readState';
 import { historyApi, useGetHistoryQuery } from './api';
 
@@ -25,8 +23,6 @@ import { historyApi, useGetHistoryQuery } from './api';
  * @property {'all' | 'with' | 'without'} [storage] For a group or the scheme.
  */
 
-const POLLING_INTERVAL_MS = 5 * 60_000;
-
 function getHistoryArgs(source, period, isWide) {
   return { ...source, from: period.from, to: period.to, level: getPeriodLevel(period, isWide) };
 }
@@ -35,27 +31,21 @@ function selectCachedData({ currentData, fulfilledTimeStamp }) {
   return { currentData, fulfilledTimeStamp };
 }
 
-/** Returns 0, which disables polling, unless `period` contains today and its screen is visible. */
-function usePollingInterval(period) {
-  const today = useToday();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  return isFocused && isForeground && containsDate(period, today) ? POLLING_INTERVAL_MS : 0;
-}
-
 /**
- * Reads the history of `source` over `period`. A day's level depends on the layout; until that
- * level has loaded, the read falls back to the day as cached for the other layout.
+ * Reads the history of `source` over `period`, and polls it while `period` contains today.
+ * A day's level depends on the layout; until that level has loaded, the read falls back to the day
+ * as cached for the other layout.
  *
  * @param {HistorySource | null} source Null sends no request.
  * @param {import('../../entities/period/period').Period} period
  */
 export function useHistoryRead(source, period) {
   const isWide = useIsWide();
-  const pollingInterval = usePollingInterval(period);
+  const today = useToday();
+  const pollingInterval = usePollingInterval();
   const query = useGetHistoryQuery(source ? getHistoryArgs(source, period, isWide) : skipToken, {
     ...SILENT_REVALIDATION,
-    pollingInterval,
+    pollingInterval: containsDate(period, today) ? pollingInterval : 0,
   });
   const needsFallback = Boolean(source) && period.type === 'day' && !query.currentData;
   const fallback = historyApi.endpoints.getHistory.useQueryState(

@@ -6,7 +6,10 @@ const MIN_AXIS_MAXIMUM = 10;
 const EMPTY_AXIS_MAXIMUM = 1000;
 const CLOCK_TICKS = ['00:00', '06:00', '12:00', '18:00'];
 const MIN_WIDTH_FOR_MONTH_NAMES = 440;
-const DATE_LABEL_WIDTH = 72;
+const DATE_LABEL_WIDTH_BY_LEVEL = { day: 48, month: 54 };
+const DATE_LABEL_GAP = 14;
+// From 10,000 kWh, value labels count in thousands so that the plot keeps its width.
+const MIN_ABBREVIATED_AXIS_MAXIMUM = 10_000_000;
 
 /** Returns the smallest round value that is not below any bar's total. */
 export function getAxisMaximum(bars) {
@@ -21,6 +24,17 @@ export function getAxisMaximum(bars) {
   );
 }
 
+/** Returns the three ticks of the value axis as `{ value, label }`, labelled in kWh or kW. */
+export function getValueTicks(axisMaximum, { formatNumber }) {
+  function formatLabel(value) {
+    return value > 0 && axisMaximum >= MIN_ABBREVIATED_AXIS_MAXIMUM
+      ? `${formatNumber(value / 1_000_000)}k`
+      : formatNumber(value / 1000, 3);
+  }
+
+  return [0, axisMaximum / 2, axisMaximum].map((value) => ({ value, label: formatLabel(value) }));
+}
+
 // `start` carries the Paris offset, so its text is already the local date and clock time.
 export function getBucketDate({ start }) {
   return start.slice(0, 10);
@@ -28,6 +42,16 @@ export function getBucketDate({ start }) {
 
 export function getBucketClockTime({ start }) {
   return start.slice(11, 16);
+}
+
+/** Returns evenly spaced bucket indexes, centered so that no label overlaps or leaves the plot. */
+function getSpacedIndexes(bucketCount, plotWidth, labelWidth) {
+  const columnWidth = plotWidth / bucketCount;
+  const step = Math.ceil((labelWidth + DATE_LABEL_GAP) / columnWidth);
+  const edgeBucketCount = Math.ceil((labelWidth - columnWidth) / 2 / columnWidth);
+  const stepCount = Math.floor((bucketCount - 1 - 2 * edgeBucketCount) / step);
+  const firstIndex = Math.floor((bucketCount - 1 - stepCount * step) / 2);
+  return Array.from({ length: stepCount + 1 }, (_, tickIndex) => firstIndex + tickIndex * step);
 }
 
 /** Returns the labelled buckets of the time axis as `{ index, label }`. */
@@ -58,15 +82,10 @@ export function getTimeTicks(history, plotWidth, { formatDate }) {
         indexes,
         plotWidth >= MIN_WIDTH_FOR_MONTH_NAMES ? 'shortMonth' : 'monthInitial',
       );
-    default: {
-      // Each label is on the middle bucket of a complete run of `step`, so none overlaps or is
-      // clipped. An even run has no middle; the earlier bucket leaves room at the right edge.
-      const step = Math.ceil(buckets.length / Math.floor(plotWidth / DATE_LABEL_WIDTH));
-      const runCount = Math.floor(buckets.length / step);
+    default:
       return createDateTicks(
-        indexes.slice(0, runCount).map((runIndex) => runIndex * step + Math.floor((step - 1) / 2)),
+        getSpacedIndexes(buckets.length, plotWidth, DATE_LABEL_WIDTH_BY_LEVEL[level]),
         level === 'day' ? 'shortDayMonth' : 'shortMonthYear',
       );
-    }
   }
 }

@@ -4,14 +4,14 @@ const ALLOCATED_SERIES_KEYS = ['schemeShare', 'shared'];
 
 /**
  * Returns the series worth listing for a bucket or the totals, each with its `allocationState`.
- * The surplus is unknown while the allocation is pending, and the pending export stands for it.
+ * While the allocation is pending, the surplus is unknown and the pending export replaces it.
  */
 export function getListedSeries(series, bucket) {
   const allocationState = getAllocationState(bucket);
 
   return series
     .filter(({ key }) => key !== 'surplus' || allocationState !== 'pending')
-    .filter(({ key }) => key !== 'pendingExport' || allocationState !== 'complete')
+    .filter(({ key }) => key !== 'pendingExport' || bucket.energy.pendingExportWh > 0)
     .map((entry) => ({
       ...entry,
       allocationState: ALLOCATED_SERIES_KEYS.includes(entry.key) ? allocationState : 'complete',

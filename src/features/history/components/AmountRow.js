@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
-import { spacing } from '../../../shared/theme';
+import { spacing, typography, useIsCompact } from '../../../shared/theme';
 import { Text } from '../../../shared/ui';
 import { AllocationBadge } from './AllocationBadge';
 import { SeriesSwatch } from './SeriesSwatch';
 
-// Below this width, a French name and a six-digit amount no longer fit on one line.
-const MIN_WIDTH_FOR_BODY_TEXT = 360;
+// With less room than this, at the default font size, the amount moves below the name.
+const MIN_NAME_WIDTH = 100;
+const PERCENTAGE_WIDTH = 38;
 
 /**
  * A list item with a named amount of energy, which a badge replaces while its allocation is pending.
@@ -17,14 +18,18 @@ const MIN_WIDTH_FOR_BODY_TEXT = 360;
 export function AmountRow({ name, wh, seriesKey, percentage, allocationState = 'complete' }) {
   const { t } = useTranslation('history');
   const { formatKWh, formatPercent } = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const variant = width / fontScale < MIN_WIDTH_FOR_BODY_TEXT ? 'caption' : 'body';
-  const isPending = allocationState === 'pending';
+  const { fontScale } = useWindowDimensions();
+  const variant = useIsCompact() ? 'caption' : 'body';
+  const lineHeight = typography[variant].lineHeight * fontScale;
 
   return (
     <View role="listitem" accessible style={styles.row}>
-      {seriesKey && <SeriesSwatch seriesKey={seriesKey} />}
-      <View style={styles.name}>
+      {seriesKey && (
+        <View style={[styles.swatch, { height: lineHeight }]}>
+          <SeriesSwatch seriesKey={seriesKey} />
+        </View>
+      )}
+      <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <Text variant={variant} style={styles.nameText}>
           {name}
         </Text>
@@ -34,17 +39,26 @@ export function AmountRow({ name, wh, seriesKey, percentage, allocationState = '
           </Text>
         )}
       </View>
-      {isPending ? (
-        <AllocationBadge state="pending" />
+      {allocationState === 'pending' ? (
+        <View style={[styles.amount, styles.badge]}>
+          <AllocationBadge state="pending" />
+        </View>
       ) : (
-        <Text variant={variant} weight="bold">
-          {formatKWh(wh)}
-        </Text>
-      )}
-      {!isPending && percentage !== undefined && (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.percentage}>
-          {formatPercent(percentage === null ? null : percentage / 100)}
-        </Text>
+        <View style={styles.amount}>
+          <Text variant={variant} weight="bold">
+            {formatKWh(wh)}
+          </Text>
+          {percentage !== undefined && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              style={{ minWidth: PERCENTAGE_WIDTH * fontScale }}
+            >
+              {formatPercent(percentage === null ? null : percentage / 100)}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -52,19 +66,23 @@ export function AmountRow({ name, wh, seriesKey, percentage, allocationState = '
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 29,
-    paddingVertical: 2,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: 6,
   },
+  swatch: { justifyContent: 'center' },
   name: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
   nameText: { flexShrink: 1, maxWidth: '100%' },
-  percentage: { minWidth: 38 },
+  amount: { marginLeft: 'auto', flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  // The badge is taller than a line of text, and must not change the height of the row.
+  badge: { marginVertical: -2 },
 });

@@ -1,10 +1,14 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native';
+
+import { createStyles } from '../../../shared/theme';
 
 const HOLD_DELAY_MS = 300;
 
 /** A bar's whole column. A chart is one tab stop, and the arrow keys move between its bars. */
 export const BarTarget = memo(function BarTarget({ index, label, isTabStop, handlers }) {
+  const styles = useStyles();
+
   return (
     <Pressable
       ref={(element) => handlers.registerBar(index, element)}
@@ -24,6 +28,6 @@ export const BarTarget = memo(function BarTarget({ index, label, isTabStop, hand
   );
 });
 
-const styles = StyleSheet.create({
-  column: { flex: 1 },
-});
+const useStyles = createStyles(({ colors }) => ({
+  column: { flex: 1, outlineColor: colors.focusRing },
+}));

@@ -14,7 +14,7 @@ export function BatteryTotalsCard({ totals }) {
       icon={BatteryMediumIcon}
       tone="success"
       title={t('battery.title')}
-      caption={t('battery.caption')}
+      caption={t('overPeriod')}
     >
       <AmountRow name={t('battery.charged')} wh={energy.batteryChargeWh} />
       <AmountRow name={t('battery.discharged')} wh={energy.batteryDischargeWh} />

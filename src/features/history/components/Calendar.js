@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getPeriod, MIN_DATE } from '../../../entities/period';
+import { clampDate, getPeriod, MIN_DATE } from '../../../entities/period';
 import { useFormat } from '../../../shared/format';
 import { radius, spacing, useTheme } from '../../../shared/theme';
 import { addLocalMonths, useToday } from '../../../shared/time';
@@ -20,24 +20,34 @@ const MAX_DATE = '2099-12-31';
  * Highlights the local date `from`, or the range `from`..`to`. It opens on `initialDate`; its title
  * switches to a grid of months, where the arrows move by year.
  */
-export function Calendar({ from, to, initialDate, minDate, maxDate, onSelect }) {
+export function Calendar({
+  from,
+  to,
+  initialDate,
+  minDate = MIN_DATE,
+  maxDate = MAX_DATE,
+  onSelect,
+}) {
   const { t } = useTranslation('history');
   const format = useFormat();
   const { colors } = useTheme();
   const today = useToday();
-  const limits = { minDate: minDate ?? MIN_DATE, maxDate: maxDate ?? MAX_DATE };
 
   function getMonthStart(date) {
-    const [, clampedDate] = [limits.minDate, date, limits.maxDate].sort();
-    return getPeriod('month', clampedDate).from;
+    return getPeriod('month', clampDate(date, minDate, maxDate)).from;
   }
 
-  const [monthStart, setMonthStart] = useState(() => getMonthStart(initialDate ?? today));
+  const [monthStart, setMonthStart] = useState(() => getMonthStart(initialDate || today));
   const [pageType, setPageType] = useState('month');
   const isYearPage = pageType === 'year';
   const page = getPeriod(pageType, monthStart);
   const pageLabel = getPeriodLabel(page, today, format);
   const CaretIcon = isYearPage ? CaretUpIcon : CaretDownIcon;
+
+  function stepPage(direction) {
+    const monthCount = isYearPage ? 12 : 1;
+    setMonthStart(getMonthStart(addLocalMonths(monthStart, direction * monthCount)));
+  }
 
   function showMonth(date) {
     setMonthStart(date);
@@ -49,13 +59,9 @@ export function Calendar({ from, to, initialDate, minDate, maxDate, onSelect }) 
       <Stepper
         previousLabel={t(`calendar.${pageType}.previous`)}
         nextLabel={t(`calendar.${pageType}.next`)}
-        hasPrevious={page.from > limits.minDate}
-        hasNext={page.to < limits.maxDate}
-        onStep={(direction) =>
-          setMonthStart(
-            getMonthStart(addLocalMonths(monthStart, direction * (isYearPage ? 12 : 1))),
-          )
-        }
+        hasPrevious={page.from > minDate}
+        hasNext={page.to < maxDate}
+        onStep={stepPage}
       >
         <Touchable
           aria-label={`${pageLabel}, ${t('calendar.chooseMonth')}`}
@@ -64,21 +70,27 @@ export function Calendar({ from, to, initialDate, minDate, maxDate, onSelect }) 
           onPress={() => setPageType(isYearPage ? 'month' : 'year')}
           style={styles.title}
         >
-          <Text variant="subheading" weight="bold">
+          <Text variant="subheading" weight="bold" align="center" style={styles.titleText}>
             {pageLabel}
           </Text>
           <CaretIcon size={16} weight="bold" color={colors.link} />
         </Touchable>
       </Stepper>
       {isYearPage ? (
-        <CalendarMonths monthStart={monthStart} {...limits} onSelect={showMonth} />
+        <CalendarMonths
+          monthStart={monthStart}
+          minDate={minDate}
+          maxDate={maxDate}
+          onSelect={showMonth}
+        />
       ) : (
         <CalendarDays
           monthStart={monthStart}
           from={from}
           to={to}
           today={today}
-          {...limits}
+          minDate={minDate}
+          maxDate={maxDate}
           onSelect={onSelect}
         />
       )}
@@ -88,10 +100,12 @@ export function Calendar({ from, to, initialDate, minDate, maxDate, onSelect }) 
 
 const styles = StyleSheet.create({
   title: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,
   },
+  titleText: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { getPeriod } from '../../../entities/period';
+import { containsDate, getPeriod } from '../../../entities/period';
 import { useFormat } from '../../../shared/format';
-import { createStyles, radius, spacing } from '../../../shared/theme';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '../../../shared/theme';
 import { addLocalDays } from '../../../shared/time';
 import { Text, Touchable } from '../../../shared/ui';
 
@@ -14,23 +14,26 @@ const WEEK_INDEXES = [0, 1, 2, 3, 4, 5];
 export function CalendarDays({ monthStart, from, to, today, minDate, maxDate, onSelect }) {
   const { formatDate } = useFormat();
   const styles = useStyles();
+  const month = getPeriod('month', monthStart);
   const firstMonday = getPeriod('week', monthStart).from;
 
-  function renderDay(date) {
-    if (date.slice(0, 7) !== monthStart.slice(0, 7)) {
+  function renderDay(date, weekdayIndex) {
+    if (!containsDate(month, date)) {
       return <View key={date} style={styles.cell} />;
     }
     const isEndpoint = date === from || date === to;
-    const isInRange = Boolean(from && to) && from <= date && date <= to;
+    const isInRange = Boolean(from && to) && containsDate({ from, to }, date);
+    const startsBand = date === from || date === month.from || weekdayIndex === 0;
+    const endsBand = date === to || date === month.to || weekdayIndex === 6;
 
     return (
       <View
         key={date}
         style={[
           styles.cell,
-          isInRange && styles.range,
-          date === from && styles.rangeStart,
-          date === to && styles.rangeEnd,
+          isInRange && styles.band,
+          startsBand && styles.bandStart,
+          endsBand && styles.bandEnd,
         ]}
       >
         <Touchable
@@ -62,7 +65,7 @@ export function CalendarDays({ monthStart, from, to, today, minDate, maxDate, on
       {WEEK_INDEXES.map((weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {WEEKDAY_INDEXES.map((index) =>
-            renderDay(addLocalDays(firstMonday, weekIndex * 7 + index)),
+            renderDay(addLocalDays(firstMonday, weekIndex * 7 + index), index),
           )}
         </View>
       ))}
@@ -71,12 +74,12 @@ export function CalendarDays({ monthStart, from, to, today, minDate, maxDate, on
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  week: { flexDirection: 'row' },
+  week: { flexDirection: 'row', marginBottom: 2 },
   weekday: { flex: 1, textAlign: 'center', paddingBottom: spacing.xs },
-  cell: { flex: 1, minHeight: 44 },
-  range: { backgroundColor: colors.tint },
-  rangeStart: { borderTopLeftRadius: radius.button, borderBottomLeftRadius: radius.button },
-  rangeEnd: { borderTopRightRadius: radius.button, borderBottomRightRadius: radius.button },
+  cell: { flex: 1, minHeight: MIN_TARGET_SIZE },
+  band: { backgroundColor: colors.tint },
+  bandStart: { borderTopLeftRadius: radius.button, borderBottomLeftRadius: radius.button },
+  bandEnd: { borderTopRightRadius: radius.button, borderBottomRightRadius: radius.button },
   day: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.button },
   today: { borderWidth: 1, borderColor: colors.link },
   endpoint: { backgroundColor: colors.button, borderWidth: 0 },

@@ -1,18 +1,17 @@
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { isRateProvisional } from '../../../entities/energy';
-import { useFormat } from '../../../shared/format';
-import { spacing, useTheme } from '../../../shared/theme';
-import { Card, Figure, Text, Touchable } from '../../../shared/ui';
+import { MIN_TARGET_SIZE, useTheme } from '../../../shared/theme';
+import { Card, Touchable } from '../../../shared/ui';
 import { usePreferences } from '../../preferences/hooks';
 import { CHARTS } from '../chart/bars';
 import { getLegendRows } from '../chart/legend';
+import { useChartHeight } from '../chart/useChartHeight';
 import { ChartExplanationSheet } from './ChartExplanationSheet';
+import { ChartHeader } from './ChartHeader';
 import { ChartLegend } from './ChartLegend';
-import { Comparison } from './Comparison';
 import { StackedChart } from './StackedChart';
 
 const InfoButton = memo(function InfoButton({ label, onPress }) {
@@ -25,44 +24,38 @@ const InfoButton = memo(function InfoButton({ label, onPress }) {
   );
 });
 
-/** One of CHARTS with its total, comparison and legend. `showsRate` adds its rate to the header. */
-export const ChartCard = memo(function ChartCard({ history, chartName, showsRate, onDrillDown }) {
+/**
+ * One of CHARTS with its total, comparison and legend. `isSummary` suits a screen without rate
+ * cards: the header shows the chart's rate, and the chart is lower.
+ */
+export const ChartCard = memo(function ChartCard({ history, chartName, isSummary, onDrillDown }) {
   const { t } = useTranslation('history');
-  const { formatKWhValue, formatPercent } = useFormat();
   const { chartUnit } = usePreferences();
+  const chartHeight = useChartHeight(isSummary);
+  const [hasTooltip, setHasTooltip] = useState(false);
   const [isExplaining, setIsExplaining] = useState(false);
   const explainChart = useCallback(() => setIsExplaining(true), []);
 
   const { totals, hasStorage, level } = history;
-  const { getSeries, totalField, rateName } = CHARTS[chartName];
+  const { getSeries } = CHARTS[chartName];
   const legendRows = getLegendRows(getSeries(totals.energy, hasStorage), totals);
 
   return (
     <Card style={styles.card}>
-      <View style={[styles.line, styles.titleLine]}>
-        <Text role="heading" aria-level={2} variant="label" color="textSecondary">
-          {t(`${chartName}.title`)}
-        </Text>
-        {showsRate && (
-          <Text variant="caption" color="textSecondary">
-            {t(`${rateName}.name`)}{' '}
-            <Text variant="label" color="textSecondary">
-              {formatPercent(totals[`${rateName}Rate`])}
-            </Text>
-            {isRateProvisional(rateName, totals) && ` (${t('provisional.mark')})`}
-          </Text>
-        )}
-      </View>
-      <View style={styles.line}>
-        <Figure value={formatKWhValue(totals.energy[totalField])} unit="kWh" />
-        <Comparison history={history} totalField={totalField} />
-      </View>
+      <ChartHeader
+        history={history}
+        chartName={chartName}
+        showsRate={isSummary}
+        style={hasTooltip && styles.coveredHeader}
+      />
       <InfoButton label={t(`${chartName}.about`)} onPress={explainChart} />
       <StackedChart
         history={history}
         chartName={chartName}
         unit={chartUnit}
+        height={chartHeight}
         onDrillDown={onDrillDown}
+        onTooltipToggle={setHasTooltip}
       />
       <ChartLegend rows={legendRows} onPress={explainChart} />
       {isExplaining && (
@@ -79,19 +72,13 @@ export const ChartCard = memo(function ChartCard({ history, chartName, showsRate
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  titleLine: { paddingRight: spacing.xl },
+  // The tooltip covers part of the header, whose cut-off text would compete with it.
+  coveredHeader: { opacity: 0.15 },
   infoButton: {
     position: 'absolute',
     top: 3,
     right: 2,
-    width: 44,
+    width: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,23 +1,28 @@
-import { memo, useCallback, useMemo } from 'react';
+import { memo, useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { canDrillDown, getPeriod } from '../../../entities/period';
 import { useFormat } from '../../../shared/format';
-import { createStyles } from '../../../shared/theme';
 import { getBucketDate } from '../chart/axes';
 import { getBarDetails } from '../chart/barDetails';
 import { useBarSelection } from '../chart/useBarSelection';
+import { BarHighlight } from './BarHighlight';
 import { BarTarget } from './BarTarget';
 import { ChartTooltip } from './ChartTooltip';
 
 /** The interactive layer over a ChartPlot: a target per bar, the highlight and the tooltip. */
-export const ChartOverlay = memo(function ChartOverlay({ chart, label, onDrillDown }) {
+export const ChartOverlay = memo(function ChartOverlay({
+  chart,
+  label,
+  onDrillDown,
+  onTooltipToggle,
+}) {
   const { t } = useTranslation('history');
   const format = useFormat();
-  const styles = useStyles();
   const { history, bars, unit, frame } = chart;
-  const { left, top, bottom } = frame.padding;
+  const { left, top } = frame.padding;
+  const columnWidth = (frame.width - left) / bars.length;
 
   const details = useMemo(
     () => getBarDetails(bars, history, unit, t, format),
@@ -34,24 +39,23 @@ export const ChartOverlay = memo(function ChartOverlay({ chart, label, onDrillDo
   const { activeIndex, barHandlers, plotHandlers } = useBarSelection(
     `${history.from}/${history.to}/${history.level}`,
     readableIndexes,
-    (frame.width - left) / bars.length,
+    columnWidth,
     canDrillDown(history.level) ? openBar : undefined,
   );
   const tabStopIndex = activeIndex ?? readableIndexes[0];
+  const hasTooltip = activeIndex !== null;
+
+  useEffect(() => {
+    onTooltipToggle(hasTooltip);
+  }, [hasTooltip, onTooltipToggle]);
 
   return (
     <>
-      {activeIndex !== null && (
-        <View style={[styles.columns, styles.highlight, { left, top, bottom }]}>
-          <View style={[styles.dimmedColumns, { flex: activeIndex }]} />
-          <View style={styles.column} />
-          <View style={[styles.dimmedColumns, { flex: bars.length - activeIndex - 1 }]} />
-        </View>
-      )}
+      {hasTooltip && <BarHighlight chart={chart} index={activeIndex} />}
       <View
         role="group"
         aria-label={label}
-        style={[styles.columns, styles.targets, { left, top }]}
+        style={[styles.targets, { left, top }]}
         {...plotHandlers}
       >
         {details.map((barDetails, index) =>
@@ -68,18 +72,28 @@ export const ChartOverlay = memo(function ChartOverlay({ chart, label, onDrillDo
           ),
         )}
       </View>
-      {activeIndex !== null && (
-        <ChartTooltip details={details[activeIndex]} onClose={barHandlers.clearSelection} />
+      {hasTooltip && (
+        <ChartTooltip
+          details={details[activeIndex]}
+          anchorX={left + (activeIndex + 0.5) * columnWidth}
+          anchorY={top}
+          chartWidth={frame.width}
+          onClose={barHandlers.clearSelection}
+        />
       )}
     </>
   );
 });
 
-const useStyles = createStyles(({ colors }) => ({
-  columns: { position: 'absolute', right: 0, flexDirection: 'row' },
+const styles = StyleSheet.create({
+  targets: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    // In a phone's browser, a sideways slide reads the bars and a vertical one scrolls.
+    touchAction: 'pan-y',
+    userSelect: 'none',
+  },
   column: { flex: 1 },
-  highlight: { pointerEvents: 'none' },
-  dimmedColumns: { backgroundColor: colors.card, opacity: 0.6 },
-  // In a phone's browser, a sideways slide reads the bars and a vertical one scrolls.
-  targets: { bottom: 0, touchAction: 'pan-y', userSelect: 'none' },
-}));
+});

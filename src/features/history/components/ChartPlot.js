@@ -16,7 +16,7 @@ export const ChartPlot = memo(function ChartPlot({ chart }) {
   const outlineId = useId();
   const hatchId = useId();
 
-  const { history, bars, frame, valueTicks, unit } = chart;
+  const { history, bars, frame, axisMaximum, valueTicks, unit } = chart;
   const { width, height, padding } = frame;
   const plot = {
     left: padding.left,
@@ -24,7 +24,7 @@ export const ChartPlot = memo(function ChartPlot({ chart }) {
     width: width - padding.left - padding.right,
     height: height - padding.top - padding.bottom,
   };
-  const paths = getChartPaths(bars, valueTicks.at(-1).value, plot);
+  const paths = getChartPaths(bars, axisMaximum, plot);
   const getFill = (seriesKey) =>
     seriesKey === 'pendingExport'
       ? `url(#${hatchId})`

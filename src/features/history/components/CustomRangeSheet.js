@@ -1,21 +1,28 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
-import { Banner, Button, Row, Sheet, Stack } from '../../../shared/ui';
+import { Banner, Button, Row, Sheet } from '../../../shared/ui';
 import { useRangeForm } from '../useRangeForm';
 import { Calendar } from './Calendar';
 import { DateInput } from './DateInput';
 
-export function CustomRangeSheet({ period, today, onApply, onClose }) {
+// At the default font size. Two fields that do not fit side by side wrap.
+const MIN_FIELD_WIDTH = 128;
+
+/** `onApply` receives a custom period. The calendar offers the days from `minDate` to `today`. */
+export function CustomRangeSheet({ period, today, minDate, onApply, onClose }) {
   const { t } = useTranslation('history');
-  const form = useRangeForm(period, today, (range) => {
+  const { fontScale } = useWindowDimensions();
+  const form = useRangeForm({ period, today, minDate, onSubmit: applyRange });
+  const [lastTypedDate, setLastTypedDate] = useState(null);
+  const fieldStyle = { flex: 1, minWidth: MIN_FIELD_WIDTH * fontScale };
+
+  function applyRange(customPeriod) {
     onClose();
-    onApply({ type: 'custom', ...range });
-  });
-  const endInput = useRef(null);
-  const rangeError = form.getError('range');
+    onApply(customPeriod);
+  }
 
   return (
     <Sheet
@@ -23,44 +30,35 @@ export function CustomRangeSheet({ period, today, onApply, onClose }) {
       title={t('range.title')}
       onClose={onClose}
       footer={
-        <Stack>
-          {rangeError && <Banner tone="danger" message={rangeError} />}
+        <>
+          {form.errors.range && <Banner tone="danger" message={form.errors.range} />}
           <Button label={t('range.apply')} onPress={form.submit} />
-        </Stack>
+        </>
       }
     >
-      <Row gap={spacing.md} align="flex-start">
+      <Row wrap gap={spacing.md} align="flex-start">
         <DateInput
           label={t('range.from')}
-          value={form.texts.from}
-          error={form.getError('from')}
-          onChangeText={(from) => form.setTexts({ from })}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => endInput.current.focus()}
-          style={styles.field}
+          {...form.getFieldProps('from', 'to')}
+          onDateTyped={setLastTypedDate}
+          style={fieldStyle}
         />
         <DateInput
-          ref={endInput}
           label={t('range.to')}
-          value={form.texts.to}
-          error={form.getError('to')}
-          onChangeText={(to) => form.setTexts({ to })}
-          returnKeyType="done"
-          onSubmitEditing={form.submit}
-          style={styles.field}
+          {...form.getFieldProps('to')}
+          onDateTyped={setLastTypedDate}
+          style={fieldStyle}
         />
       </Row>
+      {/* The key reopens the calendar on the month of each typed date. */}
       <Calendar
+        key={lastTypedDate}
         {...form.range}
-        initialDate={period.from}
+        initialDate={lastTypedDate ?? period.from}
+        minDate={minDate}
         maxDate={today}
         onSelect={form.pickDate}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flex: 1 },
-});

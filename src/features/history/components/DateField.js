@@ -1,10 +1,9 @@
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { parseTypedDate, useFormat } from '../../../shared/format';
-import { IconButton, Row, Stack } from '../../../shared/ui';
+import { IconButton, Stack } from '../../../shared/ui';
 import { Calendar } from './Calendar';
 import { DateInput } from './DateInput';
 
@@ -31,26 +30,27 @@ export function DateField({ label, value, onChange, minDate, maxDate, error, hin
 
   return (
     <Stack>
-      <Row align="flex-start">
-        <DateInput
-          label={label}
-          value={showsTypedText ? typedText : formatDate(value, 'numeric')}
-          onChangeText={typeDate}
-          error={error}
-          hint={hint}
-          style={styles.input}
-        />
-        <IconButton
-          icon={CalendarBlankIcon}
-          label={t(isCalendarOpen ? 'calendar.hide' : 'calendar.show')}
-          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
-          style={styles.button}
-        />
-      </Row>
+      <DateInput
+        label={label}
+        value={showsTypedText ? typedText : formatDate(value, 'numeric')}
+        onChangeText={typeDate}
+        error={error}
+        hint={hint}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon={CalendarBlankIcon}
+            label={t(isCalendarOpen ? 'calendar.hide' : 'calendar.show')}
+            onPress={() => setIsCalendarOpen(!isCalendarOpen)}
+          />
+        }
+      />
+      {/* The key reopens the calendar on the month of a typed date. */}
       {isCalendarOpen && (
         <Calendar
+          key={value}
           from={value}
-          initialDate={value || undefined}
+          initialDate={value}
           minDate={minDate}
           maxDate={maxDate}
           onSelect={pickDate}
@@ -59,9 +59,3 @@ export function DateField({ label, value, onChange, minDate, maxDate, error, hin
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { flex: 1 },
-  // Level with the input, below its label.
-  button: { marginTop: 26 },
-});

@@ -1,16 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWithProviders } from '../../../testing/renderWithProviders';
+import { pressButton, renderWithProviders } from '../../../testing/renderWithProviders';
 import { DateField } from './DateField';
 
 async function renderDateField(props) {
   const onChange = jest.fn();
   await renderWithProviders(<DateField label="Date" value={null} onChange={onChange} {...props} />);
   return onChange;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('accepts a date typed on a number pad, without slashes', async () => {
@@ -32,11 +28,11 @@ test('reports null for an incomplete date', async () => {
 test('jumps by year and month to a day on the calendar', async () => {
   const onChange = await renderDateField();
 
-  pressButton('Show the calendar');
-  pressButton(/choose a month and year/);
-  pressButton('Previous year');
-  pressButton('February 2025');
-  pressButton('Friday 14 February 2025');
+  await pressButton('Show the calendar');
+  await pressButton(/choose a month and year/);
+  await pressButton('Previous year');
+  await pressButton('February 2025');
+  await pressButton('Friday 14 February 2025');
 
   expect(onChange).toHaveBeenLastCalledWith('2025-02-14');
 });
@@ -44,7 +40,7 @@ test('jumps by year and month to a day on the calendar', async () => {
 test('disables the days before minDate', async () => {
   await renderDateField({ minDate: '2026-06-10' });
 
-  pressButton('Show the calendar');
+  await pressButton('Show the calendar');
 
   expect(screen.getByRole('button', { name: 'Tuesday 9 June 2026' })).toBeDisabled();
 });

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useIsWide } from '../../../shared/theme';
+import { useIsExtraWide, useIsWide } from '../../../shared/theme';
 import { Columns } from '../../../shared/ui';
 import { BatteryTotalsCard } from './BatteryTotalsCard';
 import { ChartCard } from './ChartCard';
@@ -12,19 +12,22 @@ import { SelfConsumptionCard } from './SelfConsumptionCard';
 
 const ReportCards = memo(function ReportCards({ history, audience, onDrillDown }) {
   const isWide = useIsWide();
-  const { totals, hasStorage } = history;
+  const isExtraWide = useIsExtraWide();
   const isOperator = audience === 'operator';
+  const isBatteryBesideRates = isOperator ? isExtraWide : isWide;
+  const { totals, hasStorage } = history;
   const batteryCard = hasStorage && <BatteryTotalsCard totals={totals} />;
-  const isBatteryBesideRates = isWide && !isOperator;
 
   return (
     <>
       <RateLayout
         renderRate={(rateName, isRow) => (
-          <RateCard key={rateName} rateName={rateName} totals={totals} isRow={isRow} />
+          <RateCard rateName={rateName} totals={totals} isRow={isRow} />
         )}
-        sideCard={isOperator ? <SelfConsumptionCard totals={totals} /> : isWide && batteryCard}
-      />
+      >
+        {isOperator && <SelfConsumptionCard totals={totals} />}
+        {isBatteryBesideRates && batteryCard}
+      </RateLayout>
       <Columns>
         <ChartCard history={history} chartName="consumption" onDrillDown={onDrillDown} />
         <ChartCard history={history} chartName="production" onDrillDown={onDrillDown} />
@@ -47,6 +50,7 @@ export function HistoryReport({ read, audience, hasStorage, onDrillDown }) {
       read={read}
       audience={audience}
       skeleton={<ReportSkeleton hasSideCard={hasSideCard} />}
+      hasFootnote
     >
       {(history) => <ReportCards history={history} audience={audience} onDrillDown={onDrillDown} />}
     </HistoryView>

@@ -26,7 +26,7 @@ function getRow(name) {
   return screen.getByRole('listitem', { name });
 }
 
-function layOutCharts() {
+function fireChartLayout() {
   for (const chart of screen.getAllByLabelText(/^(Consumption|Production) chart$/)) {
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 332 } } });
   }
@@ -74,6 +74,12 @@ describe('totals', () => {
     expect(screen.getByText('▲ 25 % on April')).toBeOnTheScreen();
   });
 
+  test('gives the comparison a spoken label without the arrow', async () => {
+    await renderReport({ comparison: { ...ENERGY, consumptionWh: 10_000 } });
+
+    expect(screen.getByLabelText(/^Down 20\s% on the day before$/)).toBeOnTheScreen();
+  });
+
   test('makes no comparison with a previous total of zero', async () => {
     await renderReport({ comparison: ZERO_ENERGY });
 
@@ -92,6 +98,12 @@ describe('allocation', () => {
     await renderReport({ totals: PENDING_TOTALS });
 
     expect(getRow('Exported, split pending')).toHaveTextContent(/4\.0 kWh40 %/);
+  });
+
+  test('lists no pending export when the pending intervals exported nothing', async () => {
+    await renderReport({ totals: { pendingIntervalCount: 1 } });
+
+    expect(screen.queryByText('Exported, split pending')).toBeNull();
   });
 
   test('shows the allocated amount of a partly pending share', async () => {
@@ -160,7 +172,7 @@ describe('bars', () => {
   test('labels the value axis with its unit and three ticks', async () => {
     await renderReport();
 
-    layOutCharts();
+    fireChartLayout();
 
     const svgTexts = screen.UNSAFE_getAllByType('RNSVGTSpan').map(({ props }) => props.content);
     expect(svgTexts.slice(0, 4)).toEqual(['kWh', '0', '4', '8']);
@@ -169,7 +181,7 @@ describe('bars', () => {
   test('draws a grid line at each tick of the value axis', async () => {
     await renderReport();
 
-    layOutCharts();
+    fireChartLayout();
 
     expect(screen.UNSAFE_getAllByType('RNSVGLine')).toHaveLength(6);
   });
@@ -186,14 +198,14 @@ describe('bars', () => {
     await renderReport();
     fireEvent.press(screen.getByRole('button', { name: /^12:00–13:00, 8\.0 kWh/ }));
 
-    layOutCharts();
+    fireChartLayout();
 
     expect(screen.getByText('12:00–13:00 · 8.0 kWh', HIDDEN)).toBeOnTheScreen();
   });
 
   test('moves the tooltip with a finger that holds and slides', async () => {
     await renderReport({ buckets: twoHours });
-    layOutCharts();
+    fireChartLayout();
     const bar = screen.getByRole('button', { name: /^12:00–13:00, 8\.0 kWh/ });
 
     fireEvent(bar, 'longPress', { nativeEvent: { pageX: 100 } });
@@ -212,6 +224,22 @@ describe('explanations', () => {
     fireEvent.press(screen.getByRole('button', { name: /^Self-sufficiency/ }));
 
     expect(screen.getByText(/^The part of the electricity used that came from/)).toBeOnTheScreen();
+  });
+
+  test('gives the two amounts of a rate in its explanation', async () => {
+    await renderReport();
+
+    fireEvent.press(screen.getByRole('button', { name: /^Self-consumption/ }));
+
+    expect(screen.getByText('6.0 kWh used at home, out of 10.0 kWh produced.')).toBeOnTheScreen();
+  });
+
+  test('explains why a period without production has no rate', async () => {
+    await renderReport({ totals: { energy: ZERO_ENERGY, selfConsumptionRate: null } });
+
+    fireEvent.press(screen.getByRole('button', { name: /^Self-consumption/ }));
+
+    expect(screen.getByText(/^The panels produced nothing/)).toBeOnTheScreen();
   });
 
   test('explains the series of a chart on a tap', async () => {

@@ -1,60 +1,77 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../shared/theme';
-import { Card, Columns, Skeleton, SkeletonGroup, Stack } from '../../../shared/ui';
+import { radius, spacing } from '../../../shared/theme';
+import { Card, Columns, Row, Skeleton, SkeletonGroup, Stack } from '../../../shared/ui';
+import { useChartHeight } from '../chart/useChartHeight';
 import { RateLayout } from './RateLayout';
+import { RING_SIZE } from './RateRing';
 
-const BAR_HEIGHTS = [50, 70, 60, 90, 110, 100, 120, 95, 80, 70, 55, 45];
-const LEGEND_ROW_KEYS = [1, 2, 3, 4];
+const BAR_HEIGHT_RATIOS = [0.35, 0.5, 0.42, 0.62, 0.76, 0.7, 0.84, 0.66, 0.56, 0.48, 0.38, 0.3];
+const AMOUNT_NAME_WIDTHS = ['38%', '26%', '44%', '20%'];
 
 function RateSkeleton({ isRow }) {
   return (
-    <Card style={[styles.rate, isRow ? styles.rateRow : styles.rateTile]}>
-      {!isRow && <Skeleton width={84} height={40} />}
-      <Skeleton width="88%" height={14} />
-      <Skeleton width="68%" height={10} />
+    <Card style={[styles.rate, isRow && styles.rateRow]}>
+      <Skeleton width={RING_SIZE} height={RING_SIZE} radius={radius.pill} />
+      <Stack gap={spacing.sm}>
+        <Skeleton width={112} height={14} />
+        <Skeleton width={84} height={12} />
+      </Stack>
     </Card>
   );
 }
 
-function AmountsSkeleton() {
+function AmountRowsSkeleton({ rowCount }) {
   return (
-    <Card style={styles.amounts}>
-      <Skeleton width={148} height={28} />
-      <Skeleton height={16} />
-      <Skeleton height={16} />
-    </Card>
-  );
-}
-
-function ChartSkeleton() {
-  return (
-    <Card style={styles.chart}>
-      <Skeleton width={98} height={12} />
-      <Skeleton width={148} height={28} />
-      <View style={styles.bars}>
-        {BAR_HEIGHTS.map((height, index) => (
-          <Skeleton key={index} width="6%" height={height} />
-        ))}
-      </View>
-      {LEGEND_ROW_KEYS.map((key) => (
-        <Skeleton key={key} height={16} />
+    <View>
+      {AMOUNT_NAME_WIDTHS.slice(0, rowCount).map((width) => (
+        <Row key={width} justify="space-between" style={styles.amountRow}>
+          <Skeleton width={width} />
+          <Skeleton width={72} />
+        </Row>
       ))}
+    </View>
+  );
+}
+
+function AmountsCardSkeleton() {
+  return (
+    <Card style={styles.amountsCard}>
+      <Row gap={spacing.md}>
+        <Skeleton width={44} height={44} radius={radius.button} />
+        <Skeleton width={128} height={16} />
+      </Row>
+      <AmountRowsSkeleton rowCount={3} />
+    </Card>
+  );
+}
+
+function ChartCardSkeleton({ isSummary }) {
+  const height = useChartHeight(isSummary);
+
+  return (
+    <Card style={styles.chartCard}>
+      <Skeleton width={98} height={12} />
+      <Skeleton width={148} height={24} />
+      <Row gap={0} align="flex-end" justify="space-between" style={{ height }}>
+        {BAR_HEIGHT_RATIOS.map((ratio, index) => (
+          <Skeleton key={index} width="6%" height={ratio * height} />
+        ))}
+      </Row>
+      <AmountRowsSkeleton rowCount={4} />
     </Card>
   );
 }
 
 /** The two charts, under `children`. */
-export function ChartsSkeleton({ children }) {
+export function ChartsSkeleton({ isSummary, children }) {
   return (
     <SkeletonGroup>
-      <Stack>
-        {children}
-        <Columns>
-          <ChartSkeleton />
-          <ChartSkeleton />
-        </Columns>
-      </Stack>
+      {children}
+      <Columns>
+        <ChartCardSkeleton isSummary={isSummary} />
+        <ChartCardSkeleton isSummary={isSummary} />
+      </Columns>
     </SkeletonGroup>
   );
 }
@@ -62,24 +79,17 @@ export function ChartsSkeleton({ children }) {
 export function ReportSkeleton({ hasSideCard }) {
   return (
     <ChartsSkeleton>
-      <RateLayout
-        renderRate={(rateName, isRow) => <RateSkeleton key={rateName} isRow={isRow} />}
-        sideCard={hasSideCard && <AmountsSkeleton />}
-      />
+      <RateLayout renderRate={(_, isRow) => <RateSkeleton isRow={isRow} />}>
+        {hasSideCard && <AmountsCardSkeleton />}
+      </RateLayout>
     </ChartsSkeleton>
   );
 }
 
 const styles = StyleSheet.create({
-  rate: { gap: spacing.md, justifyContent: 'center' },
-  rateTile: { flex: 1 },
-  rateRow: { flexGrow: 1, minHeight: 76 },
-  amounts: { flexGrow: 1, gap: spacing.md, justifyContent: 'space-between' },
-  chart: { gap: spacing.md },
-  bars: {
-    height: 150,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
+  rate: { flexGrow: 1, gap: spacing.md, padding: 14 },
+  rateRow: { minHeight: 76, flexDirection: 'row', alignItems: 'center' },
+  amountRow: { height: 29 },
+  amountsCard: { flexGrow: 1, gap: spacing.sm },
+  chartCard: { gap: spacing.sm },
 });

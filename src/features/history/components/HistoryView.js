@@ -5,7 +5,7 @@ import { HistoryEmptyState } from './HistoryEmptyState';
 import { HistoryFootnote } from './HistoryFootnote';
 
 /** Calls `children` with a history that has readings, and draws every other state of `read`. */
-export function HistoryView({ read, audience, skeleton, children }) {
+export function HistoryView({ read, audience, skeleton, hasFootnote = false, children }) {
   const { t } = useTranslation('history');
 
   return (
@@ -17,7 +17,7 @@ export function HistoryView({ read, audience, skeleton, children }) {
           ) : (
             <HistoryEmptyState totals={history.totals} audience={audience} />
           )}
-          <HistoryFootnote totals={history.totals} />
+          {hasFootnote && <HistoryFootnote totals={history.totals} />}
         </>
       )}
     </ReadView>

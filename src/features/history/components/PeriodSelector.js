@@ -18,8 +18,8 @@ import { useOpenRangeSheet } from './RangeSheetHost';
 import { Stepper } from './Stepper';
 
 /**
- * Takes the result of usePeriod. `minDate` stops the previous arrow, and `isInline` lays the
- * selector out in one row for a wide header.
+ * Takes the result of usePeriod. `minDate` limits the previous arrow and the calendar, and
+ * `isInline` lays the selector out in one row for a wide header.
  */
 export const PeriodSelector = memo(function PeriodSelector({
   period,
@@ -36,7 +36,7 @@ export const PeriodSelector = memo(function PeriodSelector({
 
   function selectType(type) {
     if (type === 'custom') {
-      openRangeSheet({ period, today, onApply: setPeriod });
+      openRangeSheet({ period, today, minDate: firstDate, onApply: setPeriod });
     } else {
       setPeriod(changePeriodType(period, type, today, firstDate));
     }

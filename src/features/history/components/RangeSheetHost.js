@@ -4,7 +4,7 @@ import { CustomRangeSheet } from './CustomRangeSheet';
 
 const OpenRangeSheetContext = createContext(null);
 
-/** Returns a function that opens the sheet with `{ period, today, onApply }`. */
+/** Returns a function that opens the sheet with `{ period, today, minDate, onApply }`. */
 export function useOpenRangeSheet() {
   return useContext(OpenRangeSheetContext);
 }

@@ -6,7 +6,7 @@ import { isRateProvisional } from '../../../entities/energy';
 import { useFormat } from '../../../shared/format';
 import { spacing, useIsWide, useTheme } from '../../../shared/theme';
 import { Card, Figure, Text } from '../../../shared/ui';
-import { ExplanationSheet } from './ExplanationSheet';
+import { RateExplanationSheet } from './RateExplanationSheet';
 import { RateRing } from './RateRing';
 
 const RATE_COLOR_NAMES = { selfConsumption: 'solar', selfSufficiency: 'scheme' };
@@ -24,17 +24,18 @@ export function RateCard({ rateName, totals, isRow }) {
   const caption = t(`${rateName}.caption`);
   const isProvisional = isRateProvisional(rateName, totals);
   const spokenMark = isProvisional ? `, ${t('provisional.mark')}` : '';
-  const provisionalEntry = {
-    name: t('provisional.name'),
-    explanation: t('provisional.explanation'),
-  };
 
   const ring = <RateRing rate={rate} color={colors.series[RATE_COLOR_NAMES[rateName]]} />;
   const value = (
     <View style={isRow && styles.rowValue}>
       <Figure value={formatPercentValue(rate)} unit={rate === null ? undefined : '%'} />
       {isProvisional && (
-        <Text variant="small" weight="semibold" color="link" style={styles.mark}>
+        <Text
+          variant="small"
+          weight="semibold"
+          color="link"
+          style={[styles.mark, !isRow && styles.tileMark]}
+        >
           {t('provisional.mark')}
         </Text>
       )}
@@ -54,7 +55,7 @@ export function RateCard({ rateName, totals, isRow }) {
       <Card
         aria-label={`${name} ${formatPercent(rate)} ${caption}${spokenMark}`}
         onPress={() => setIsExplaining(true)}
-        style={[isRow ? styles.rowCard : styles.card, isWide && styles.wideCard]}
+        style={[isRow ? styles.rowCard : styles.tileCard, isWide && styles.wideCard]}
       >
         {isRow ? (
           <>
@@ -72,38 +73,37 @@ export function RateCard({ rateName, totals, isRow }) {
           </>
         )}
       </Card>
-      <ExplanationSheet
-        visible={isExplaining}
-        title={name}
-        introduction={t(`${rateName}.explanation`)}
-        entries={isProvisional ? [provisionalEntry] : []}
-        onClose={() => setIsExplaining(false)}
-      />
+      {isExplaining && (
+        <RateExplanationSheet
+          rateName={rateName}
+          totals={totals}
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 14 },
+  tileCard: { flexGrow: 1, padding: 14 },
   top: {
-    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.md,
   },
   rowCard: {
     flexGrow: 1,
     minHeight: 76,
     padding: spacing.md,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: 10,
   },
-  wideCard: { paddingHorizontal: spacing.lg },
-  rowTitles: { flex: 1, minWidth: '45%' },
+  wideCard: { paddingHorizontal: spacing.lg, columnGap: spacing.md },
+  rowTitles: { flex: 1 },
   rowValue: { alignItems: 'flex-end' },
   mark: { marginTop: -spacing.xs },
+  // Cancels the mark's height, so that the figures of both tiles stay level.
+  tileMark: { marginBottom: -spacing.md },
 });
