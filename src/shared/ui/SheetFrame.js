@@ -10,7 +10,34 @@ import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
 /** An open modal: a bottom sheet on a phone, a centered dialog in the wide layout. */
-export function SheetFrame({ title, onClose, footer, scroll = true, nestedSheet, children }) {
+export function SheetFrame({ nestedSheet, ...panelProps }) {
+  const { title, onClose } = panelProps;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+
+  // A nested sheet takes the outer panel's place, over the outer sheet's scrim.
+  return (
+    <SheetModal label={title} onRequestClose={onClose}>
+      {({ isNested, isCovered }) => (
+        <>
+          <KeyboardAvoidingView behavior="padding" style={[styles.fill, !isNested && styles.scrim]}>
+            <View
+              style={[styles.viewport, isWide && styles.wideViewport, { marginTop: insets.top }]}
+            >
+              <SheetPanel {...panelProps} isCovered={isCovered} />
+              {/* After the panel, so that a browser gives the initial focus to the panel. */}
+              <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+            </View>
+          </KeyboardAvoidingView>
+          {nestedSheet}
+        </>
+      )}
+    </SheetModal>
+  );
+}
+
+function SheetPanel({ title, onClose, footer, scroll = true, isCovered, children }) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -19,57 +46,50 @@ export function SheetFrame({ title, onClose, footer, scroll = true, nestedSheet,
   const { translateY, panHandlers } = useSheetMotion(onClose);
 
   return (
-    <SheetModal label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.viewport, isWide && styles.wideViewport, { marginTop: insets.top }]}>
-          <Animated.View
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.panel,
-              isWide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, spacing.md) },
-              !scroll && styles.tallPanel,
-              { transform: [{ translateY }] },
-            ]}
-          >
-            <View style={styles.dragArea} {...(!isWide && panHandlers)}>
-              {isWide ? null : <View style={styles.handle} />}
-              <View style={styles.header}>
-                <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton
-                  variant="plain"
-                  icon={XIcon}
-                  color={colors.textSecondary}
-                  label={t('close')}
-                  onPress={onClose}
-                />
-              </View>
-            </View>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.body}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.fixedBody]}>{children}</View>
-            )}
-            {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
-          </Animated.View>
-          {/* After the panel, so that a browser gives the initial focus to the panel. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+    <Animated.View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        isWide ? styles.dialog : { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        !scroll && styles.tallPanel,
+        isCovered && styles.coveredPanel,
+        { transform: [{ translateY }] },
+      ]}
+    >
+      <View style={styles.dragArea} {...(!isWide && panHandlers)}>
+        {isWide ? null : <View style={styles.handle} />}
+        <View style={styles.header}>
+          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            variant="plain"
+            icon={XIcon}
+            color={colors.textSecondary}
+            label={t('close')}
+            onPress={onClose}
+          />
         </View>
-      </KeyboardAvoidingView>
-      {nestedSheet}
-    </SheetModal>
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, styles.fixedBody]}>{children}</View>
+      )}
+      {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
+    </Animated.View>
   );
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
   viewport: {
     flex: 1,
     alignItems: 'center',
@@ -95,6 +115,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderRadius: radius.sheet,
     ...shadows.floating,
   },
+  coveredPanel: { opacity: 0 },
   tallPanel: { height: 720 },
   dragArea: { userSelect: 'none' },
   handle: {

@@ -5,7 +5,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 // Holds the outer sheet's `setIsCovered`, or null outside any sheet.
 const OuterSheetContext = createContext(null);
 
-/** Draws a sheet above the screen, or above the sheet that contains it. */
+/** Draws `children({ isNested, isCovered })` above the screen, or above the sheet that contains it. */
 export function SheetModal({ label, onRequestClose, children }) {
   const setIsOuterCovered = useContext(OuterSheetContext);
   const isNested = setIsOuterCovered !== null;
@@ -16,9 +16,11 @@ export function SheetModal({ label, onRequestClose, children }) {
     return () => setIsOuterCovered?.(false);
   }, [setIsOuterCovered]);
 
+  const content = children({ isNested, isCovered });
+
   // On iOS, a Modal that closes while it presents another stays on screen and blocks every touch:
   // https://github.com/facebook/react-native/issues/54856
-  if (isNested && Platform.OS === 'ios') return <NestedOverlay>{children}</NestedOverlay>;
+  if (isNested && Platform.OS === 'ios') return <NestedOverlay>{content}</NestedOverlay>;
 
   return (
     <Modal
@@ -32,7 +34,7 @@ export function SheetModal({ label, onRequestClose, children }) {
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
-      <OuterSheetContext value={setIsCovered}>{children}</OuterSheetContext>
+      <OuterSheetContext value={setIsCovered}>{content}</OuterSheetContext>
     </Modal>
   );
 }

@@ -34,7 +34,7 @@ export function ReadView({ read, skeleton, notCachedMessage, style, children }) 
         icon={ICON_BY_STATUS[status]}
         title={t(`${status}.title`)}
         message={(status === 'notCached' && notCachedMessage) || t(`${status}.message`)}
-        onRetry={retryReads}
+        onRetry={status === 'notFound' ? undefined : retryReads}
       />
     );
   }
