@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
 import { ReadView } from '../features/connectivity/components/ReadView';
 import { usePeriod } from '../features/history/usePeriod';
-import { useHomeFormat } from '../features/homes/useHomeFormat';
-import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
+import { HomeDetailSkeleton } from '../features/scheme/components/DetailSkeleton';
 import { HomeDetail } from '../features/scheme/components/HomeDetail';
 import { useHomeDetail } from '../features/scheme/hooks';
 import { usePageTitle } from '../features/scheme/routeHooks';
+import { useHomeSubtitle } from '../features/scheme/useHomeSubtitle';
 import { IconButton, Screen } from '../shared/ui';
 
 export function HomeDetailScreen({ navigation, route }) {
   const { t } = useTranslation(['scheme', 'navigation']);
   const { homeId } = route.params;
-  const { formatSummary } = useHomeFormat();
   const periodState = usePeriod('month');
   const { homeRead, historyRead, schemeHome, refresh } = useHomeDetail(homeId, periodState.period);
   const home = homeRead.data;
+  const subtitle = useHomeSubtitle(home);
   usePageTitle(home?.label);
 
   const editButton = (
@@ -31,14 +31,14 @@ export function HomeDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={home?.label ?? t('navigation:HomeDetail')}
-      subtitle={home && formatSummary(home)}
+      subtitle={subtitle}
       actions={home && editButton}
       width="full"
       onBack={() => navigation.goBack()}
       onRefresh={refresh}
     >
       <OfflineBanner reads={[homeRead, historyRead]} />
-      <ReadView read={homeRead} skeleton={<DetailSkeleton />}>
+      <ReadView read={homeRead} skeleton={<HomeDetailSkeleton />}>
         {() => (
           <HomeDetail
             home={home}

@@ -81,6 +81,15 @@ test('keeps a typed invitation after a rotation to the wide layout', async () =>
   expect(screen.getByLabelText('Tenant’s e-mail')).toHaveDisplayValue('camille@example.org');
 });
 
+test('omits the battery from the subtitle on a small screen', async () => {
+  await setWindowWidth(320);
+  const home = createHome({ groupName: 'North', peakKWp: 3.2, batteryCapacityKWh: 5 });
+
+  await renderScheme('homes/home-1', { 'GET /homes/home-1': home });
+
+  expect(screen.getByText('North · 3.2 kWp')).toBeOnTheScreen();
+});
+
 test('shows Not found for an unknown home', async () => {
   await renderScheme('homes/unknown');
 

@@ -131,6 +131,7 @@ describe('list of homes', () => {
   });
 
   test('speaks an abbreviated badge in full', async () => {
+    await setWindowWidth(390);
     const home = createSchemeHome('1 rue Haute', { flags: ['low_self_consumption'] });
     await renderScheme('overview', { 'GET /scheme/homes': [home] });
 
@@ -138,6 +139,7 @@ describe('list of homes', () => {
   });
 
   test('counts several flags in one badge', async () => {
+    await setWindowWidth(390);
     const home = createSchemeHome('1 rue Haute', { flags: ['low_yield', 'missing_intervals'] });
     await renderScheme('overview', { 'GET /scheme/homes': [home] });
 

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../../shared/format';
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsCompact } from '../../../shared/theme';
 import { useNow } from '../../../shared/time';
-import { Card, IconTile, Stack, Text } from '../../../shared/ui';
+import { Card, IconTile, Row, Stack, Text } from '../../../shared/ui';
 import { FLAG_TONES } from '../flags';
 
 const FLAG_ICONS = {
@@ -43,28 +43,36 @@ function getExplanationParams(flag, home, { formatInstant, formatPercent }, now)
 
 /** Explains each of `flags` that `home` has. `home` is a row of GET /scheme/homes, or undefined. */
 export function FlagNotices({ home, flags }) {
+  return flags
+    .filter((flag) => home?.flags.includes(flag))
+    .map((flag) => <FlagNotice key={flag} flag={flag} home={home} />);
+}
+
+/** On a compact screen the icon precedes the title, which leaves the text the card's full width. */
+function FlagNotice({ flag, home }) {
   const { t } = useTranslation('scheme');
   const format = useFormat();
   const now = useNow();
+  const isCompact = useIsCompact();
+  const iconProps = { icon: FLAG_ICONS[flag], tone: FLAG_TONES[flag] };
 
-  return flags
-    .filter((flag) => home?.flags.includes(flag))
-    .map((flag) => (
-      <Card key={flag} style={styles.notice}>
-        <IconTile icon={FLAG_ICONS[flag]} tone={FLAG_TONES[flag]} size={40} />
-        <Stack gap={2} style={styles.text}>
-          <Text role="heading" aria-level={2} variant="subheading">
+  return (
+    <Card style={styles.notice}>
+      {isCompact ? null : <IconTile {...iconProps} size={40} />}
+      <Stack gap={spacing.xs} style={styles.text}>
+        <Row>
+          {isCompact ? <IconTile {...iconProps} size={32} /> : null}
+          <Text role="heading" aria-level={2} variant="subheading" style={styles.text}>
             {t(`flags.${flag}.title`)}
           </Text>
-          <Text>
-            {t(`flags.${flag}.explanation`, getExplanationParams(flag, home, format, now))}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`flags.${flag}.advice`, { meterId: home.meterId })}
-          </Text>
-        </Stack>
-      </Card>
-    ));
+        </Row>
+        <Text>{t(`flags.${flag}.explanation`, getExplanationParams(flag, home, format, now))}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t(`flags.${flag}.advice`, { meterId: home.meterId })}
+        </Text>
+      </Stack>
+    </Card>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useIsWide } from '../../../shared/theme';
+import { useIsExtraWide, useIsWide } from '../../../shared/theme';
 import { Columns, Row } from '../../../shared/ui';
 import { ExportButton } from '../../history/components/ExportButton';
 import { HistoryReport } from '../../history/components/HistoryReport';
@@ -14,9 +14,14 @@ const PERIOD_FLAGS = ['low_self_consumption'];
 /** `schemeHome` is the home's row of GET /scheme/homes; undefined while it loads. */
 export function HomeDetail({ home, schemeHome, historyRead, periodState }) {
   const isWide = useIsWide();
+  const isExtraWide = useIsExtraWide();
   const selector = <PeriodSelector {...periodState} isInline={isWide} />;
   const exportButton = (
-    <ExportButton source={{ scope: 'home', id: home.id }} period={periodState.period} />
+    <ExportButton
+      source={{ scope: 'home', id: home.id }}
+      period={periodState.period}
+      isIconOnly={isWide && !isExtraWide}
+    />
   );
 
   return (
