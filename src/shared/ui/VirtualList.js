@@ -7,8 +7,11 @@ const ItemCountContext = createContext(null);
 // The default would scroll to keep the first visible item in view after a sort or a search.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-/** A FlashList whose `data` may shrink or change order at each keystroke of a search. */
-export function VirtualList({ data, ...listProps }) {
+/**
+ * A FlashList whose `data` may shrink or change order at each keystroke of a search. On the web,
+ * the rows after `urgentRowCount` update in a deferred render; FlashList mounts too few to need it.
+ */
+export function VirtualList({ data, urgentRowCount, ...listProps }) {
   const itemCountRef = useRef(data.length);
 
   useLayoutEffect(() => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../theme';
@@ -8,7 +8,7 @@ const INITIAL_ROW_COUNT = 8;
 // FlashList recycles its cells, so their DOM order is not the list's: Tab and screen readers would
 // skip rows. FlatList mounts rows in order, but under a tall header it misjudges their offsets and
 // mounts them all, so it receives more of `data` as the user scrolls.
-export function VirtualList({ data, ...listProps }) {
+export function VirtualList({ data, renderItem, urgentRowCount = Infinity, ...listProps }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { height: windowHeight } = useWindowDimensions();
 
@@ -26,6 +26,9 @@ export function VirtualList({ data, ...listProps }) {
   return (
     <FlatList
       data={data.slice(0, rowCount)}
+      renderItem={(info) => (
+        <DeferrableRow isDeferred={info.index >= urgentRowCount}>{renderItem(info)}</DeferrableRow>
+      )}
       keyboardShouldPersistTaps="handled"
       // Keeps the rows mounted under another screen, which preserves the scroll position.
       initialNumToRender={rowCount}
@@ -35,4 +38,11 @@ export function VirtualList({ data, ...listProps }) {
       {...listProps}
     />
   );
+}
+
+// Scrolled rows stay mounted, and updating a hundred of them at once would delay the paint.
+function DeferrableRow({ isDeferred, children }) {
+  const deferredChildren = useDeferredValue(isDeferred ? children : null);
+
+  return isDeferred ? (deferredChildren ?? children) : children;
 }

@@ -19,6 +19,8 @@ import { SchemeHomeRow } from './SchemeHomeRow';
 import { useHomeColumns } from './SchemeHomeTable';
 
 const NO_HOMES = [];
+// About as many rows as fit in the window below the totals.
+const URGENT_ROW_COUNT = 4;
 
 function getHomeId(home) {
   return home.id;
@@ -69,6 +71,7 @@ export function SchemeHomeList({ read, periodState, action, substitute, onRefres
       ref={listRef}
       data={homes}
       keyExtractor={getHomeId}
+      urgentRowCount={URGENT_ROW_COUNT}
       renderItem={({ item, index }) => (
         <SchemeHomeRow
           home={item}
