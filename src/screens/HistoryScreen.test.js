@@ -139,7 +139,7 @@ describe('custom range', () => {
 
     await applyTypedRange('31/02/2026', '10/03/2026');
 
-    expect(screen.getByText('Enter a date as DD/MM/YYYY.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a valid date (DD/MM/YYYY).')).toBeOnTheScreen();
   });
 });
 

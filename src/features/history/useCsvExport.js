@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { getPeriodLevel } from '../../entities/period';
-import { getErrorMessage } from '../../shared/api/errors';
 import { API_URL } from '../../shared/config/env';
 import { showToast } from '../../shared/ui';
 import { useCreateExportMutation } from './api';
@@ -30,10 +29,10 @@ export function useCsvExport(source, period) {
       }).unwrap();
       // Browsers block a new tab that opens after a request. Phones ignore the target.
       await Linking.openURL(`${API_URL}${path}`, '_self');
-    } catch (error) {
+    } catch {
       showToast({
         tone: 'error',
-        message: `${t('export.failed')} ${getErrorMessage(error)}`,
+        message: t('export.failed'),
         actionLabel: t('export.retry'),
         onAction: downloadCsv,
       });

@@ -12,7 +12,7 @@ function findAdjacentIndex(indexes, index, step) {
  * @param {string} rangeKey Identifies the charted range. The selection ends when it changes.
  * @param {number[]} readableIndexes The bars that have a tooltip, in order.
  * @param {number} columnWidth
- * @param {(index: number) => void} [onOpen] Handles a tap. Without it, a tap shows the tooltip.
+ * @param {(index: number) => void} [onOpen] Handles a tap. Without it, a tap toggles the tooltip.
  */
 export function useBarSelection(rangeKey, readableIndexes, columnWidth, onOpen) {
   const [selection, setSelection] = useState(null);
@@ -26,6 +26,15 @@ export function useBarSelection(rangeKey, readableIndexes, columnWidth, onOpen) 
   const handlers = useMemo(() => {
     const selectBar = (index) => setSelection({ index, rangeKey });
     const clearSelection = () => setSelection(null);
+
+    // In a browser, hover or focus selects a bar before its tap, which must not then close it.
+    function toggleBar(index) {
+      setSelection((current) => {
+        const isSecondTap =
+          current?.isTapped && current.index === index && current.rangeKey === rangeKey;
+        return isSecondTap ? null : { index, rangeKey, isTapped: true };
+      });
+    }
 
     function endSlide() {
       if (slideOrigin.current) {
@@ -45,7 +54,7 @@ export function useBarSelection(rangeKey, readableIndexes, columnWidth, onOpen) 
           clearSelection();
           onOpen(index);
         } else {
-          selectBar(index);
+          toggleBar(index);
         }
       },
       startSlide(index, pageX) {

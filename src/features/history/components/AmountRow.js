@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,19 +12,14 @@ import { SeriesSwatch } from './SeriesSwatch';
 const MIN_NAME_WIDTH = 100;
 const PERCENTAGE_WIDTH = 38;
 
-/**
- * A list item with a named amount of energy, which a badge replaces while its allocation is pending.
- * `seriesKey` adds a swatch, and `percentage` (0 to 100, or null) its share of the total.
- */
-export function AmountRow({ name, wh, seriesKey, percentage, allocationState = 'complete' }) {
+// Memoised because a period change alters only the amounts.
+const AmountName = memo(function AmountName({ name, seriesKey, variant, isPartlyPending }) {
   const { t } = useTranslation('history');
-  const { formatKWh, formatPercent } = useFormat();
   const { fontScale } = useWindowDimensions();
-  const variant = useIsCompact() ? 'caption' : 'body';
   const lineHeight = typography[variant].lineHeight * fontScale;
 
   return (
-    <View role="listitem" accessible style={styles.row}>
+    <>
       {seriesKey && (
         <View style={[styles.swatch, { height: lineHeight }]}>
           <SeriesSwatch seriesKey={seriesKey} />
@@ -33,12 +29,33 @@ export function AmountRow({ name, wh, seriesKey, percentage, allocationState = '
         <Text variant={variant} style={styles.nameText}>
           {name}
         </Text>
-        {allocationState === 'partial' && (
+        {isPartlyPending && (
           <Text variant="small" weight="semibold" color="link">
             {t('allocation.partial')}
           </Text>
         )}
       </View>
+    </>
+  );
+});
+
+/**
+ * A list item with a named amount of energy, which a badge replaces while its allocation is pending.
+ * `seriesKey` adds a swatch, and `percentage` (0 to 100, or null) its share of the total.
+ */
+export function AmountRow({ name, wh, seriesKey, percentage, allocationState = 'complete' }) {
+  const { formatKWh, formatPercent } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const variant = useIsCompact() ? 'caption' : 'body';
+
+  return (
+    <View role="listitem" accessible style={styles.row}>
+      <AmountName
+        name={name}
+        seriesKey={seriesKey}
+        variant={variant}
+        isPartlyPending={allocationState === 'partial'}
+      />
       {allocationState === 'pending' ? (
         <View style={[styles.amount, styles.badge]}>
           <AllocationBadge state="pending" />

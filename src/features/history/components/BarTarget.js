@@ -29,5 +29,5 @@ export const BarTarget = memo(function BarTarget({ index, label, isTabStop, hand
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  column: { flex: 1, outlineColor: colors.focusRing },
+  column: { flex: 1, outlineColor: colors.focusRing, outlineOffset: 2 },
 }));

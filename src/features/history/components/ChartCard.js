@@ -26,7 +26,7 @@ const InfoButton = memo(function InfoButton({ label, onPress }) {
 
 /**
  * One of CHARTS with its total, comparison and legend. `isSummary` suits a screen without rate
- * cards: the header shows the chart's rate, and the chart is lower.
+ * cards: the header shows the chart's rate, and the chart is shorter.
  */
 export const ChartCard = memo(function ChartCard({ history, chartName, isSummary, onDrillDown }) {
   const { t } = useTranslation('history');

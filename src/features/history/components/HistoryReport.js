@@ -4,6 +4,7 @@ import { useIsExtraWide, useIsWide } from '../../../shared/theme';
 import { Columns } from '../../../shared/ui';
 import { BatteryTotalsCard } from './BatteryTotalsCard';
 import { ChartCard } from './ChartCard';
+import { HistoryFootnote } from './HistoryFootnote';
 import { ReportSkeleton } from './HistorySkeleton';
 import { HistoryView } from './HistoryView';
 import { RateCard } from './RateCard';
@@ -33,6 +34,7 @@ const ReportCards = memo(function ReportCards({ history, audience, onDrillDown }
         <ChartCard history={history} chartName="production" onDrillDown={onDrillDown} />
       </Columns>
       {!isBatteryBesideRates && batteryCard}
+      <HistoryFootnote totals={totals} />
     </>
   );
 });
@@ -50,7 +52,6 @@ export function HistoryReport({ read, audience, hasStorage, onDrillDown }) {
       read={read}
       audience={audience}
       skeleton={<ReportSkeleton hasSideCard={hasSideCard} />}
-      hasFootnote
     >
       {(history) => <ReportCards history={history} audience={audience} onDrillDown={onDrillDown} />}
     </HistoryView>

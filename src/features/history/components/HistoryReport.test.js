@@ -136,6 +136,12 @@ describe('missing readings', () => {
     expect(screen.getByText(/^Your meter sent nothing/)).toBeOnTheScreen();
   });
 
+  test('shows no footnote on totals when there are no totals', async () => {
+    await renderReport({ totals: { ...NO_READINGS, missingIntervalCount: 96 } });
+
+    expect(screen.queryByText(/missing from these totals/)).toBeNull();
+  });
+
   test('charts a period of zeros', async () => {
     await renderReport({ totals: { energy: ZERO_ENERGY } });
 
@@ -192,6 +198,16 @@ describe('bars', () => {
     fireEvent.press(screen.getByRole('button', { name: /^12:00–13:00, 8\.0 kWh/ }));
 
     expect(screen.getByText('12:00–13:00 · 8.0 kWh', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('hides the tooltip on a second tap', async () => {
+    await renderReport();
+    const bar = screen.getByRole('button', { name: /^12:00–13:00, 8\.0 kWh/ });
+    fireEvent.press(bar);
+
+    fireEvent.press(bar);
+
+    expect(screen.queryByTestId('chart-tooltip', HIDDEN)).toBeNull();
   });
 
   test('keeps the tooltip when the chart is resized', async () => {

@@ -49,7 +49,7 @@ export const PeriodSelector = memo(function PeriodSelector({
         options={PERIOD_TYPES.map((type) => ({ value: type, label: t(`period.${type}`) }))}
         value={period.type}
         onChange={selectType}
-        style={isInline && (isExtraWide ? styles.longTypes : styles.inlineTypes)}
+        style={isInline && (isExtraWide ? styles.extraWideTypes : styles.wideTypes)}
       />
       <Stepper
         previousLabel={t('period.previous')}
@@ -57,7 +57,7 @@ export const PeriodSelector = memo(function PeriodSelector({
         hasPrevious={hasPreviousPeriod(period, firstDate)}
         hasNext={hasNextPeriod(period, today)}
         onStep={(direction) => setPeriod(shiftPeriod(period, direction))}
-        style={isInline && (isExtraWide ? styles.longStepper : styles.inlineStepper)}
+        style={isInline && (isExtraWide ? styles.extraWideStepper : styles.wideStepper)}
       >
         <Text variant="subheading" weight="bold" align="center" aria-live="polite">
           {getPeriodLabel(period, today, format)}
@@ -70,8 +70,8 @@ export const PeriodSelector = memo(function PeriodSelector({
 const styles = StyleSheet.create({
   stacked: { gap: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  inlineTypes: { width: 340 },
-  inlineStepper: { width: 250 },
-  longTypes: { width: 380 },
-  longStepper: { width: 310 },
+  wideTypes: { width: 340 },
+  wideStepper: { width: 250 },
+  extraWideTypes: { width: 380 },
+  extraWideStepper: { width: 310 },
 });

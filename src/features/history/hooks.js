@@ -1,2 +1,0 @@
-export { useHistory } from './useHistory';
-export { usePeriod } from './usePeriod';
