@@ -1,4 +1,5 @@
 import { createSnapshot, expect, signIn, TENANT_EMAIL, test } from './support/fixtures.js';
+import { createTenantWithData } from './support/tenant.js';
 
 const SUNNY = { pvW: 3000, loadW: 800, socPct: 50 };
 
@@ -48,6 +49,17 @@ test('Home Now shows the battery charge of a home with storage', async ({ page, 
     'aria-valuenow',
     '50',
   );
+});
+
+test('a tenant picks the indicator’s appliance by keyboard alone', async ({ page, backend }) => {
+  const { tenant } = await createTenantWithData(backend);
+  await tenant.request('POST', '/appliances', { name: 'Oven', powerW: 3000, cycleMin: 45 });
+  await signIn(page, TENANT_EMAIL);
+  await page.getByRole('button', { name: 'Washer' }).press('Enter');
+
+  await page.getByRole('radio', { name: /^Oven/ }).press('Space');
+
+  await expect(page.getByRole('button', { name: 'Oven' })).toBeFocused();
 });
 
 test('a new snapshot reaches Home Now over the WebSocket', async ({ page, backend }) => {

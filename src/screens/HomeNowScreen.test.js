@@ -242,7 +242,7 @@ describe('states', () => {
     await renderHomeNow({ live: createSnapshot({ at: '2026-06-16T11:22:00Z' }) });
 
     expect(screen.getByRole('heading', { name: 'Was good' })).toBeOnTheScreen();
-    expect(screen.getByText('As of 13:22. Your panels covered it.')).toBeOnTheScreen();
+    expect(screen.getByText('As of 13:22. Solar covered it.')).toBeOnTheScreen();
   });
 
   test('opens from the cache after an offline cold start', async () => {

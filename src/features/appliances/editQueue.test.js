@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import {
@@ -52,6 +53,23 @@ test('replays an offline create, edit and delete in order after a restart', asyn
 
   expect(getEditMethods(app.server)).toEqual(['POST', 'PUT', 'DELETE']);
   expect([...app.rows.values()]).toMatchObject([{ name: 'Bread oven' }]);
+});
+
+test('replays a queue stored in the format of version 1', async () => {
+  const edit = { editId: 'edit-1', type: 'create', appliance: WASHER };
+  await AsyncStorage.setItem(
+    'voisol.editQueue',
+    JSON.stringify({
+      editsByUserId: JSON.stringify({ [TENANT.id]: [edit] }),
+      _persist: JSON.stringify({ version: 1, rehydrated: true }),
+    }),
+  );
+
+  const { server } = await renderAppliances({
+    responses: { 'POST /appliances': reply(201, WASHER) },
+  });
+
+  expect(server.getRequests('POST /appliances')).toMatchObject([{ data: WASHER }]);
 });
 
 test('sends the next edit only after the response to the previous one', async () => {
@@ -112,6 +130,8 @@ test.each([
   ['408', reply(408)],
   ['429', reply(429)],
   ['500', reply(500)],
+  ['503', reply(503)],
+  ['a network error', NETWORK_ERROR],
   ['a timeout', TIMEOUT],
 ])('keeps the edit after %s', async (_, response) => {
   await renderAppliances({ responses: { 'POST /appliances': response } });
@@ -185,7 +205,18 @@ test('tells the tenant why an edit was refused', async () => {
   ).toBeOnTheScreen();
 });
 
-test('sends the edit that met a 401 at the same user’s next sign-in', async () => {
+test('tells the tenant that a deletion was refused', async () => {
+  await renderAppliances({
+    appliances: [WASHER],
+    responses: { 'DELETE /appliances/appliance-1': reply(403) },
+  });
+
+  await deleteAppliance('Washer');
+
+  expect(screen.getByText(/^“Washer” was not deleted/)).toBeOnTheScreen();
+});
+
+test('resends an edit refused with 401 at the same user’s next sign-in', async () => {
   const app = await renderAppliances({ responses: { 'POST /appliances': reply(401) } });
   await addPreset('Oven');
   app.server.respond({ 'POST /appliances': ({ data }) => reply(201, data) });
@@ -288,6 +319,17 @@ describe('a second user on the same device', () => {
     await advanceTime(3000);
 
     expect(screen.queryByText(/Oven/)).toBeNull();
+  });
+
+  test('does not discard the edits of the first by signing out', async () => {
+    const app = await leaveUnsentEdit();
+    await startSession(app, OTHER_TENANT);
+    await endSession(app, 'signedOut');
+    await reconnect();
+
+    await startSession(app, TENANT);
+
+    expect(getEditMethods(app.server)).toEqual(['POST']);
   });
 
   test('sends none of the edits of the first', async () => {

@@ -10,7 +10,7 @@ const MIN_WIDTH_FOR_TWO_COLUMNS = 320;
 
 export function ApplianceStateLegend() {
   const { t } = useTranslation('appliances');
-  const isStacked = useIsCompact(MIN_WIDTH_FOR_TWO_COLUMNS);
+  const Entry = useIsCompact(MIN_WIDTH_FOR_TWO_COLUMNS) ? Stack : Row;
 
   return (
     <Card>
@@ -19,14 +19,14 @@ export function ApplianceStateLegend() {
           {t('legend.title')}
         </Text>
         {STATES.map((state) => (
-          <Row key={state} wrap={isStacked} gap={spacing.xs}>
-            <Row style={isStacked ? styles.fullWidth : styles.badgeColumn}>
+          <Entry key={state} gap={spacing.xs}>
+            <Row style={styles.badgeColumn}>
               <ApplianceStateBadge state={state} />
             </Row>
             <Text variant="caption" style={styles.explanation}>
               {t(`legend.${state}`)}
             </Text>
-          </Row>
+          </Entry>
         ))}
         <Divider />
         <Text variant="caption" color="textSecondary">
@@ -38,7 +38,6 @@ export function ApplianceStateLegend() {
 }
 
 const styles = StyleSheet.create({
-  fullWidth: { width: '100%' },
   badgeColumn: { minWidth: 100 },
-  explanation: { flex: 1 },
+  explanation: { flexShrink: 1 },
 });

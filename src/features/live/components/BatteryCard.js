@@ -7,9 +7,7 @@ import { useFormat } from '../../../shared/format';
 import { spacing, useTheme } from '../../../shared/theme';
 import { Card, Figure, IconTile, ProgressBar, Row, Stack, Text } from '../../../shared/ui';
 import { AmountRow } from '../../history/components/AmountRow';
-
-// At a larger scale, the figure leaves too little width for the title.
-const MAX_FIGURE_FONT_SCALE = 1.3;
+import { MAX_UNWRAPPED_FONT_SCALE } from './fontScale';
 
 export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
   const { t } = useTranslation('live');
@@ -20,7 +18,7 @@ export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
 
   return (
     <Card style={style}>
-      <Stack>
+      <Stack style={styles.content}>
         <Row gap={spacing.md}>
           <IconTile icon={BatteryMediumIcon} tone="success" />
           <View style={styles.titles}>
@@ -37,7 +35,7 @@ export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
             value={format.formatPercentValue(chargeRatio)}
             unit={socPct === null ? undefined : '%'}
             color={live.isCurrent ? 'text' : 'textSecondary'}
-            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_UNWRAPPED_FONT_SCALE}
           />
         </Row>
         <ProgressBar
@@ -60,5 +58,7 @@ export function BatteryCard({ capacityKWh, live, todayTotals, style }) {
 }
 
 const styles = StyleSheet.create({
+  // In the wide layout, the card stretches to the height of the one beside it.
+  content: { flexGrow: 1, justifyContent: 'space-between' },
   titles: { flex: 1 },
 });

@@ -13,6 +13,9 @@ import {
   useTheme,
 } from '../../../shared/theme';
 import { Row, Text, Touchable } from '../../../shared/ui';
+import { MAX_UNWRAPPED_FONT_SCALE } from './fontScale';
+
+const MIN_WIDTH_FOR_FULL_PADDING = 390;
 
 export function HomeTiles({ live, appliances, onOpenHistory, onOpenAppliances }) {
   const { t } = useTranslation('live');
@@ -50,7 +53,8 @@ function Tile({ icon: Icon, title, subtitle, onPress }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const isWide = useIsWide();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact(MIN_WIDTH_FOR_FULL_PADDING);
+  const isSubtitleHidden = useIsCompact();
 
   return (
     <Touchable
@@ -64,10 +68,16 @@ function Tile({ icon: Icon, title, subtitle, onPress }) {
         duotoneColor={colors.link}
       />
       <View style={styles.text}>
-        <Text weight="bold" color="link" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          weight="bold"
+          color="link"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_UNWRAPPED_FONT_SCALE}
+        >
           {title}
         </Text>
-        {!isCompact && (
+        {!isSubtitleHidden && (
           <Text variant="small" color="link">
             {subtitle}
           </Text>

@@ -8,10 +8,8 @@ import { spacing, useTheme } from '../../../shared/theme';
 import { Row, Stack, Text } from '../../../shared/ui';
 import { isSunUp } from '../sceneState';
 import { APPLIANCE_STATE_ICONS } from './applianceStates';
+import { MAX_UNWRAPPED_FONT_SCALE } from './fontScale';
 import { SurplusGauge } from './SurplusGauge';
-
-// At a larger scale, the longest state no longer fits beside the icon.
-const MAX_HEADING_FONT_SCALE = 1.3;
 
 /** Good, Marginal or Wait for `powerW`; grey and in the past tense unless `live.isCurrent`. */
 export function IndicatorState({ live, powerW }) {
@@ -44,7 +42,7 @@ export function IndicatorState({ live, powerW }) {
             aria-level={2}
             variant="largeTitle"
             color={colorName}
-            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_UNWRAPPED_FONT_SCALE}
             style={isCurrent && styles.currentState}
           >
             {t(isCurrent ? `state.${state}` : `pastState.${state}`)}

@@ -10,6 +10,7 @@ import { useFormat } from '../../../shared/format';
 import { radius, useIsCompact, useIsWide, useTheme } from '../../../shared/theme';
 import { Figure, IconTile, ListRow, Row, Sheet, Text, Touchable } from '../../../shared/ui';
 import { BatteryBonusCaption } from './BatteryBonusCaption';
+import { MAX_UNWRAPPED_FONT_SCALE } from './fontScale';
 
 const FIGURES = [
   { key: 'solar', icon: SunIcon, getPowerW: (snapshot) => snapshot.pvW },
@@ -43,6 +44,7 @@ export function PowerFigures({ snapshot }) {
                 value={format.formatKWValue(powerW)}
                 unit={snapshot ? 'kW' : undefined}
                 size={isWide ? 'hero' : phoneFigureSize}
+                maxFontSizeMultiplier={MAX_UNWRAPPED_FONT_SCALE}
                 color="onSky"
               />
               <Row gap={5}>
@@ -61,14 +63,16 @@ export function PowerFigures({ snapshot }) {
         title={t('figures.title')}
         onClose={() => setIsExplaining(false)}
       >
-        {FIGURES.map(({ key, icon }) => (
-          <ListRow
-            key={key}
-            leading={<IconTile icon={icon} />}
-            title={t(`figures.${key}.name`)}
-            subtitle={t(`figures.${key}.explanation`)}
-          />
-        ))}
+        <View>
+          {FIGURES.map(({ key, icon }) => (
+            <ListRow
+              key={key}
+              leading={<IconTile icon={icon} />}
+              title={t(`figures.${key}.name`)}
+              subtitle={t(`figures.${key}.explanation`)}
+            />
+          ))}
+        </View>
       </Sheet>
     </View>
   );

@@ -6,6 +6,7 @@ import { spacing, useIsWide } from '../../../shared/theme';
 import { Columns, Screen, Stack } from '../../../shared/ui';
 
 const CARD_OVERLAP = 34;
+const NARROW_MAX_WIDTH = 640;
 
 /**
  * Home Now's frame. On a phone, `mainCard` overlaps the sky and `tiles` are pinned; in the wide
@@ -31,7 +32,12 @@ export function SkyLayout({
 
   return (
     <View style={styles.screen}>
-      <Screen width="bleed" padded={false} footer={!isWide && tiles} onRefresh={onRefresh}>
+      <Screen
+        width="bleed"
+        padded={false}
+        footer={!isWide && <View style={styles.footer}>{tiles}</View>}
+        onRefresh={onRefresh}
+      >
         <View style={styles.page}>
           <Sky
             gradient={gradient}
@@ -72,7 +78,12 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { flexGrow: 1 },
   wideSky: { flexGrow: 1 },
-  content: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingHorizontal: spacing.lg },
+  content: {
+    width: '100%',
+    maxWidth: NARROW_MAX_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   hero: {
     width: '100%',
     maxWidth: 480,
@@ -81,6 +92,7 @@ const styles = StyleSheet.create({
     paddingBottom: CARD_OVERLAP - spacing.xs,
   },
   cards: { marginTop: -CARD_OVERLAP, paddingBottom: spacing.lg },
+  footer: { width: '100%', maxWidth: NARROW_MAX_WIDTH - 2 * spacing.lg, alignSelf: 'center' },
   wideContent: {
     width: '100%',
     maxWidth: 1088,
