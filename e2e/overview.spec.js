@@ -15,6 +15,7 @@ import { getButton } from './support/locators.js';
 
 const MAY_NOON = '2026-05-12T12:00:00+02:00';
 const MAY = 'period=month&from=2026-05-01';
+const FIGURE_LINE_HEIGHT = 26;
 
 const getHomeRows = (page) => page.getByRole('link', { name: /^\d+ rue/ });
 
@@ -66,6 +67,20 @@ test.describe('a scheme of three homes', () => {
     await page.getByRole('searchbox').fill('0042');
 
     await expectHomeOrder(page, ['12 rue des Lilas']);
+  });
+
+  test('a seven-digit total stays on one line at 1024 px', async ({ page }) => {
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await page.route('**/scheme/history*', async (route) => {
+      const history = await (await route.fetch()).json();
+      if (history.totals.energy) history.totals.energy.gridImportWh = 8_888_888_000;
+      await route.fulfill({ json: history });
+    });
+
+    await signIn(page, OPERATOR_EMAIL, `overview?${MAY}`);
+
+    const figureBox = await page.getByText('8,888,888 kWh').first().boundingBox();
+    expect(figureBox.height).toBeLessThan(2 * FIGURE_LINE_HEIGHT);
   });
 
   test('a flagged row is as tall as the others on a phone', async ({ page }) => {
@@ -236,6 +251,12 @@ test.describe('a scheme of 1,230 homes', () => {
     await page.reload();
 
     await expect(getHomeRows(page).nth(11)).toBeInViewport();
+  });
+
+  test('the rows below the window follow a period change', async ({ page }) => {
+    await page.getByRole('radio', { name: 'Year' }).click();
+
+    await expect(getHomeRows(page).nth(7)).toHaveAttribute('href', /period=year/);
   });
 
   test('Back returns to the same scroll position', async ({ page }) => {

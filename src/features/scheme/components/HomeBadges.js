@@ -14,11 +14,11 @@ function getBadgeNames(home) {
 }
 
 /** Every badge of `home`, in full words. */
-export function HomeBadges({ home, style }) {
+export function HomeBadges({ home }) {
   const names = getBadgeNames(home);
 
   return names.length > 0 ? (
-    <View style={[styles.badges, style]}>
+    <View style={styles.badges}>
       {names.map((name) => (
         <FullBadge key={name} name={name} />
       ))}

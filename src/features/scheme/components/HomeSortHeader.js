@@ -15,7 +15,7 @@ export const HomeSortHeader = memo(function HomeSortHeader({ sort, onPress }) {
   const OrderIcon = sort.order === 'ascending' ? ArrowUpIcon : ArrowDownIcon;
 
   return (
-    <Row wrap justify="space-between">
+    <Row wrap gap={0}>
       <Touchable
         aria-label={t(`sort.${sort.order}`, { column })}
         onPress={onPress}
@@ -27,7 +27,7 @@ export const HomeSortHeader = memo(function HomeSortHeader({ sort, onPress }) {
         </Text>
       </Touchable>
       {sort.key === 'rate' ? null : (
-        <Text variant="small" color="textSecondary" align="right" style={styles.text}>
+        <Text variant="small" color="textSecondary" style={styles.rateHeading}>
           {t('columns.rate')}
         </Text>
       )}
@@ -37,5 +37,6 @@ export const HomeSortHeader = memo(function HomeSortHeader({ sort, onPress }) {
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xs },
+  rateHeading: { flexShrink: 1, marginLeft: 'auto', paddingVertical: spacing.xs },
   text: { flexShrink: 1 },
 });

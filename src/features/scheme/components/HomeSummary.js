@@ -37,23 +37,25 @@ export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
   const rate = home.totals.selfConsumptionRate;
 
   return (
-    <View style={[styles.summary, hasInlineBadge && styles.centered]}>
-      <View style={styles.texts}>
-        <HomeLabel home={home} variant="subheading" />
-        <Caption
-          detail={detail}
-          lastReading={formatLastReading(home, now)}
-          isSingleLine={hasInlineBadge}
-        />
-        {hasInlineBadge ? null : <HomeBadges home={home} style={styles.badges} />}
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <HomeLabel home={home} variant="subheading" />
+          <Caption
+            detail={detail}
+            lastReading={formatLastReading(home, now)}
+            isSingleLine={hasInlineBadge}
+          />
+        </View>
+        {hasInlineBadge ? <InlineBadges home={home} /> : null}
+        <View style={styles.rate}>
+          <Text variant="subheading" style={styles.percent}>
+            {formatPercent(rate)}
+          </Text>
+          <ProgressBar value={rate} height={6} />
+        </View>
       </View>
-      {hasInlineBadge ? <InlineBadges home={home} /> : null}
-      <View style={styles.rate}>
-        <Text variant="subheading" style={styles.percent}>
-          {formatPercent(rate)}
-        </Text>
-        <ProgressBar value={rate} height={6} />
-      </View>
+      {hasInlineBadge ? null : <HomeBadges home={home} />}
     </View>
   );
 });
@@ -78,18 +80,12 @@ function CaptionText(textProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-  },
-  centered: { alignItems: 'center' },
+  summary: { gap: 6, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
   caption: { flexDirection: 'row' },
   detail: { flexShrink: 1 },
   lastReading: { flexShrink: 0 },
-  badges: { marginTop: 6 },
   rate: { minWidth: 50, gap: spacing.xs, paddingBottom: spacing.xs },
   percent: { textAlign: 'right' },
 });

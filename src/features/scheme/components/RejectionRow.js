@@ -31,6 +31,7 @@ export function RejectionRow({ rejection, homes, now, onNavigate }) {
   const { meterId, homeId, homeLabel, code, count, lastAt } = rejection;
   const destination = getDestination(rejection, homes, t);
   const isCorrected = code === 'unknown_meter' && homeId !== null;
+  const ageAndCount = `${formatAge(lastAt, now)} · ${t('status.rejections.count', { count })}`;
 
   function openDestination() {
     onNavigate();
@@ -41,9 +42,7 @@ export function RejectionRow({ rejection, homes, now, onNavigate }) {
     <ListRow
       showChevron={destination !== null}
       title={meterId || t('status.rejections.noMeterId')}
-      subtitle={[homeLabel, formatAge(lastAt, now), t('status.rejections.count', { count })]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={homeLabel ? `${homeLabel}\n${ageAndCount}` : ageAndCount}
       onPress={destination ? openDestination : undefined}
     >
       <Text variant="caption">

@@ -14,11 +14,11 @@ import { RateBar } from './RateBar';
 
 // Each column's name is also its sort key.
 const COLUMNS = StyleSheet.create({
-  label: { flex: 2.6 },
-  group: { flex: 1.5 },
+  label: { flex: 2.5 },
+  group: { flex: 1.7 },
   production: { flex: 1.2, minWidth: 88 },
   rate: { flex: 1.9, minWidth: 144 },
-  lastReading: { flex: 1.2, minWidth: 108 },
+  lastReading: { flex: 1.4, minWidth: 112 },
   tenant: { flex: 1, minWidth: 80 },
   status: { width: 184 },
 });
