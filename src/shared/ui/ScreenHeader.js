@@ -8,6 +8,8 @@ import { Row } from './layout';
 import { Text } from './Text';
 
 const LONG_TITLE_LENGTH = 32;
+// At a larger scale, one word of a title is wider than the space between the buttons.
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 // A title can be a home's label of 80 characters, which the pinned header shows in full.
 function getTitleVariant({ title, isWide, hasBack }) {
@@ -34,6 +36,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions, style }) {
         <Text
           role="heading"
           weight="extrabold"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           variant={getTitleVariant({ title, isWide, hasBack: Boolean(onBack) })}
         >
           {title}

@@ -47,6 +47,8 @@ export function SkeletonGroup({ children, style }) {
       accessible
       role="progressbar"
       aria-label={t('loading')}
+      // A page that holds only a skeleton needs a focus target to scroll by keyboard.
+      tabIndex={0}
       style={[styles.group, { opacity }, style]}
     >
       {children}
