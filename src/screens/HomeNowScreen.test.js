@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { hideToast } from '../shared/ui';
 import { setDeviceOnline, setWindowWidth } from '../testing/device';
 import { HOME, TENANT, WASHER } from '../testing/fixtures';
+import { createHistory } from '../testing/historyFixtures';
 import {
   createSnapshot,
   createSurplusProfile,
@@ -253,6 +254,15 @@ describe('states', () => {
 
     expect(screen.getByText('Offline, data from 13:42')).toBeOnTheScreen();
     expect(screen.getByText(/^As of 13:42/)).toBeOnTheScreen();
+  });
+
+  test("makes History's Day view available offline", async () => {
+    await renderHomeNow({ history: createHistory() });
+    await setDeviceOnline(false);
+
+    await pressButton(/^History/);
+
+    expect(screen.getByText('10.0 kWh')).toBeOnTheScreen();
   });
 
   test('shows no zeros without a snapshot', async () => {
