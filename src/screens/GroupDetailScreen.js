@@ -20,7 +20,12 @@ export function GroupDetailScreen({ navigation, route }) {
 
   if (!group) {
     return (
-      <Screen title={t('GroupDetail')} width="full" onBack={() => navigation.goBack()}>
+      <Screen
+        title={t('GroupDetail')}
+        width="full"
+        scroll={detail.groupRead.status !== 'loading'}
+        onBack={() => navigation.goBack()}
+      >
         <ReadView read={detail.groupRead} skeleton={<DetailSkeleton />} />
       </Screen>
     );

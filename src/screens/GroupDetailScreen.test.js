@@ -78,6 +78,15 @@ test('offers no filters for a group without homes', async () => {
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
+test('shows one error when the history and the homes both fail', async () => {
+  await renderGroup('groups/north', {
+    'GET /scheme/homes': reply(500, { code: 'internal' }),
+    'GET /groups/north/history': reply(500, { code: 'internal' }),
+  });
+
+  expect(screen.getAllByRole('heading', { name: 'This could not be loaded' })).toHaveLength(1);
+});
+
 test('shows Not found for an unknown group', async () => {
   await renderGroup('groups/unknown');
 

@@ -8,10 +8,13 @@ import {
   NoHomesState,
   PasteHomesButton,
 } from '../features/homes/components/AddHomeActions';
-import { ManagedHomeList } from '../features/homes/components/ManagedHomeList';
+import {
+  ManagedHomeList,
+  ManagedHomeListSkeleton,
+} from '../features/homes/components/ManagedHomeList';
 import { useHomes } from '../features/homes/hooks';
 import { useIsWide } from '../shared/theme';
-import { ListSkeleton, Screen } from '../shared/ui';
+import { Screen } from '../shared/ui';
 
 export function ManageHomesScreen({ navigation }) {
   const { t } = useTranslation('homes');
@@ -33,13 +36,17 @@ export function ManageHomesScreen({ navigation }) {
     <Screen
       title={t('manage.title')}
       width="full"
-      scroll={false}
+      scroll={!hasHomes}
       onBack={isWide ? undefined : () => navigation.goBack()}
       actions={hasHomes ? actions : null}
       footer={hasHomes && !isWide ? <AddHomeButton onPress={addHome} /> : null}
     >
       <OfflineBanner reads={[read]} />
-      <ReadView read={read} skeleton={<ListSkeleton rowCount={7} />} style={styles.content}>
+      <ReadView
+        read={read}
+        skeleton={<ManagedHomeListSkeleton />}
+        style={hasHomes ? styles.list : styles.empty}
+      >
         {(homes) =>
           hasHomes ? (
             <ManagedHomeList homes={homes} onRefresh={read.refetch} />
@@ -53,5 +60,6 @@ export function ManageHomesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  list: { flex: 1 },
+  empty: { flexGrow: 1 },
 });

@@ -55,10 +55,13 @@ export function AssignHomesSheet({ group, onClose }) {
       onClose={onClose}
       footer={candidates.length > 0 ? footer : null}
     >
+      <Text color="textSecondary" style={styles.groupName}>
+        {group.name}
+      </Text>
       <ReadView read={read} skeleton={<ListSkeleton />} style={styles.body}>
         {() =>
           candidates.length > 0 ? (
-            <CandidateList group={group} assignment={assignment} />
+            <CandidateList groupId={group.id} assignment={assignment} />
           ) : (
             <NoCandidates onClose={onClose} />
           )
@@ -88,7 +91,7 @@ function NoCandidates({ onClose }) {
   );
 }
 
-function CandidateList({ group, assignment: { candidates, selectedIds, setSelected } }) {
+function CandidateList({ groupId, assignment: { candidates, selectedIds, setSelected } }) {
   const { t } = useTranslation('groups');
   const listRef = useRef(null);
   const { query, setQuery, matchingHomes: homes } = useHomeSearch(candidates);
@@ -103,15 +106,15 @@ function CandidateList({ group, assignment: { candidates, selectedIds, setSelect
     <>
       <SearchField placeholder={t('homes:search')} value={query} onChangeText={changeQuery} />
       <Row justify="space-between">
-        <Text variant="label" color="textSecondary" aria-live="polite" style={styles.count}>
-          {t('assign.selectedCount', { count: selectedIds.size, name: group.name })}
+        <Text variant="label" color="textSecondary" aria-live="polite" style={styles.shrink}>
+          {t('assign.selectedCount', { count: selectedIds.size })}
         </Text>
         <Button
           variant="link"
           label={t(areAllSelected ? 'assign.deselectAll' : 'assign.selectAll')}
           disabled={homes.length === 0}
           onPress={() => setSelected(homes, !areAllSelected)}
-          style={styles.selectAll}
+          style={styles.shrink}
         />
       </Row>
       <VirtualList
@@ -121,7 +124,7 @@ function CandidateList({ group, assignment: { candidates, selectedIds, setSelect
         renderItem={({ item: home }) => (
           <CandidateRow
             home={home}
-            groupId={group.id}
+            groupId={groupId}
             isSelected={selectedIds.has(home.id)}
             onChange={(isSelected) => setSelected([home], isSelected)}
           />
@@ -156,9 +159,9 @@ function CandidateRow({ home, groupId, isSelected, onChange }) {
 }
 
 const styles = StyleSheet.create({
+  groupName: { marginTop: -spacing.md },
   body: { flex: 1, gap: 0 },
-  count: { flex: 1 },
-  selectAll: { maxWidth: '50%' },
+  shrink: { flexShrink: 1 },
   list: { marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.lg },
 });

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing, useIsExtraWide, useIsWide } from '../../../shared/theme';
-import { EmptyState, ListCard, ListSkeleton, Text } from '../../../shared/ui';
+import { EmptyState, ListCard, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
 import { sortNaturally } from '../../homes/homeSearch';
 import { CreateGroupButton } from './CreateGroupButton';
+import { GroupListSkeleton } from './GroupListSkeleton';
 import { GroupRow, GroupTableHeader } from './GroupRow';
 
 /** The totals of every group in `read`, one row each, on the same scales. */
 export function GroupComparison({ read, periodState }) {
   return (
-    <ReadView read={read} skeleton={<ListSkeleton rowCount={4} />} style={styles.content}>
+    <ReadView read={read} skeleton={<GroupListSkeleton />} style={styles.content}>
       {(groups) =>
         groups.length > 0 ? <GroupTable groups={groups} periodState={periodState} /> : <NoGroups />
       }

@@ -19,6 +19,8 @@ export function GroupDetail({ group, detail, periodState }) {
   const hasNoMatch = homesRead.data?.length === 0;
   // `homeCount` omits archived homes, which a storage filter may be hiding.
   const hasNothingToFilter = hasNoMatch && group.homeCount === 0 && storage === 'all';
+  // When both reads fail, the list's error state stands for the two.
+  const showsReport = !hasNoMatch && !(hasFailed(historyRead) && hasFailed(homesRead));
 
   return (
     <SchemeHomeList
@@ -29,7 +31,7 @@ export function GroupDetail({ group, detail, periodState }) {
     >
       <OfflineBanner reads={detail.reads} />
       {hasNothingToFilter ? null : <GroupFilters detail={detail} periodState={periodState} />}
-      {hasNoMatch ? null : (
+      {showsReport ? (
         <>
           <HistoryReport
             read={historyRead}
@@ -42,9 +44,13 @@ export function GroupDetail({ group, detail, periodState }) {
             action={<AssignHomesButton group={group} variant="link" />}
           />
         </>
-      )}
+      ) : null}
     </SchemeHomeList>
   );
+}
+
+function hasFailed(read) {
+  return read.status !== 'loading' && read.data === undefined;
 }
 
 function GroupFilters({ detail, periodState }) {

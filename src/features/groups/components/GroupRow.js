@@ -116,14 +116,14 @@ function Summary({ cells, hasFigures }) {
     <Stack style={styles.summary}>
       <View style={styles.beforeMenu}>{cells.name}</View>
       {hasFigures ? (
-        <>
-          <Row wrap gap={spacing.xs} justify="space-between">
+        <Row wrap gap={spacing.md} align="flex-start">
+          <Row wrap gap={spacing.xs} justify="space-between" style={styles.figures}>
             {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
           </Row>
-          <Row wrap gap={spacing.sm} justify="space-between">
+          <Row wrap gap={spacing.sm} justify="space-between" style={styles.figures}>
             {RATE_COLUMNS.map((column) => renderColumn(column, styles.rate))}
           </Row>
-        </>
+        </Row>
       ) : null}
     </Stack>
   );
@@ -142,6 +142,8 @@ const styles = StyleSheet.create({
   menu: { position: 'absolute', right: -spacing.sm },
   summary: { paddingVertical: spacing.xs },
   summaryMenu: { top: 14 },
+  // The amounts and the rates share a line on a tablet, and take one each on a phone.
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   // A cell that outgrows its minimum, with large text, wraps instead of breaking a word.
   amount: { minWidth: '31%' },
   rate: { flexGrow: 1, minWidth: '48%' },

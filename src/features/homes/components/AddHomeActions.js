@@ -2,7 +2,6 @@ import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsWide } from '../../../shared/theme';
 import { Button, EmptyState, IconButton } from '../../../shared/ui';
@@ -28,26 +27,15 @@ export function NoHomesState({ onAdd, onPaste }) {
   const { t } = useTranslation('homes');
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState
-        icon={HouseLineIcon}
-        title={t('manage.empty.all.title')}
-        message={t('manage.empty.all.message')}
-        actionLabel={t('manage.add')}
-        actionIcon={PlusIcon}
-        onAction={onAdd}
-      >
-        <Button
-          variant="link"
-          icon={ClipboardTextIcon}
-          label={t('paste.title')}
-          onPress={onPaste}
-        />
-      </EmptyState>
-    </ScrollView>
+    <EmptyState
+      icon={HouseLineIcon}
+      title={t('manage.empty.all.title')}
+      message={t('manage.empty.all.message')}
+      actionLabel={t('manage.add')}
+      actionIcon={PlusIcon}
+      onAction={onAdd}
+    >
+      <Button variant="link" icon={ClipboardTextIcon} label={t('paste.title')} onPress={onPaste} />
+    </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -4,12 +4,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsWide } from '../../../shared/theme';
+import { radius, spacing, useIsWide } from '../../../shared/theme';
 import {
   CardList,
   EmptyState,
+  ListSkeleton,
   SearchField,
   SegmentedControl,
+  Skeleton,
   usePullToRefresh,
 } from '../../../shared/ui';
 import { sortNaturally } from '../homeSearch';
@@ -72,6 +74,23 @@ export function ManagedHomeList({ homes, onRefresh }) {
       }
       {...refreshProps}
     />
+  );
+}
+
+export function ManagedHomeListSkeleton() {
+  const isWide = useIsWide();
+  const filter = (
+    <Skeleton height={45} radius={radius.button} style={isWide && styles.wideFilter} />
+  );
+
+  return (
+    <View>
+      <View style={[styles.filters, isWide && styles.wideFilters]}>
+        {filter}
+        {filter}
+      </View>
+      <ListSkeleton rowCount={6} />
+    </View>
   );
 }
 

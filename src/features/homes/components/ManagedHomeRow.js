@@ -20,11 +20,11 @@ import { TenantAccessBadge } from './TenantAccessBadge';
 
 const COLUMNS = {
   label: { flex: 3 },
-  groupName: { flex: 2 },
+  groupName: { flex: 2.15 },
   meterId: { flex: 2, minWidth: 136 },
-  peakKWp: { flex: 1.3 },
-  storage: { flex: 1.3 },
-  tenant: { flex: 1.4, alignItems: 'flex-start' },
+  peakKWp: { flex: 1.25 },
+  storage: { flex: 1.25 },
+  tenant: { flex: 1.25, alignItems: 'flex-start' },
 };
 const OPTIONAL_COLUMNS = ['storage'];
 const ACTION_COLUMN_WIDTH = 80;
