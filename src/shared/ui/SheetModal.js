@@ -2,6 +2,8 @@ import { createContext, useContext, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useFocusRestoration } from './useFocusRestoration';
+
 // Holds the outer sheet's `setIsCovered`, or null outside any sheet.
 const OuterSheetContext = createContext(null);
 
@@ -11,6 +13,7 @@ export function SheetModal({ label, onRequestClose, children }) {
   const isNested = setIsOuterCovered !== null;
   const [isCovered, setIsCovered] = useState(false);
 
+  useFocusRestoration();
   useLayoutEffect(() => {
     setIsOuterCovered?.(true);
     return () => setIsOuterCovered?.(false);
