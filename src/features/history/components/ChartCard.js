@@ -73,7 +73,7 @@ export const ChartCard = memo(function ChartCard({ history, chartName, isSummary
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   // The tooltip covers part of the header, whose cut-off text would compete with it.
-  coveredHeader: { opacity: 0.15 },
+  coveredHeader: { opacity: 0 },
   infoButton: {
     position: 'absolute',
     top: 3,
