@@ -41,7 +41,11 @@ export function ReadView({ read, skeleton, notCachedMessage, style, children }) 
 
   const isPrevious = status === 'previous';
   return (
-    <View aria-busy={isPrevious} style={[styles.content, isPrevious && styles.dimmed, style]}>
+    <View
+      aria-busy={isPrevious}
+      aria-disabled={isPrevious}
+      style={[styles.content, isPrevious && styles.dimmed, style]}
+    >
       {children(data)}
     </View>
   );
