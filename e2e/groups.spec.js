@@ -120,6 +120,20 @@ test('an assigned home leaves its former group', async ({ page, backend }) => {
   await expect(page.getByRole('link', { name: /^South/ })).toContainText('1 home');
 });
 
+test('a home is assigned with the keyboard alone', async ({ page, backend }) => {
+  await backend.createGroup('North');
+  await backend.createHome();
+  await signIn(page, OPERATOR_EMAIL, 'groups');
+  await getButton(page, 'Actions for North').press('Enter');
+  await getButton(page, 'Assign homes').press('Enter');
+  await page.getByRole('checkbox').press('Space');
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('link', { name: /^North/ })).toContainText('1 home');
+});
+
 test('a deleted group leaves its homes ungrouped', async ({ page, backend }) => {
   const group = await backend.createGroup('North');
   await backend.createHome({ groupId: group.id });

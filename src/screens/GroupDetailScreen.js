@@ -20,12 +20,7 @@ export function GroupDetailScreen({ navigation, route }) {
 
   if (!group) {
     return (
-      <Screen
-        title={t('GroupDetail')}
-        width="full"
-        scroll={detail.groupRead.status !== 'loading'}
-        onBack={() => navigation.goBack()}
-      >
+      <Screen title={t('GroupDetail')} width="full" onBack={() => navigation.goBack()}>
         <ReadView read={detail.groupRead} skeleton={<DetailSkeleton />} />
       </Screen>
     );
