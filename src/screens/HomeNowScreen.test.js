@@ -316,3 +316,11 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 });
+
+test('a tenant with no appliance adds the first one from the indicator', async () => {
+  await renderHomeNow();
+
+  await pressButton('2,000 W appliance');
+
+  expect(screen.getByRole('heading', { name: 'New appliance' })).toBeOnTheScreen();
+});

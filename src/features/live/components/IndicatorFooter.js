@@ -1,5 +1,6 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { PlugIcon } from 'phosphor-react-native/src/icons/Plug';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,9 +34,9 @@ export function IndicatorFooter({ appliance, surplusProfileW, now, onOpenPicker 
       <Chip
         label={label}
         icon={appliance ? getApplianceIcon(appliance.name) : PlugIcon}
-        trailingIcon={CaretDownIcon}
+        trailingIcon={appliance ? CaretDownIcon : PlusIcon}
         aria-haspopup="dialog"
-        accessibilityHint={t('picker.title')}
+        accessibilityHint={t(appliance ? 'picker.title' : 'appliances:add')}
         onPress={onOpenPicker}
         style={styles.chip}
       />

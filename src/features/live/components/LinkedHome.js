@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ApplianceSheet } from '../../appliances/components/ApplianceSheet';
 import { useAppliances } from '../../appliances/hooks';
 import { OfflineBanner } from '../../connectivity/components/OfflineBanner';
 import { useInsights } from '../useInsights';
@@ -28,8 +29,9 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
   const appliancesRead = useAppliances();
   const appliances = appliancesRead.data ?? [];
   const { selectedAppliance, selectAppliance } = useSelectedAppliance(appliances);
-  // The picker is outside IndicatorCard, which SkyLayout remounts when the layout changes.
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // The sheets are outside IndicatorCard, which SkyLayout remounts when the layout changes.
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
 
   // The scheme's surplus is a live figure, so a cached one is not shown.
   const schemeSurplusW =
@@ -61,7 +63,7 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
             appliance={selectedAppliance}
             isApplianceLoading={appliancesRead.status === 'loading'}
             surplusProfileW={insightsRead.data?.surplusProfileW}
-            onOpenPicker={() => setIsPickerOpen(true)}
+            onOpenPicker={() => setSheetName(appliances.length > 0 ? 'picker' : 'form')}
             onRetry={refetchReads}
           />
         }
@@ -92,13 +94,14 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
           style={styles.card}
         />
       </SkyLayout>
-      {isPickerOpen && (
+      {sheetName === 'form' && <ApplianceSheet appliance={null} onClose={closeSheet} />}
+      {sheetName === 'picker' && (
         <AppliancePicker
           appliances={appliances}
           selectedAppliance={selectedAppliance}
           onSelect={selectAppliance}
           onOpenAppliances={onOpenAppliances}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </>
