@@ -233,6 +233,13 @@ describe('list of homes', () => {
     expect(getHomeLabels()).toEqual(['30 rue du Moulin', '12 rue des Lilas', '2 rue de l’Église']);
   });
 
+  test('puts the filter of the URL right after All', async () => {
+    await renderHomes('overview?filter=archived');
+
+    const chips = screen.getAllByRole('button', { name: /^(All \d|No data for|Archived)/ });
+    expect(chips[1]).toHaveTextContent('Archived · 1');
+  });
+
   test('ignores an unknown filter in the URL', async () => {
     await renderHomes('overview?filter=unknown');
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '../../../shared/theme';
@@ -10,7 +10,10 @@ const PERMANENT_FILTERS = ['all', 'no_data'];
 
 /** One chip for each filter of `list` that is permanent, selected or matched by a home. */
 export function HomeFilterChips({ list, style }) {
-  const filters = HOME_FILTERS.filter(
+  // The row scrolls on a phone, where a filter restored from the URL would be out of view.
+  const [initialFilter] = useState(list.filter);
+  const orderedFilters = [...new Set(['all', initialFilter, ...HOME_FILTERS])];
+  const filters = orderedFilters.filter(
     (filter) =>
       PERMANENT_FILTERS.includes(filter) || filter === list.filter || list.counts[filter] > 0,
   );
