@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../shared/theme';
+import { spacing, useIsExtraWide } from '../../../shared/theme';
 import { CardSegment, Row, SearchField, Stack } from '../../../shared/ui';
 import { HomeFilterChips } from './HomeFilterChips';
 import { HomeSortHeader } from './HomeSortHeader';
@@ -12,6 +12,7 @@ import { SchemeHomeHeader } from './SchemeHomeTable';
 /** Search, filters and sorting for `list`, ending with the top segment of the list's card. */
 export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
   const { t } = useTranslation('homes');
+  const isExtraWide = useIsExtraWide();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const openSortSheet = useCallback(() => setIsSortSheetOpen(true), []);
   const searchProps = {
@@ -24,9 +25,12 @@ export function HomeListToolbar({ list, columns, action, onSearchFocus }) {
     <>
       {columns ? (
         <CardSegment isFirst>
-          <Row gap={spacing.md} align="flex-start" style={styles.wideControls}>
+          <Row wrap align="flex-start" style={styles.wideControls}>
             <SearchField {...searchProps} style={styles.wideSearch} />
-            <HomeFilterChips list={list} style={styles.wideChips} />
+            <HomeFilterChips
+              list={list}
+              style={isExtraWide ? styles.inlineChips : styles.stackedChips}
+            />
           </Row>
           <SchemeHomeHeader columns={columns} sort={list.sort} />
         </CardSegment>
@@ -53,5 +57,6 @@ const styles = StyleSheet.create({
   search: { flex: 1 },
   wideControls: { paddingTop: spacing.lg },
   wideSearch: { width: 260 },
-  wideChips: { flex: 1, paddingTop: 1 },
+  inlineChips: { flex: 1, paddingTop: 1, paddingLeft: spacing.xs },
+  stackedChips: { width: '100%' },
 });

@@ -41,11 +41,9 @@ export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
       <View style={styles.row}>
         <View style={styles.texts}>
           <HomeLabel home={home} variant="subheading" />
-          <Caption
-            detail={detail}
-            lastReading={formatLastReading(home, now)}
-            isSingleLine={hasInlineBadge}
-          />
+          <Text variant="caption" color="textSecondary">
+            {[detail, formatLastReading(home, now)].filter(Boolean).join(' · ')}
+          </Text>
         </View>
         {hasInlineBadge ? <InlineBadges home={home} /> : null}
         <View style={styles.rate}>
@@ -60,32 +58,10 @@ export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
   );
 });
 
-/** With `isSingleLine`, a long `detail` is truncated and `lastReading` stays whole. */
-const Caption = memo(function Caption({ detail, lastReading, isSingleLine }) {
-  if (!detail || !isSingleLine) {
-    return <CaptionText>{[detail, lastReading].filter(Boolean).join(' · ')}</CaptionText>;
-  }
-  return (
-    <View style={styles.caption}>
-      <CaptionText numberOfLines={1} style={styles.detail}>
-        {detail}
-      </CaptionText>
-      <CaptionText style={styles.lastReading}>{` · ${lastReading}`}</CaptionText>
-    </View>
-  );
-});
-
-function CaptionText(textProps) {
-  return <Text variant="caption" color="textSecondary" {...textProps} />;
-}
-
 const styles = StyleSheet.create({
   summary: { gap: 6, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  caption: { flexDirection: 'row' },
-  detail: { flexShrink: 1 },
-  lastReading: { flexShrink: 0 },
   rate: { minWidth: 50, gap: spacing.xs, paddingBottom: spacing.xs },
   percent: { textAlign: 'right' },
 });

@@ -20,7 +20,7 @@ export const SchemeHomeRow = memo(function SchemeHomeRow({
   const linkProps = usePeriodLink('HomeDetail', { homeId: home.id }, periodState);
 
   return (
-    <CardSegment isLast={isLast} style={styles.segment}>
+    <CardSegment isLast={isLast} aria-disabled={isDimmed} style={styles.segment}>
       <Divider style={styles.divider} />
       <Touchable highlight {...linkProps} style={[styles.link, isDimmed && styles.dimmed]}>
         {columns ? (
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     outlineOffset: -2,
   },
-  dimmed: { opacity: 0.45 },
+  dimmed: { opacity: 0.45, pointerEvents: 'none' },
 });

@@ -74,7 +74,7 @@ export const SchemeHomeCells = memo(function SchemeHomeCells({ home, columns, no
   const { formatLastReading } = useHomeFormat();
   const cells = {
     label: <HomeLabel home={home} />,
-    group: <TextCell numberOfLines={2}>{home.groupName ?? NO_VALUE}</TextCell>,
+    group: <TextCell>{home.groupName ?? NO_VALUE}</TextCell>,
     production: <TextCell>{formatKWh(home.totals.energy?.productionWh)}</TextCell>,
     rate: <RateBar rate={home.totals.selfConsumptionRate} style={styles.rate} />,
     lastReading: <TextCell>{formatLastReading(home, now)}</TextCell>,
