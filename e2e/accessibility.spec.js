@@ -9,10 +9,11 @@ import {
   test,
 } from './support/fixtures.js';
 import { createTenantWithData } from './support/tenant.js';
+import { WIDE_VIEWPORT } from './support/viewport.js';
 
 const LAYOUTS = {
   'phone, light': { viewport: { width: 390, height: 844 }, colorScheme: 'light' },
-  'wide, dark': { viewport: { width: 1400, height: 900 }, colorScheme: 'dark' },
+  'wide, dark': { viewport: WIDE_VIEWPORT, colorScheme: 'dark' },
 };
 
 /** Returns a list that collects console warnings, errors and requests that leave `apiUrl`. */

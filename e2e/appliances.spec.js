@@ -1,5 +1,6 @@
 import { createSnapshot, expect, signIn, TENANT_EMAIL, test } from './support/fixtures.js';
 import { addPreset, createTenantWithData } from './support/tenant.js';
+import { WIDE_VIEWPORT } from './support/viewport.js';
 
 const getWasherRow = (page) => page.getByRole('button', { name: /^Washer/ });
 
@@ -56,7 +57,7 @@ test('an appliance added from a preset reaches the server', async ({ page, backe
 
 test('a tenant adds an appliance by keyboard alone', async ({ page, backend }) => {
   const { listApplianceNames } = await createTenantWithData(backend);
-  await page.setViewportSize({ width: 1400, height: 900 });
+  await page.setViewportSize(WIDE_VIEWPORT);
   await signIn(page, TENANT_EMAIL, 'appliances');
   await page.getByRole('button', { name: 'Add an appliance' }).press('Enter');
   await expect(page.getByLabel('Name')).toBeFocused();

@@ -8,10 +8,10 @@ import {
   TENANT_EMAIL,
   test,
 } from './support/fixtures.js';
+import { WIDE_VIEWPORT } from './support/viewport.js';
 
 const MAY_18_PATH = 'history?period=day&from=2026-05-18';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-const WIDE_VIEWPORT = { width: 1400, height: 900 };
 const MAY_18_READING = createReading('2026-05-18T12:00+02:00', { directSelfWh: 1500 });
 
 async function createLinkedHome(backend, readings, homeDetails) {

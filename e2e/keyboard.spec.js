@@ -1,9 +1,10 @@
 import { expect, OPERATOR_EMAIL, signIn, TENANT_EMAIL, test } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
+import { WIDE_VIEWPORT } from './support/viewport.js';
 
 const MAX_TAB_COUNT = 150;
 
-test.use({ viewport: { width: 1400, height: 900 } });
+test.use({ viewport: WIDE_VIEWPORT });
 
 async function pressTabUntil(page, locator) {
   await expect(locator).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, OPERATOR_EMAIL, signIn, TENANT_EMAIL, test } from './support/fixtures.js';
 import { createTenantWithData } from './support/tenant.js';
+import { WIDE_VIEWPORT } from './support/viewport.js';
 
 test('a URL survives sign-in and a reload', async ({ page, backend }) => {
   await createTenantWithData(backend);
@@ -46,7 +47,7 @@ test('an operator who opens a tenant’s URL gets the Overview', async ({ page }
 });
 
 test('the browser’s Back returns to the previous section of the sidebar', async ({ page }) => {
-  await page.setViewportSize({ width: 1400, height: 900 });
+  await page.setViewportSize(WIDE_VIEWPORT);
   await signIn(page, OPERATOR_EMAIL, 'settings');
   await page.getByRole('navigation').getByText('Overview').click();
   await expect(page).toHaveURL(/\/app\/overview$/);

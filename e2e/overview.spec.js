@@ -12,6 +12,7 @@ import {
   test,
 } from './support/fixtures.js';
 import { getButton } from './support/locators.js';
+import { WIDE_VIEWPORT } from './support/viewport.js';
 
 const MAY_NOON = '2026-05-12T12:00:00+02:00';
 const MAY = 'period=month&from=2026-05-01';
@@ -173,7 +174,7 @@ test.describe('a scheme of three homes', () => {
   });
 
   test('the sidebar opens Groups at the same period', async ({ page }) => {
-    await page.setViewportSize({ width: 1400, height: 900 });
+    await page.setViewportSize(WIDE_VIEWPORT);
     await signIn(page, OPERATOR_EMAIL, `overview?${MAY}`);
 
     await page.getByRole('navigation').getByText('Groups').click();

@@ -6,7 +6,7 @@ import {
   listIntervalStarts,
 } from './fixtures.js';
 
-export const WASHER = { name: 'Washer', powerW: 2000, cycleMin: 90 };
+const WASHER = { name: 'Washer', powerW: 2000, cycleMin: 90 };
 
 /** Creates a home with storage, its tenant, a washer, a snapshot, and one reading of yesterday. */
 export async function createTenantWithData(backend, { pvW = 3000 } = {}) {

@@ -7,7 +7,7 @@ import { useReturnToGroups } from '../features/groups/hooks';
 import { useGroupDetail } from '../features/groups/useGroupDetail';
 import { usePeriod } from '../features/history/usePeriod';
 import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
-import { usePageTitle } from '../features/scheme/routeHooks';
+import { usePageTitle } from '../shared/hooks/usePageTitle';
 import { Screen } from '../shared/ui';
 
 export function GroupDetailScreen({ navigation, route }) {

@@ -7,8 +7,8 @@ import { usePeriod } from '../features/history/usePeriod';
 import { HomeDetailSkeleton } from '../features/scheme/components/DetailSkeleton';
 import { HomeDetail } from '../features/scheme/components/HomeDetail';
 import { useHomeDetail } from '../features/scheme/hooks';
-import { usePageTitle } from '../features/scheme/routeHooks';
 import { useHomeSubtitle } from '../features/scheme/useHomeSubtitle';
+import { usePageTitle } from '../shared/hooks/usePageTitle';
 import { IconButton, Screen } from '../shared/ui';
 
 export function HomeDetailScreen({ navigation, route }) {

@@ -32,6 +32,18 @@ export function getReadState({ data, currentData, error, isFetching }, isOffline
   return { status: 'loading' };
 }
 
+export function hasReadFailed({ status, data }) {
+  return status !== 'loading' && data === undefined;
+}
+
+/** Returns `namedReads`, their list as `reads`, and `refresh`, which refetches all of them. */
+export function combineReads(namedReads) {
+  const reads = Object.values(namedReads);
+  const refresh = () => Promise.all(reads.map((read) => read.refetch()));
+
+  return { ...namedReads, reads, refresh };
+}
+
 /** Options for a query hook with a costly screen: starting to revalidate does not re-render it. */
 export const SILENT_REVALIDATION = {
   selectFromResult: ({

@@ -1,4 +1,4 @@
-import { sortNaturally } from '../homes/homeSearch';
+import { sortNaturally } from '../homes/naturalSort';
 import { filterHomes } from '../scheme/homeFilters';
 
 /** Returns the active homes in natural label order, with the members of `groupId` first. */

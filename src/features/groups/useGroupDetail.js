@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRouteChoice } from '../../shared/hooks/useRouteChoice';
 import { useRead } from '../connectivity/hooks';
+import { combineReads } from '../connectivity/readState';
 import { useHistory } from '../history/useHistory';
 import { filterGroupHomes, filterHomes, STORAGE_FILTERS } from '../scheme/homeFilters';
-import { combineReads, useSchemeHomes } from '../scheme/hooks';
-import { useRouteChoice } from '../scheme/routeHooks';
+import { useSchemeHomes } from '../scheme/hooks';
 import { useListGroupsQuery } from './api';
 
 /** The reads of Group Detail. `storage`, a route parameter, filters the history and the homes. */

@@ -1,4 +1,4 @@
-import { getSortKey } from '../homes/homeSearch';
+import { getSortKey } from '../homes/naturalSort';
 import { FLAGS } from './flags';
 
 const TENANT_ACCESS_ORDER = ['none', 'invited', 'active'];

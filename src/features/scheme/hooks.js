@@ -1,5 +1,5 @@
 import { usePollingInterval, useRead } from '../connectivity/hooks';
-import { SILENT_REVALIDATION } from '../connectivity/readState';
+import { combineReads, SILENT_REVALIDATION } from '../connectivity/readState';
 import { useHistory } from '../history/useHistory';
 import { useGetHomeQuery } from '../homes/api';
 import { useGetSchemeStatusQuery, useListSchemeHomesQuery } from './api';
@@ -17,14 +17,6 @@ export function useSchemeHomes({ from, to }) {
 
 export function useSchemeStatus() {
   return useRead(useGetSchemeStatusQuery(undefined, useQueryOptions()));
-}
-
-/** Returns `namedReads`, their list as `reads`, and `refresh`, which refetches all of them. */
-export function combineReads(namedReads) {
-  const reads = Object.values(namedReads);
-  const refresh = () => Promise.all(reads.map((read) => read.refetch()));
-
-  return { ...namedReads, reads, refresh };
 }
 
 /** `schemeHome` is the home's row of GET /scheme/homes; undefined while that loads. */

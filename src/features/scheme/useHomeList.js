@@ -1,9 +1,9 @@
 import { useCallback, useMemo } from 'react';
 
+import { useRouteChoice } from '../../shared/hooks/useRouteChoice';
 import { useHomeSearch } from '../homes/useHomeSearch';
 import { countHomesByFilter, filterHomes, HOME_FILTERS } from './homeFilters';
 import { SORT_KEYS, SORT_ORDERS, sortHomes } from './homeSort';
-import { useRouteChoice } from './routeHooks';
 
 /** Returns `{ key, order, setSort }`, whose identity changes only with the key or the order. */
 function useSort() {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useRouteChoice } from '../../shared/hooks/useRouteChoice';
 import { useIsCompact, useIsWide } from '../../shared/theme';
+import { combineReads, hasReadFailed } from '../connectivity/readState';
 import { useGroupTotals } from '../groups/hooks';
 import { useHistory } from '../history/useHistory';
 import { countHomesByFilter } from './homeFilters';
-import { combineReads, SCHEME_SOURCE, useSchemeHomes, useSchemeStatus } from './hooks';
-import { useRouteChoice } from './routeHooks';
+import { SCHEME_SOURCE, useSchemeHomes, useSchemeStatus } from './hooks';
 
 export const OVERVIEW_TABS = ['homes', 'groups'];
 
@@ -32,7 +33,7 @@ export function useOverview(period) {
   const [tab, setTab] = useRouteChoice('tab', OVERVIEW_TABS);
   const homesRead = useSchemeHomes(period);
   const homes = homesRead.data;
-  const hasFailed = homesRead.status !== 'loading' && homes === undefined;
+  const hasFailed = hasReadFailed(homesRead);
   const showsGroups = tab === 'groups' && !hasFailed;
   const reads = combineReads({
     homesRead,

@@ -104,5 +104,5 @@ export function createDateFormatters(language, t) {
       : formatDate(getParisDate(instant), 'medium');
   }
 
-  return { formatDate, formatClockTime, formatInstant, formatInstantDate, formatAge };
+  return { formatDate, formatInstant, formatInstantDate, formatAge };
 }

@@ -53,7 +53,6 @@ export function createNumberFormatters(language) {
 
   return {
     formatNumber,
-    formatKWhValue: formatKiloValue,
     formatKWh: (wh) => appendUnit(formatKiloValue(wh), 'kWh'),
     formatKWValue,
     formatKW: (watts) => appendUnit(formatKWValue(watts), 'kW'),

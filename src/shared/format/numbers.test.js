@@ -13,7 +13,7 @@ test.each([
   [99_960, '100'],
   [4_779_000, '4,779'],
 ])('formats %i Wh as %s kWh', (wh, expected) => {
-  expect(english.formatKWhValue(wh)).toBe(expected);
+  expect(english.formatKiloValue(wh)).toBe(expected);
 });
 
 test('uses a decimal comma in French', () => {

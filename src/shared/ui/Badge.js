@@ -8,7 +8,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon, style }) {
 
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
-      {Icon ? <Icon size={13} weight="bold" color={text} /> : null}
+      {Icon ? <Icon aria-hidden size={13} weight="bold" color={text} /> : null}
       <Text variant="small" weight="bold" color={text} align="center" style={styles.label}>
         {label}
       </Text>

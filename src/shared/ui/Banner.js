@@ -22,7 +22,7 @@ export function Banner({ message, tone = 'neutral', icon, actionLabel, onAction,
 
   return (
     <View style={[styles.banner, { backgroundColor: background }, style]}>
-      <Icon size={18} weight="bold" color={text} />
+      <Icon aria-hidden size={18} weight="bold" color={text} />
       <Text
         role={tone === 'danger' ? 'alert' : 'status'}
         aria-live="polite"

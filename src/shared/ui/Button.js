@@ -36,7 +36,7 @@ export function Button({
       {...touchableProps}
     >
       {loading ? <ActivityIndicator aria-hidden size="small" color={color} /> : null}
-      {Icon && !loading ? <Icon size={18} weight="bold" color={color} /> : null}
+      {Icon && !loading ? <Icon aria-hidden size={18} weight="bold" color={color} /> : null}
       <Text
         variant="subheading"
         weight={variant === 'link' ? 'semibold' : 'bold'}

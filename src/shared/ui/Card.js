@@ -18,11 +18,11 @@ export function Card({ padded = true, raised = false, style, ...props }) {
 }
 
 /** A card of rows, with a divider between each pair of children. */
-export function ListCard({ children, style, ...props }) {
+export function ListCard({ children, ...props }) {
   const styles = useStyles();
 
   return (
-    <Card padded={false} style={[styles.list, style]} {...props}>
+    <Card padded={false} style={styles.list} {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 ? <Divider /> : null}

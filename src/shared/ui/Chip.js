@@ -32,12 +32,14 @@ export function Chip({
         {dotColor ? (
           <View style={[styles.dot, { backgroundColor: selected ? color : dotColor }]} />
         ) : null}
-        {Icon ? <Icon size={16} weight="bold" color={color} style={styles.icon} /> : null}
+        {Icon ? (
+          <Icon aria-hidden size={16} weight="bold" color={color} style={styles.icon} />
+        ) : null}
         <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
         {TrailingIcon ? (
-          <TrailingIcon size={14} weight="bold" color={color} style={styles.icon} />
+          <TrailingIcon aria-hidden size={14} weight="bold" color={color} style={styles.icon} />
         ) : null}
       </View>
     </Touchable>

@@ -25,7 +25,7 @@ export function EmptyState({
       <View style={styles.illustration}>
         <View style={styles.halo} />
         <View style={styles.disc}>
-          <Icon size={56} weight="duotone" color={colors.link} />
+          <Icon aria-hidden size={56} weight="duotone" color={colors.link} />
         </View>
       </View>
       <Text role="heading" aria-level={2} variant="title" align="center" style={styles.text}>
@@ -49,7 +49,7 @@ export function EmptyState({
   );
 }
 
-export function ErrorState({ icon = CloudWarningIcon, title, message, onRetry, style }) {
+export function ErrorState({ icon = CloudWarningIcon, title, message, onRetry }) {
   const { t } = useTranslation('ui');
 
   return (
@@ -60,7 +60,6 @@ export function ErrorState({ icon = CloudWarningIcon, title, message, onRetry, s
       actionLabel={t('retry')}
       actionIcon={ArrowClockwiseIcon}
       onAction={onRetry}
-      style={style}
     />
   );
 }

@@ -23,6 +23,7 @@ export function IconButton({
       {...touchableProps}
     >
       <Icon
+        aria-hidden
         size={variant === 'outlined' ? 20 : 22}
         weight={iconWeight}
         color={color ?? (isOnSky ? colors.onSky : colors.text)}

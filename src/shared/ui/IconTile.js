@@ -7,7 +7,7 @@ export function IconTile({ icon: Icon, tone = 'info', size = 44, style }) {
 
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor: background }, style]}>
-      <Icon size={Math.round(size * 0.55)} weight="duotone" color={accent} />
+      <Icon aria-hidden size={Math.round(size * 0.55)} weight="duotone" color={accent} />
     </View>
   );
 }

@@ -12,7 +12,6 @@ export function ListRow({
   icon: Icon,
   leading,
   value,
-  trailing,
   showChevron = false,
   destructive = false,
   children,
@@ -24,7 +23,12 @@ export function ListRow({
   const content = (
     <>
       {Icon ? (
-        <Icon size={22} weight="duotone" color={destructive ? colors.danger : colors.link} />
+        <Icon
+          aria-hidden
+          size={22}
+          weight="duotone"
+          color={destructive ? colors.danger : colors.link}
+        />
       ) : (
         leading
       )}
@@ -48,9 +52,10 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
-        {trailing}
       </View>
-      {showChevron ? <CaretRightIcon size={16} weight="bold" color={colors.textSecondary} /> : null}
+      {showChevron ? (
+        <CaretRightIcon aria-hidden size={16} weight="bold" color={colors.textSecondary} />
+      ) : null}
     </>
   );
 

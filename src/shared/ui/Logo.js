@@ -2,11 +2,11 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '../theme';
 
-export function Logo({ size = 34, style }) {
+export function Logo() {
   const { colors } = useTheme();
 
   return (
-    <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden style={style}>
+    <Svg width={34} height={34} viewBox="0 0 64 64" aria-hidden>
       <Rect width={64} height={64} rx={15} fill={colors.button} />
       <Circle cx={32} cy={26} r={13} fill={colors.sun} />
       <G stroke={colors.button} strokeWidth={2.5} strokeLinejoin="round">

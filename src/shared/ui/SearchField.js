@@ -24,6 +24,7 @@ export function SearchField({ value, onChangeText, placeholder, style, ...inputP
       enterKeyHint="search"
       leading={
         <MagnifyingGlassIcon
+          aria-hidden
           size={18}
           weight="bold"
           color={colors.textSecondary}

@@ -4,11 +4,11 @@ import { spacing } from '../theme';
 import { Row } from './layout';
 import { Text } from './Text';
 
-export function SectionHeader({ title, variant = 'label', action, style }) {
+export function SectionHeader({ title, variant = 'label', action }) {
   const isLabel = variant === 'label';
 
   return (
-    <Row justify="space-between" style={[styles.header, isLabel && styles.label, style]}>
+    <Row justify="space-between" style={[styles.header, isLabel && styles.label]}>
       <Text
         role="heading"
         aria-level={2}

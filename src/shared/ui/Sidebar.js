@@ -60,7 +60,7 @@ function SidebarItem({ label, icon: Icon, isActive, onPress }) {
       onPress={onPress}
       style={[styles.item, isActive && styles.activeItem]}
     >
-      <Icon size={20} weight="duotone" color={color} />
+      <Icon aria-hidden size={20} weight="duotone" color={color} />
       <Text weight="semibold" color={color} style={styles.label}>
         {label}
       </Text>

@@ -56,11 +56,11 @@ export function SkeletonGroup({ children, style }) {
   );
 }
 
-export function ListSkeleton({ rowCount = 5, style }) {
+export function ListSkeleton({ rowCount = 5 }) {
   const styles = useStyles();
 
   return (
-    <SkeletonGroup style={style}>
+    <SkeletonGroup>
       <ListCard>
         {Array.from({ length: rowCount }, (_, index) => (
           <Row key={index} gap={spacing.md} style={styles.row}>

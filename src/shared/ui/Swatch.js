@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-export function Swatch({ color, style }) {
-  return <View style={[styles.swatch, { backgroundColor: color }, style]} />;
+export function Swatch({ color }) {
+  return <View style={[styles.swatch, { backgroundColor: color }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -55,7 +55,7 @@ export function ToastHost() {
       ]}
     >
       <View style={styles.toast}>
-        <Icon size={22} weight="fill" color={colors[iconColor]} />
+        <Icon aria-hidden size={22} weight="fill" color={colors[iconColor]} />
         <Text role="alert" color="onInverse" style={styles.message}>
           {toast.message}
         </Text>

@@ -13,7 +13,7 @@ function ChoiceRow({ label, description, icon: Icon, leading, trailing, style, .
   return (
     <Touchable highlight style={[styles.row, style]} {...props}>
       {leading}
-      {Icon ? <Icon size={22} weight="duotone" color={colors.link} /> : null}
+      {Icon ? <Icon aria-hidden size={22} weight="duotone" color={colors.link} /> : null}
       <View style={styles.text}>
         <Text weight="medium">{label}</Text>
         {description ? (
@@ -32,7 +32,7 @@ export function CheckboxRow({ checked, onChange, ...props }) {
   const { colors } = useTheme();
   const checkbox = (
     <View style={[styles.control, styles.checkbox, checked && styles.checked]}>
-      {checked ? <CheckIcon size={14} weight="bold" color={colors.onButton} /> : null}
+      {checked ? <CheckIcon aria-hidden size={14} weight="bold" color={colors.onButton} /> : null}
     </View>
   );
 
@@ -58,9 +58,9 @@ export function RadioRow({ checked, ...props }) {
   return <ChoiceRow role="radio" aria-checked={checked} leading={radio} {...props} />;
 }
 
-export function RadioGroup({ label, error, children, style, ...viewProps }) {
+export function RadioGroup({ label, error, children, ...viewProps }) {
   return (
-    <View style={style}>
+    <View>
       {label ? <Text variant="label">{label}</Text> : null}
       <View role="radiogroup" aria-label={label} {...viewProps}>
         {children}

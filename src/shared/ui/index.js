@@ -13,7 +13,6 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Columns, Divider, Row, Stack } from './layout';
 export { ListRow } from './ListRow';
-export { Logo } from './Logo';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';

@@ -29,12 +29,12 @@ export function Row({ gap = spacing.sm, align = 'center', justify, wrap, style, 
 }
 
 /** Equal columns in the wide layout, a vertical stack otherwise. */
-export function Columns({ children, style }) {
+export function Columns({ children }) {
   const styles = useStyles();
   const isWide = useIsWide();
 
   return (
-    <View style={[styles.stack, isWide && styles.columns, style]}>
+    <View style={[styles.stack, isWide && styles.columns]}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={[styles.stack, isWide && styles.column]}>
           {child}

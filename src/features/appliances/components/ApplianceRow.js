@@ -47,7 +47,7 @@ export function ApplianceRow({ appliance, badge, badgeCaption, onPress, children
         {children}
         {appliance.isUnsent && (
           <Row gap={spacing.xs}>
-            <CloudArrowUpIcon size={15} weight="bold" color={colors.marginal} />
+            <CloudArrowUpIcon aria-hidden size={15} weight="bold" color={colors.marginal} />
             <Text variant="caption" color="marginal">
               {t('unsent')}
             </Text>

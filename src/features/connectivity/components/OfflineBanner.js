@@ -6,7 +6,7 @@ import { useNow } from '../../../shared/time';
 import { Banner } from '../../../shared/ui';
 
 /** Gives the time of the oldest cached data among `reads`; renders nothing when all are current. */
-export function OfflineBanner({ reads, style }) {
+export function OfflineBanner({ reads }) {
   const { t } = useTranslation('connectivity');
   const format = useFormat();
   const now = useNow();
@@ -16,5 +16,5 @@ export function OfflineBanner({ reads, style }) {
 
   const updatedAt = Math.min(...offlineReads.map((read) => read.updatedAt));
   const message = t('offlineBanner', { time: format.formatInstant(updatedAt, now) });
-  return <Banner icon={WifiSlashIcon} message={message} style={style} />;
+  return <Banner icon={WifiSlashIcon} message={message} />;
 }

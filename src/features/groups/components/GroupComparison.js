@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, useIsExtraWide, useIsWide } from '../../../shared/theme';
 import { EmptyState, ListCard, Text } from '../../../shared/ui';
 import { ReadView } from '../../connectivity/components/ReadView';
-import { sortNaturally } from '../../homes/homeSearch';
+import { sortNaturally } from '../../homes/naturalSort';
 import { CreateGroupButton } from './CreateGroupButton';
 import { GroupListSkeleton } from './GroupListSkeleton';
 import { GroupRow, GroupTableHeader } from './GroupRow';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useIsWide } from '../../../shared/theme';
 import { EmptyState, SectionHeader, SegmentedControl } from '../../../shared/ui';
 import { OfflineBanner } from '../../connectivity/components/OfflineBanner';
+import { hasReadFailed } from '../../connectivity/readState';
 import { HistoryReport } from '../../history/components/HistoryReport';
 import { PeriodSelector } from '../../history/components/PeriodSelector';
 import { SchemeHomeList } from '../../scheme/components/SchemeHomeList';
@@ -20,7 +21,7 @@ export function GroupDetail({ group, detail, periodState }) {
   // `homeCount` omits archived homes, which a storage filter may be hiding.
   const hasNothingToFilter = hasNoMatch && group.homeCount === 0 && storage === 'all';
   // When both reads fail, the list's error state stands for the two.
-  const showsReport = !hasNoMatch && !(hasFailed(historyRead) && hasFailed(homesRead));
+  const showsReport = !hasNoMatch && !(hasReadFailed(historyRead) && hasReadFailed(homesRead));
 
   return (
     <SchemeHomeList
@@ -47,10 +48,6 @@ export function GroupDetail({ group, detail, periodState }) {
       ) : null}
     </SchemeHomeList>
   );
-}
-
-function hasFailed(read) {
-  return read.status !== 'loading' && read.data === undefined;
 }
 
 function GroupFilters({ detail, periodState }) {

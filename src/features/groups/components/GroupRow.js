@@ -5,8 +5,8 @@ import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entitie
 import { useFormat } from '../../../shared/format';
 import { MIN_TARGET_SIZE, radius, spacing, useIsCompact, useTheme } from '../../../shared/theme';
 import { Row, Stack, TableHeader, TableRow, Text, Touchable } from '../../../shared/ui';
+import { usePeriodLink } from '../../history/usePeriodLink';
 import { RateBar } from '../../scheme/components/RateBar';
-import { usePeriodLink } from '../../scheme/routeHooks';
 import { GroupMenu } from './GroupMenu';
 
 // Below this width, three amounts in body text no longer fit on one line.

@@ -73,7 +73,7 @@ export function Calendar({
           <Text variant="subheading" weight="bold" align="center" style={styles.titleText}>
             {pageLabel}
           </Text>
-          <CaretIcon size={16} weight="bold" color={colors.link} />
+          <CaretIcon aria-hidden size={16} weight="bold" color={colors.link} />
         </Touchable>
       </Stepper>
       {isYearPage ? (

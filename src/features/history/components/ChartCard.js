@@ -19,7 +19,7 @@ const InfoButton = memo(function InfoButton({ label, onPress }) {
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.infoButton}>
-      <InfoIcon size={20} color={colors.textSecondary} />
+      <InfoIcon aria-hidden size={20} color={colors.textSecondary} />
     </Touchable>
   );
 });

@@ -11,7 +11,7 @@ import { Comparison } from './Comparison';
 /** A chart's title, total and comparison. `showsRate` adds its rate. */
 export function ChartHeader({ history, chartName, showsRate, style }) {
   const { t } = useTranslation('history');
-  const { formatKWhValue, formatPercent } = useFormat();
+  const { formatKiloValue, formatPercent } = useFormat();
   const { totals } = history;
   const { totalField, rateName } = CHARTS[chartName];
 
@@ -32,7 +32,7 @@ export function ChartHeader({ history, chartName, showsRate, style }) {
         )}
       </View>
       <View style={styles.line}>
-        <Figure value={formatKWhValue(totals.energy[totalField])} unit="kWh" />
+        <Figure value={formatKiloValue(totals.energy[totalField])} unit="kWh" />
         <Comparison history={history} totalField={totalField} />
       </View>
     </View>

@@ -9,9 +9,9 @@ import { DateInput } from './DateInput';
 
 /**
  * One date, typed or picked. `onChange` receives a local date, or null while the text is not one.
- * `minDate` and `maxDate` limit the calendar; the form validates a typed date.
+ * `minDate` limits the calendar; the form validates a typed date.
  */
-export function DateField({ label, value, onChange, minDate, maxDate, error, hint }) {
+export function DateField({ label, value, onChange, minDate, error }) {
   const { t } = useTranslation('history');
   const { formatDate } = useFormat();
   const [typedText, setTypedText] = useState('');
@@ -35,7 +35,6 @@ export function DateField({ label, value, onChange, minDate, maxDate, error, hin
         value={showsTypedText ? typedText : formatDate(value, 'numeric')}
         onChangeText={typeDate}
         error={error}
-        hint={hint}
         trailing={
           <IconButton
             variant="plain"
@@ -52,7 +51,6 @@ export function DateField({ label, value, onChange, minDate, maxDate, error, hin
           from={value}
           initialDate={value}
           minDate={minDate}
-          maxDate={maxDate}
           onSelect={pickDate}
         />
       )}

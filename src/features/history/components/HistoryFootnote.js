@@ -17,7 +17,7 @@ export function HistoryFootnote({ totals }) {
   }
   return (
     <View style={styles.footnote}>
-      <InfoIcon size={18} color={colors.textSecondary} />
+      <InfoIcon aria-hidden size={18} color={colors.textSecondary} />
       <View style={styles.lines}>
         {missingIntervalCount > 0 && (
           <Text variant="caption" color="textSecondary">

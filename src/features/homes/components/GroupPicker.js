@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../shared/theme';
 import { Chip, FieldMessage, Text, TextField } from '../../../shared/ui';
 import { NEW_GROUP_ID } from '../homeForm';
-import { sortNaturally } from '../homeSearch';
+import { sortNaturally } from '../naturalSort';
 
 export function GroupPicker({ form, groups }) {
   const { t } = useTranslation('homes');

@@ -10,13 +10,18 @@ export function HomeLabel({ home, variant = 'body' }) {
   const { colors } = useTheme();
 
   return (
-    <Row gap={6}>
+    <Row gap={6} align="flex-start">
       <Text variant={variant} weight="semibold" style={styles.label}>
         {home.label}
       </Text>
       {home.hasStorage ? (
-        <View role="img" aria-label={t('withStorage')}>
-          <BatteryMediumIcon size={16} weight="fill" color={colors.tones.success.accent} />
+        <View role="img" aria-label={t('withStorage')} style={styles.icon}>
+          <BatteryMediumIcon
+            aria-hidden
+            size={16}
+            weight="fill"
+            color={colors.tones.success.accent}
+          />
         </View>
       ) : null}
     </Row>
@@ -24,5 +29,6 @@ export function HomeLabel({ home, variant = 'body' }) {
 }
 
 const styles = StyleSheet.create({
+  icon: { marginTop: 3 },
   label: { flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ import {
   Skeleton,
   usePullToRefresh,
 } from '../../../shared/ui';
-import { sortNaturally } from '../homeSearch';
+import { sortNaturally } from '../naturalSort';
 import { useHomeSearch } from '../useHomeSearch';
 import { ManagedHomeHeader, ManagedHomeRow } from './ManagedHomeRow';
 import { NoMatchingHome } from './NoMatchingHome';

@@ -53,7 +53,7 @@ function RowError({ field, code, value }) {
 
   return (
     <Row align="flex-start">
-      <WarningCircleIcon size={18} color={colors.danger} />
+      <WarningCircleIcon aria-hidden size={18} color={colors.danger} />
       <Text variant="caption" color="danger" style={styles.text}>
         {t([`paste.errors.${code}`, 'paste.errors.invalid'], {
           field: t(`fields.${field}`),

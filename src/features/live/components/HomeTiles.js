@@ -62,6 +62,7 @@ function Tile({ icon: Icon, title, subtitle, onPress }) {
       style={[styles.tile, isWide && styles.wideTile, isCompact && styles.compactTile]}
     >
       <Icon
+        aria-hidden
         size={isCompact ? 22 : 26}
         weight="duotone"
         color={colors.link}

@@ -33,7 +33,7 @@ export function IndicatorState({ live, powerW }) {
         <View style={styles.icon}>
           <View style={[styles.halo, { backgroundColor: fillColor }]} />
           <View style={[styles.disc, { backgroundColor: fillColor }]}>
-            <Icon size={32} weight="bold" color={colors.onButton} />
+            <Icon aria-hidden size={32} weight="bold" color={colors.onButton} />
           </View>
         </View>
         <View aria-live="polite" style={styles.text}>

@@ -48,7 +48,7 @@ export function PowerFigures({ snapshot }) {
                 color="onSky"
               />
               <Row gap={5}>
-                <Icon size={15} weight="fill" color={colors.onSky} />
+                <Icon aria-hidden size={15} weight="fill" color={colors.onSky} />
                 <Text variant="caption" weight="medium" color="onSky">
                   {name}
                 </Text>

@@ -64,7 +64,12 @@ function CurrentSurplus({ live }) {
         snapshot={live.snapshot}
         color="onSky"
       />
-      <Icon size={52} weight="fill" color={live.sky === 'cloudy' ? colors.onSky : colors.sun} />
+      <Icon
+        aria-hidden
+        size={52}
+        weight="fill"
+        color={live.sky === 'cloudy' ? colors.onSky : colors.sun}
+      />
     </GradientCard>
   );
 }
@@ -80,7 +85,7 @@ function PastSurplus({ live }) {
         snapshot={live.snapshot}
         color="textOnTrack"
       />
-      <ClockCounterClockwiseIcon size={44} color={colors.textSecondary} />
+      <ClockCounterClockwiseIcon aria-hidden size={44} color={colors.textSecondary} />
     </Card>
   );
 }

@@ -30,7 +30,7 @@ export function TodayConsumptionCard({ totals, hasStorage, style }) {
           <Row wrap justify="space-between" gap={spacing.xs}>
             <Row gap={6}>
               <Text variant="heading">{t('today.title')}</Text>
-              <InfoIcon size={16} color={colors.textSecondary} />
+              <InfoIcon aria-hidden size={16} color={colors.textSecondary} />
             </Row>
             <Text weight="semibold">
               {t('today.used', { energy: formatKWh(totals.energy.consumptionWh) })}

@@ -77,7 +77,13 @@ const StatusButton = memo(function StatusButton({ status, onPress, style }) {
         style,
       ]}
     >
-      <Icon size={18} weight="bold" color={isWarning ? text : accent} style={styles.icon} />
+      <Icon
+        aria-hidden
+        size={18}
+        weight="bold"
+        color={isWarning ? text : accent}
+        style={styles.icon}
+      />
       <Text
         variant="caption"
         weight="medium"
@@ -87,6 +93,7 @@ const StatusButton = memo(function StatusButton({ status, onPress, style }) {
         {lines.join('\n')}
       </Text>
       <CaretRightIcon
+        aria-hidden
         size={14}
         weight="bold"
         color={isWarning ? text : colors.textSecondary}

@@ -21,7 +21,7 @@ export const HomeSortHeader = memo(function HomeSortHeader({ sort, onPress }) {
         onPress={onPress}
         style={styles.button}
       >
-        <OrderIcon size={14} weight="bold" color={colors.link} />
+        <OrderIcon aria-hidden size={14} weight="bold" color={colors.link} />
         <Text variant="label" color="link" style={styles.text}>
           {column}
         </Text>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
 import { CardSegment, Divider, Touchable } from '../../../shared/ui';
-import { usePeriodLink } from '../routeHooks';
+import { usePeriodLink } from '../../history/usePeriodLink';
 import { HomeSummary } from './HomeSummary';
 import { SchemeHomeCells } from './SchemeHomeTable';
 

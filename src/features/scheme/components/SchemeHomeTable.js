@@ -57,7 +57,7 @@ export const SchemeHomeHeader = memo(function SchemeHomeHeader({ columns, sort }
         >
           {column}
         </Text>
-        {isSorted ? <OrderIcon size={12} weight="bold" color={colors.text} /> : null}
+        {isSorted ? <OrderIcon aria-hidden size={12} weight="bold" color={colors.text} /> : null}
       </Touchable>
     );
   }

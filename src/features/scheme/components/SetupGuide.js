@@ -30,7 +30,7 @@ export function SetupGuide() {
           </Text>
           <Text color="onSky">{t('setup.message')}</Text>
         </Stack>
-        <SolarRoofIcon size={48} weight="duotone" color={colors.onSky} />
+        <SolarRoofIcon aria-hidden size={48} weight="duotone" color={colors.onSky} />
       </GradientCard>
       <ListCard>
         <Step
@@ -72,7 +72,7 @@ function Step({ number, isDone = false, title, message, children }) {
     <Row gap={spacing.md} align="flex-start" style={styles.step}>
       <View style={[styles.marker, isDone && { backgroundColor: success.background }]}>
         {isDone ? (
-          <CheckIcon size={16} weight="bold" color={success.text} />
+          <CheckIcon aria-hidden size={16} weight="bold" color={success.text} />
         ) : (
           <Text weight="bold" color="link">
             {number}

@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useIsCompact, useTheme } from '../../../shared/theme';
 import { Card, GradientCard, Text } from '../../../shared/ui';
+import { usePeriodLink } from '../../history/usePeriodLink';
 import { getEnergyTotals, hasSevenDigitAmount } from '../energyTotals';
-import { usePeriodLink } from '../routeHooks';
 import { PartialMark, TotalLabel, TotalValue } from './totalParts';
 import { TotalsFootnote } from './TotalsFootnote';
 
@@ -33,9 +33,11 @@ export const TotalsCard = memo(function TotalsCard({ totals, periodState }) {
           </Text>
           <TotalValue wh={totals.energy?.productionWh} size="hero" color="onSky" />
         </View>
-        {hasTwoColumns ? <SolarPanelIcon size={44} weight="duotone" color={colors.onSky} /> : null}
+        {hasTwoColumns ? (
+          <SolarPanelIcon aria-hidden size={44} weight="duotone" color={colors.onSky} />
+        ) : null}
         <View role="img" aria-label={t('totals.openCharts')}>
-          <CaretRightIcon size={16} weight="bold" color={colors.onSky} />
+          <CaretRightIcon aria-hidden size={16} weight="bold" color={colors.onSky} />
         </View>
       </GradientCard>
       <View style={styles.grid}>

@@ -38,7 +38,7 @@ export const TotalsFootnote = memo(function TotalsFootnote({ totals, style }) {
 function Note({ icon: Icon, iconColor, text }) {
   return (
     <View style={styles.note}>
-      <Icon size={14} weight="bold" color={iconColor} style={styles.icon} />
+      <Icon aria-hidden size={14} weight="bold" color={iconColor} style={styles.icon} />
       <Text variant="small" color="textSecondary" style={styles.text}>
         {text}
       </Text>

@@ -25,12 +25,12 @@ export const TotalLabel = memo(function TotalLabel({ name, seriesKey }) {
 
 /** `wh` in kWh, or a badge while `allocationState` is 'pending'. Other props go to Figure. */
 export function TotalValue({ wh, allocationState, ...figureProps }) {
-  const { formatKWhValue } = useFormat();
+  const { formatKiloValue } = useFormat();
 
   return allocationState === 'pending' ? (
     <AllocationBadge state="pending" />
   ) : (
-    <Figure value={formatKWhValue(wh)} unit={wh !== undefined && 'kWh'} {...figureProps} />
+    <Figure value={formatKiloValue(wh)} unit={wh !== undefined && 'kWh'} {...figureProps} />
   );
 }
 
@@ -41,7 +41,7 @@ export function PartialMark() {
 
   return (
     <View role="img" aria-label={t('allocation.partial')}>
-      <ClockIcon size={14} weight="bold" color={colors.link} />
+      <ClockIcon aria-hidden size={14} weight="bold" color={colors.link} />
     </View>
   );
 }
