@@ -8,6 +8,7 @@ import { NoAppliances } from '../features/appliances/components/NoAppliances';
 import { useAppliances } from '../features/appliances/hooks';
 import { OfflineBanner } from '../features/connectivity/components/OfflineBanner';
 import { ReadView } from '../features/connectivity/components/ReadView';
+import { combineReads } from '../features/connectivity/readState';
 import { ApplianceAdviceRow } from '../features/live/components/ApplianceAdviceRow';
 import { SurplusLayout } from '../features/live/components/SurplusLayout';
 import { useInsights } from '../features/live/useInsights';
@@ -52,9 +53,7 @@ export function AppliancesScreen({ navigation }) {
     <Screen
       title={t('title')}
       onBack={() => navigation.goBack()}
-      onRefresh={() =>
-        Promise.all([appliancesRead, live.read, insightsRead].map((read) => read.refetch()))
-      }
+      onRefresh={combineReads({ appliancesRead, insightsRead, liveRead: live.read }).refresh}
       footer={hasFooter && <Stack style={isWide && styles.wideFooter}>{addButton}</Stack>}
     >
       <OfflineBanner reads={[appliancesRead, live.read]} />

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '../testing/renderApp';
+import { advanceTime, pressButton, pressControl } from '../testing/renderApp';
 import { createSchemeHome, getLinkTexts, NORTH, renderScheme } from '../testing/scheme';
 import { reply } from '../testing/stubServer';
 
@@ -19,11 +19,6 @@ function renderGroup(path = 'groups/north', responses = {}) {
     'PUT /groups/north/homes': NORTH,
     ...responses,
   });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 const getHomeLabels = () => getLinkTexts(/^\d rue/);

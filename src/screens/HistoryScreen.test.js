@@ -125,6 +125,15 @@ describe('custom range', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a range of 3 years or less.');
   });
 
+  test('shows no error between the two taps that correct a refused range', async () => {
+    await renderHistory();
+    await applyTypedRange('01/01/2022', '31/12/2025');
+
+    await pressButton(/15 December 2025/);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('moves the calendar to the month of a typed date', async () => {
     await renderHistory();
     await selectPeriodType('Custom');

@@ -317,10 +317,18 @@ describe('states', () => {
   });
 });
 
-test('a tenant with no appliance adds the first one from the indicator', async () => {
+test('the indicator opens the appliance form when none is saved', async () => {
   await renderHomeNow();
 
   await pressButton('2,000 W appliance');
 
   expect(screen.getByRole('heading', { name: 'New appliance' })).toBeOnTheScreen();
+});
+
+test('the indicator opens Appliances when the list could not be loaded', async () => {
+  await renderHomeNow({ appliances: reply(500) });
+
+  await pressButton('2,000 W appliance');
+
+  expect(screen.getByRole('heading', { name: 'Appliances' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { setAppState, setDeviceOnline, setWindowWidth } from '../testing/device';
 import { createHistory, NO_READINGS, PENDING_ENERGY } from '../testing/historyFixtures';
-import { advanceTime } from '../testing/renderApp';
+import { advanceTime, pressControl } from '../testing/renderApp';
 import { createSchemeHome, getLinkTexts, HEALTHY_STATUS, renderScheme } from '../testing/scheme';
 import { reply } from '../testing/stubServer';
 
@@ -24,11 +24,6 @@ const POLLING_INTERVAL_MS = 5 * 60_000;
 
 const renderHomes = (path = 'overview') => renderScheme(path, { 'GET /scheme/homes': HOMES });
 const getHomeLabels = () => getLinkTexts(/^\d+ rue/);
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 async function search(query) {
   fireEvent.changeText(screen.getByPlaceholderText('Search homes or meters'), query);
@@ -79,7 +74,7 @@ describe('totals', () => {
   test('opens the charts of the same period', async () => {
     await renderScheme('overview?period=month&from=2026-04-01');
 
-    await press('link', /Solar production/);
+    await pressControl('link', /Solar production/);
 
     expect(screen.getByText('Consumption')).toBeOnTheScreen();
     expect(screen.getByText('April 2026')).toBeOnTheScreen();
@@ -185,7 +180,7 @@ describe('list of homes', () => {
     await renderHomes();
     await search('avenue');
 
-    await press('button', 'Show all homes');
+    await pressControl('button', 'Show all homes');
 
     expect(getHomeLabels()).toHaveLength(3);
   });
@@ -193,7 +188,7 @@ describe('list of homes', () => {
   test('filters by flag', async () => {
     await renderHomes();
 
-    await press('button', 'No data for 24 h · 1');
+    await pressControl('button', 'No data for 24 h · 1');
 
     expect(getHomeLabels()).toEqual(['30 rue du Moulin']);
   });
@@ -201,16 +196,16 @@ describe('list of homes', () => {
   test('lists archived homes under their own filter', async () => {
     await renderHomes();
 
-    await press('button', 'Archived · 1');
+    await pressControl('button', 'Archived · 1');
 
     expect(getHomeLabels()).toEqual(['4 rue Haute']);
   });
 
   test('sorts by the key chosen in the sort sheet', async () => {
     await renderHomes();
-    await press('button', 'Sort: Flagged first, ascending');
+    await pressControl('button', 'Sort: Flagged first, ascending');
 
-    await press('radio', 'Self-consumption');
+    await pressControl('radio', 'Self-consumption');
 
     expect(
       screen.getByRole('button', { name: 'Sort: Self-consumption, ascending' }),
@@ -219,10 +214,10 @@ describe('list of homes', () => {
 
   test('takes an order and a key in one opening of the sort sheet', async () => {
     await renderHomes();
-    await press('button', 'Sort: Flagged first, ascending');
+    await pressControl('button', 'Sort: Flagged first, ascending');
 
-    await press('radio', 'Descending');
-    await press('radio', 'Production');
+    await pressControl('radio', 'Descending');
+    await pressControl('radio', 'Production');
 
     expect(screen.getByRole('button', { name: 'Sort: Production, descending' })).toBeOnTheScreen();
   });
@@ -261,7 +256,7 @@ describe('data status', () => {
       'GET /scheme/homes': HOMES,
       'GET /scheme/status': { ...HEALTHY_STATUS, rejectedCount: 96, rejections: [rejection] },
     });
-    await press('button', /96 records rejected/);
+    await pressControl('button', /96 records rejected/);
   }
 
   test('gives the date of the latest allocation', async () => {
@@ -314,7 +309,7 @@ describe('data status', () => {
   test('opens a new home for a meter id that resembles no other', async () => {
     await openRejection({ meterId: 'FR-9999' });
 
-    await press('button', /Add a home with this meter id/);
+    await pressControl('button', /Add a home with this meter id/);
 
     expect(screen.getByLabelText('Meter id')).toHaveDisplayValue('FR-9999');
   });
@@ -359,7 +354,7 @@ describe('polling', () => {
 describe('a rotation to the wide layout', () => {
   test('keeps the data status open', async () => {
     await renderHomes();
-    await press('button', /^Data status/);
+    await pressControl('button', /^Data status/);
 
     await setWindowWidth(1180);
 
@@ -368,7 +363,7 @@ describe('a rotation to the wide layout', () => {
 
   test('keeps the sort sheet open', async () => {
     await renderHomes();
-    await press('button', 'Sort: Flagged first, ascending');
+    await pressControl('button', 'Sort: Flagged first, ascending');
 
     await setWindowWidth(1180);
 
@@ -388,7 +383,7 @@ describe('a rotation to the wide layout', () => {
     await renderHomes('overview?tab=groups');
     await setWindowWidth(1180);
 
-    await press('radio', 'Homes');
+    await pressControl('radio', 'Homes');
 
     expect(getHomeLabels()).toHaveLength(3);
   });
@@ -406,7 +401,7 @@ describe('states', () => {
     const row = screen.getByRole('link', { name: /Lilas/ });
     server.respond({ 'GET /scheme/homes': () => new Promise(() => {}) });
 
-    await press('radio', 'Year');
+    await pressControl('radio', 'Year');
 
     expect(row).toBeOnTheScreen();
   });
@@ -439,7 +434,7 @@ describe('states', () => {
     await setDeviceOnline(false);
     await app.restart();
 
-    await press('radio', 'Year');
+    await pressControl('radio', 'Year');
 
     expect(screen.queryByText(/^Offline, data from/)).toBeNull();
   });

@@ -103,6 +103,17 @@ test('Clear the rows empties the field', async () => {
   expect(screen.getByLabelText('Spreadsheet rows')).toHaveDisplayValue('');
 });
 
+test('Undo restores the cleared rows', async () => {
+  await previewText(createImportResponse([INVALID_ROW]));
+  await pressButton('Edit the rows');
+  fireEvent.changeText(screen.getByLabelText('Spreadsheet rows'), 'corrected rows');
+  await pressButton('Clear the rows');
+
+  await pressButton('Undo');
+
+  expect(screen.getByLabelText('Spreadsheet rows')).toHaveDisplayValue('corrected rows');
+});
+
 test('drops the row errors when the field is emptied', async () => {
   await previewText(createImportResponse([INVALID_ROW]));
   await pressButton('Edit the rows');

@@ -43,5 +43,7 @@ test('opens the link that the server returns', async () => {
 test('reports an export that failed', async () => {
   await downloadCsv(reply(500, { code: 'internal' }));
 
-  expect(screen.getByText(/^Could not download the file/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Could not download the file.*The server has a problem/),
+  ).toBeOnTheScreen();
 });

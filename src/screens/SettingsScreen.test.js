@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { editQueued } from '../features/appliances/editQueueSlice';
 import { OPERATOR, TENANT } from '../testing/fixtures';
-import { advanceTime, renderApp } from '../testing/renderApp';
+import { pressControl, renderApp } from '../testing/renderApp';
 import { NETWORK_ERROR, reply } from '../testing/stubServer';
 
 function openSettings(responses, user = TENANT) {
@@ -11,12 +11,6 @@ function openSettings(responses, user = TENANT) {
     user,
     responses: { 'POST /auth/sign-out': reply(204), ...responses },
   });
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-  await advanceTime();
 }
 
 test("shows the home's storage capacity", async () => {

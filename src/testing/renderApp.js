@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { renderInStore } from './renderWithProviders';
 
-export { advanceTime, pressButton, renderWithProviders } from './renderWithProviders';
+export { advanceTime, pressButton, pressControl, renderWithProviders } from './renderWithProviders';
 
 /** Starts the whole app at `path`, which is relative to /app/. See `renderInStore` for the rest. */
 export async function renderApp({ path = '', ...options } = {}) {

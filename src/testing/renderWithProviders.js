@@ -17,9 +17,13 @@ export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
 }
 
 /**

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { getPeriodLevel } from '../../entities/period';
+import { getErrorMessage } from '../../shared/api/errors';
 import { API_URL } from '../../shared/config/env';
 import { showToast } from '../../shared/ui';
 import { useCreateExportMutation } from './api';
@@ -29,10 +30,10 @@ export function useCsvExport(source, period) {
       }).unwrap();
       // Browsers block a new tab that opens after a request. Phones ignore the target.
       await Linking.openURL(`${API_URL}${path}`, '_self');
-    } catch {
+    } catch (error) {
       showToast({
         tone: 'error',
-        message: t('export.failed'),
+        message: `${t('export.failed')} ${getErrorMessage(error)}`,
         actionLabel: t('export.retry'),
         onAction: downloadCsv,
       });

@@ -52,6 +52,8 @@ export function useRangeForm({ period, today, minDate, onSubmit }) {
   function pickDate(date) {
     const text = formatDate(date, 'numeric');
     const endsRange = range.from && !range.to && date >= range.from;
+    // The end date is empty between the two taps, which is not an error.
+    form.hideValidationErrors();
     form.setValues(endsRange ? { to: text } : { from: text, to: '' });
   }
 

@@ -1,8 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { useIsScreenVisible } from '../../shared/hooks/useIsScreenVisible';
 import { useCurrentUser } from '../auth/sessionHooks';
-import { useRead } from '../connectivity/hooks';
+import { usePollingInterval, useRead } from '../connectivity/hooks';
 import { useGetInsightsQuery } from './api';
 
 const POLLING_INTERVAL_MS = 2 * 60_000;
@@ -10,7 +9,7 @@ const POLLING_INTERVAL_MS = 2 * 60_000;
 /** Reads the home's `surplusProfileW` and the scheme's `schemeSurplusW`. */
 export function useInsights() {
   const homeId = useCurrentUser()?.homeId;
-  const pollingInterval = useIsScreenVisible() ? POLLING_INTERVAL_MS : 0;
+  const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS);
 
   return useRead(useGetInsightsQuery(homeId ?? skipToken, { pollingInterval }));
 }

@@ -3,4 +3,4 @@ export { createStyles } from './createStyles';
 export { fontAssets } from './fontAssets';
 export { HAS_NATIVE_DRIVER, useReducedMotion } from './motion';
 export { ThemeProvider, useTheme } from './ThemeProvider';
-export { fonts, MIN_TARGET_SIZE, radius, spacing, typography } from './tokens';
+export { fonts, LONG_TITLE_LENGTH, MIN_TARGET_SIZE, radius, spacing, typography } from './tokens';

@@ -4,6 +4,9 @@ export const radius = { field: 10, button: 12, card: 16, sheet: 24, pill: 999 };
 
 export const MIN_TARGET_SIZE = 44;
 
+/** A title with more characters, such as a long home label, uses a smaller size. */
+export const LONG_TITLE_LENGTH = 32;
+
 // Android ignores fontWeight on a bundled font, so each weight is a separate family.
 export const fonts = {
   regular: 'Inter_400Regular',

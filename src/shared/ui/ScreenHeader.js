@@ -2,12 +2,11 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useIsWide } from '../theme';
+import { LONG_TITLE_LENGTH, spacing, useIsWide } from '../theme';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { Text } from './Text';
 
-const LONG_TITLE_LENGTH = 32;
 // At a larger scale, one word of a title is wider than the space between the buttons.
 const MAX_TITLE_FONT_SCALE = 1.4;
 

@@ -10,6 +10,10 @@ async function renderSheet(props) {
   return onClose;
 }
 
+function findPanel(element) {
+  return element.props.onAccessibilityEscape ? element : findPanel(element.parent);
+}
+
 test('closes on Android Back', async () => {
   const onClose = await renderSheet();
 
@@ -42,4 +46,15 @@ test('presents a nested sheet without a second Modal on iOS', async () => {
   await pressButton('Close');
 
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength({ ios: 1, android: 2 }[Platform.OS]);
+});
+
+test('hides a nested sheet under its own confirmation', async () => {
+  await renderSheet({
+    children: <Sheet visible isDirty title="Assign homes" onClose={jest.fn()} />,
+  });
+  const nestedPanel = findPanel(screen.getByRole('heading', { name: 'Assign homes' }));
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[1]);
+
+  expect(nestedPanel).toHaveStyle({ opacity: 0 });
 });

@@ -19,7 +19,9 @@ export function SheetModal({ label, onRequestClose, children }) {
     return () => setIsOuterCovered?.(false);
   }, [setIsOuterCovered]);
 
-  const content = children({ isNested, isCovered });
+  const content = (
+    <OuterSheetContext value={setIsCovered}>{children({ isNested, isCovered })}</OuterSheetContext>
+  );
 
   // On iOS, a Modal that closes while it presents another stays on screen and blocks every touch:
   // https://github.com/facebook/react-native/issues/54856
@@ -37,7 +39,7 @@ export function SheetModal({ label, onRequestClose, children }) {
       aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
-      <OuterSheetContext value={setIsCovered}>{content}</OuterSheetContext>
+      {content}
     </Modal>
   );
 }

@@ -1,29 +1,20 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createStyles, spacing, useIsWide } from '../theme';
 
-const registeredStyles = new Map();
-
-// react-native-web compiles a registered style once, and an inline style on every render.
-function getRegisteredStyle(style) {
-  const key = JSON.stringify(style);
-  if (!registeredStyles.has(key)) registeredStyles.set(key, StyleSheet.create({ style }).style);
-  return registeredStyles.get(key);
-}
-
 export function Stack({ gap = spacing.md, style, ...viewProps }) {
-  return <View style={[getRegisteredStyle({ gap }), style]} {...viewProps} />;
+  return <View style={[{ gap }, style]} {...viewProps} />;
 }
 
 export function Row({ gap = spacing.sm, align = 'center', justify, wrap, style, ...viewProps }) {
-  const layout = getRegisteredStyle({
+  const layout = {
     flexDirection: 'row',
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
     gap,
-  });
+  };
 
   return <View style={[layout, style]} {...viewProps} />;
 }

@@ -94,6 +94,7 @@ export function useForm({ initialValues, validate = () => ({}), serverMessages =
     setValue,
     setValues,
     submit,
+    hideValidationErrors: () => setIsValidating(false),
     getFieldProps,
   };
 }

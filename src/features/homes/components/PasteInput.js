@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsWide } from '../../../shared/theme';
-import { Button, ListCard, SectionHeader, Text, TextField } from '../../../shared/ui';
+import { Button, ListCard, SectionHeader, showToast, Text, TextField } from '../../../shared/ui';
 import { PasteColumnsCard } from './PasteColumnsCard';
 import { PasteRow } from './PasteRow';
 
@@ -13,6 +13,15 @@ export function PasteInput({ homeImport }) {
   const { t } = useTranslation('homes');
   const isWide = useIsWide();
   const { text, hasText, preview, errorMessage, changeText } = homeImport;
+
+  function clearRows() {
+    changeText('');
+    showToast({
+      message: t('paste.cleared'),
+      actionLabel: t('paste.undo'),
+      onAction: () => changeText(text),
+    });
+  }
 
   return (
     <>
@@ -35,7 +44,7 @@ export function PasteInput({ homeImport }) {
           variant="secondary"
           size="medium"
           label={t('paste.clear')}
-          onPress={() => changeText('')}
+          onPress={clearRows}
           style={styles.clearButton}
         />
       ) : null}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ApplianceSheet } from '../../appliances/components/ApplianceSheet';
 import { useAppliances } from '../../appliances/hooks';
 import { OfflineBanner } from '../../connectivity/components/OfflineBanner';
+import { combineReads } from '../../connectivity/readState';
 import { useInsights } from '../useInsights';
 import { useLive } from '../useLive';
 import { useSelectedAppliance } from '../useSelectedAppliance';
@@ -31,13 +32,18 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
   const { selectedAppliance, selectAppliance } = useSelectedAppliance(appliances);
   // The sheets are outside IndicatorCard, which SkyLayout remounts when the layout changes.
   const [sheetName, setSheetName] = useState(null);
+  const openSheet = () => setSheetName(appliances.length > 0 ? 'picker' : 'form');
   const closeSheet = () => setSheetName(null);
 
   // The scheme's surplus is a live figure, so a cached one is not shown.
   const schemeSurplusW =
     live.isCurrent && insightsRead.status === 'ready' ? insightsRead.data.schemeSurplusW : null;
-  const refetchReads = () =>
-    Promise.all([live.read, insightsRead, todayRead, appliancesRead].map((read) => read.refetch()));
+  const { refresh } = combineReads({
+    liveRead: live.read,
+    insightsRead,
+    todayRead,
+    appliancesRead,
+  });
 
   return (
     <>
@@ -63,8 +69,8 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
             appliance={selectedAppliance}
             isApplianceLoading={appliancesRead.status === 'loading'}
             surplusProfileW={insightsRead.data?.surplusProfileW}
-            onOpenPicker={() => setSheetName(appliances.length > 0 ? 'picker' : 'form')}
-            onRetry={refetchReads}
+            onOpenPicker={appliancesRead.data ? openSheet : onOpenAppliances}
+            onRetry={refresh}
           />
         }
         tiles={
@@ -76,7 +82,7 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
           />
         }
         lastCard={schemeSurplusW > 0 && <SchemeSurplusCard schemeSurplusW={schemeSurplusW} />}
-        onRefresh={refetchReads}
+        onRefresh={refresh}
       >
         {home.hasStorage && (
           <BatteryCard
@@ -90,7 +96,7 @@ export function LinkedHome({ home, onOpenSettings, onOpenHistory, onOpenApplianc
           read={todayRead}
           hasStorage={home.hasStorage}
           // Without live data, IndicatorCard already has a Retry button.
-          onRetry={live.read.data && refetchReads}
+          onRetry={live.read.data && refresh}
           style={styles.card}
         />
       </SkyLayout>

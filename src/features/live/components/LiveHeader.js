@@ -2,11 +2,8 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, useTheme } from '../../../shared/theme';
+import { LONG_TITLE_LENGTH, spacing, useTheme } from '../../../shared/theme';
 import { IconButton, Row, Text } from '../../../shared/ui';
-
-// A home's label has up to 80 characters, and is shown in full.
-const LONG_TITLE_LENGTH = 32;
 
 export function LiveHeader({ title, subtitle, dotColorName, onOpenSettings }) {
   const { t } = useTranslation('navigation');

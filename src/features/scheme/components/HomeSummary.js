@@ -13,7 +13,7 @@ const MIN_WIDTH_FOR_INLINE_BADGE = 375;
 const MIN_WIDTH_FOR_FULL_BADGES = 700;
 
 /** Returns the value that `sortKey` sorts by when the row shows it nowhere else; else the group. */
-function useDetail(home, sortKey) {
+function useSortDetailText(home, sortKey) {
   const { t } = useTranslation('scheme');
   const { formatKWh } = useFormat();
 
@@ -33,7 +33,7 @@ export const HomeSummary = memo(function HomeSummary({ home, sortKey, now }) {
   const { formatLastReading } = useHomeFormat();
   const hasInlineBadge = !useIsCompact(MIN_WIDTH_FOR_INLINE_BADGE);
   const InlineBadges = useIsCompact(MIN_WIDTH_FOR_FULL_BADGES) ? CompactHomeBadge : HomeBadges;
-  const detail = useDetail(home, sortKey);
+  const detail = useSortDetailText(home, sortKey);
   const rate = home.totals.selfConsumptionRate;
 
   return (

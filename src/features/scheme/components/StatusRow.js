@@ -10,7 +10,8 @@ import { TotalsFootnote } from './TotalsFootnote';
  */
 export function StatusRow({ overview: { historyRead, homesRead, statusRead }, wideAction }) {
   const isWide = useIsWide();
-  const totals = historyRead.data?.totals;
+  // The footnote is outside the dimmed figures, so it must not describe the previous period.
+  const totals = historyRead.status === 'previous' ? null : historyRead.data?.totals;
 
   return (
     <View style={isWide && styles.wideRow}>
