@@ -13,6 +13,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
+    // On a busy machine, a click can miss a sheet that is still sliding in.
+    reducedMotion: 'reduce',
     trace: 'retain-on-failure',
     launchOptions: getLaunchOptions(),
   },

@@ -82,7 +82,8 @@ ${formatLogins(logins)}
 async function runSimulator(onRecentDaysSent) {
   const simulator = createSimulator({
     ingest: createApiClient(apiUrl, secrets.VOISOL_INGEST_TOKEN),
-    progressPath: path.join(dataDirectory, 'progress.json'),
+    // Each write to a .json file would make Metro show its refresh indicator over the app.
+    progressPath: path.join(dataDirectory, 'progress.state'),
     scenarioName: options.scenario,
     log: (message) => console.log(`[simulator] ${message}`),
   });

@@ -64,7 +64,7 @@ async function auditScreens(page, { apiUrl }, screens) {
 
 for (const [layoutName, layout] of Object.entries(LAYOUTS)) {
   test.describe(`no serious axe violation, console warning or other host (${layoutName})`, () => {
-    test.use(layout);
+    test.use({ ...layout, reducedMotion: 'no-preference' });
     test.slow();
 
     test('on the screens of a guest', async ({ page, backend }) => {
