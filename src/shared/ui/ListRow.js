@@ -1,9 +1,11 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing, useTheme } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 96;
 
 /** A settings row (with `icon`) or a list item (with `leading` or `subtitle`). */
 export function ListRow({
@@ -19,6 +21,7 @@ export function ListRow({
   ...props
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const isListItem = !Icon && Boolean(leading || subtitle);
   const content = (
     <>
@@ -33,7 +36,7 @@ export function ListRow({
         leading
       )}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text
             variant={isListItem ? 'subheading' : 'body'}
             color={destructive ? 'danger' : 'text'}
@@ -91,6 +94,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  text: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../../shared/theme';
 import { ListCard, ListRow, Row, SectionHeader, SegmentedControl, Text } from '../../../shared/ui';
@@ -14,6 +14,7 @@ const LANGUAGE_OPTIONS = [
 ];
 const CHART_UNIT_OPTIONS = ['kWh', 'kW'].map((unit) => ({ value: unit, label: unit }));
 const THEMES = ['auto', 'light', 'dark'];
+const MIN_LABEL_WIDTH = 120;
 
 export function DisplaySettings() {
   const { t } = useTranslation('settings');
@@ -53,11 +54,13 @@ export function DisplaySettings() {
   );
 }
 
-/** On a narrow screen the control wraps to a full line, and the icon stays beside its label. */
+/** On a narrow screen, or with large text, the control wraps to a line of its own. */
 function SegmentedRow({ icon, ...controlProps }) {
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
+
   return (
     <Row wrap style={styles.row}>
-      <ListRow icon={icon} title={controlProps.label} style={styles.label} />
+      <ListRow icon={icon} title={controlProps.label} style={[styles.label, { flexBasis }]} />
       <SegmentedControl {...controlProps} style={styles.control} />
     </Row>
   );
@@ -65,7 +68,7 @@ function SegmentedRow({ icon, ...controlProps }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  label: { flexGrow: 1, flexBasis: 120, minHeight: 0, paddingVertical: 0 },
+  label: { flexGrow: 1, minHeight: 0, paddingVertical: 0 },
   note: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
   control: { flexGrow: 1, flexBasis: 192, maxWidth: 320 },
 });
