@@ -35,7 +35,7 @@ export function SkyLayout({
       <Screen
         width="bleed"
         padded={false}
-        footer={!isWide && <View style={styles.footer}>{tiles}</View>}
+        footer={!isWide && tiles && <View style={styles.footer}>{tiles}</View>}
         onRefresh={onRefresh}
       >
         <View style={styles.page}>

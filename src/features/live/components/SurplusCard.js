@@ -53,11 +53,12 @@ function CurrentSurplus({ live }) {
   const { t } = useTranslation('appliances');
   const { colors } = useTheme();
   const Icon = ICON_BY_SKY[live.sky];
+  const isNight = live.sky === 'night';
 
   return (
     <GradientCard
-      style={styles.card}
-      colors={live.sky === 'night' ? colors.gradients.night : colors.gradients.card}
+      style={[styles.card, isNight && { borderWidth: 1, borderColor: colors.border }]}
+      colors={isNight ? colors.gradients.night : colors.gradients.card}
     >
       <SurplusFigure
         label={t('surplus.current', live.readingTimeParams)}
