@@ -165,7 +165,7 @@ test.describe('a scheme of three homes', () => {
     await page.getByRole('button', { name: /1 record rejected/ }).click();
     await page.getByRole('button', { name: /Did you mean 30 rue du Moulin/ }).click();
 
-    await getButton(page, 'Use this id').click();
+    await getButton(page, 'Use FR-0030').click();
     await getButton(page, 'Save').click();
 
     await expect(page.getByText('30 rue du Moulin was saved.')).toBeVisible();

@@ -6,7 +6,7 @@ import { GroupMenu } from '../features/groups/components/GroupMenu';
 import { useReturnToGroups } from '../features/groups/hooks';
 import { useGroupDetail } from '../features/groups/useGroupDetail';
 import { usePeriod } from '../features/history/usePeriod';
-import { DetailSkeleton } from '../features/scheme/components/DetailSkeleton';
+import { GroupDetailSkeleton } from '../features/scheme/components/DetailSkeleton';
 import { usePageTitle } from '../shared/hooks/usePageTitle';
 import { Screen } from '../shared/ui';
 
@@ -21,7 +21,7 @@ export function GroupDetailScreen({ navigation, route }) {
   if (!group) {
     return (
       <Screen title={t('GroupDetail')} width="full" onBack={() => navigation.goBack()}>
-        <ReadView read={detail.groupRead} skeleton={<DetailSkeleton />} />
+        <ReadView read={detail.groupRead} skeleton={<GroupDetailSkeleton />} />
       </Screen>
     );
   }

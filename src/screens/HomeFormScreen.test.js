@@ -198,7 +198,7 @@ test('says that the edited home is archived', async () => {
 test('replaces the meter id with the one of rejected readings', async () => {
   await renderScreen('?homeId=home-1&rejectedMeterId=0041250');
 
-  await pressButton('Use this id');
+  await pressButton('Use 0041250');
 
   expect(screen.getByLabelText('Meter id')).toHaveDisplayValue('0041250');
 });

@@ -168,6 +168,14 @@ func TestNamesMissingColumn(t *testing.T) {
 	assert.Equal(t, apperror.FieldErrors{"meterId": "missing_column"}, apperror.From(err).Fields)
 }
 
+func TestNamesEveryMissingColumn(t *testing.T) {
+	_, err := importText(t, databasetest.Open(t), openapi.HomeImportInput{Text: "label\tgroup\nA\tNorth\n"})
+
+	require.Error(t, err)
+	expected := apperror.FieldErrors{"meterId": "missing_column", "peakKWp": "missing_column"}
+	assert.Equal(t, expected, apperror.From(err).Fields)
+}
+
 func TestRefusesMoreThan2000Rows(t *testing.T) {
 	_, err := importText(t, databasetest.Open(t), openapi.HomeImportInput{Text: header + strings.Repeat("A\t\t1\t3\t\n", 2001)})
 

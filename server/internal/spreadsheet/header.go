@@ -7,6 +7,8 @@ import (
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
+
+	"voisol/internal/apperror"
 )
 
 var separators = []rune{'\t', ';', ',', '|'}
@@ -65,7 +67,12 @@ func findHeader(preview []byte, schema Schema) (header, error) {
 	if closest.line == 0 {
 		return header{}, newFileError("file", codeMissingHeader, "no header row names the columns %s", names)
 	}
-	return header{}, newFileError(missing[0], codeMissingColumn, "line %d: the header has no column %s", closest.line, names)
+	err := apperror.New(apperror.InvalidFile, "line %d: the header has no column %s", closest.line, names)
+	err.Fields = apperror.FieldErrors{}
+	for _, name := range missing {
+		err.Fields[name] = codeMissingColumn
+	}
+	return header{}, err
 }
 
 func matchColumns(cells []string, spellings map[string]spelling) header {

@@ -15,3 +15,7 @@ test('never rounds up a zero', () => {
 test('returns nulls when the sum is zero', () => {
   expect(getPercentages([0, 0])).toEqual([null, null]);
 });
+
+test('keeps a fixed percentage and gives its point to the next remainder', () => {
+  expect(getPercentages([334, 333, 333], [33])).toEqual([33, 34, 33]);
+});

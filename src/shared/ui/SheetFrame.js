@@ -1,11 +1,12 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing, useIsWide, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -72,13 +73,7 @@ function SheetPanel({ title, onClose, footer, scroll = true, isCovered, children
         </View>
       </View>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView contentContainerStyle={styles.body}>{children}</SheetScrollView>
       ) : (
         <View style={[styles.body, styles.fixedBody]}>{children}</View>
       )}

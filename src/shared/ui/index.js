@@ -19,6 +19,7 @@ export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { useScrollSheetToEnd } from './SheetScrollView';
 export { Sidebar } from './Sidebar';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './Skeleton';
 export { Swatch } from './Swatch';

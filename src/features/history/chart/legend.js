@@ -18,8 +18,23 @@ export function getListedSeries(series, bucket) {
     }));
 }
 
+/** Returns the percentage of a series that restates a rate, so that the two never differ by a point. */
+function getRatePercentage({ key, wh }, { productionWh, consumptionWh }) {
+  switch (key) {
+    case 'selfConsumed':
+      return Math.round((wh / productionWh) * 100);
+    case 'grid':
+      return 100 - Math.round(((consumptionWh - wh) / consumptionWh) * 100);
+    default:
+      return undefined;
+  }
+}
+
 export function getLegendRows(series, totals) {
   const listedSeries = getListedSeries(series, totals);
-  const percentages = getPercentages(listedSeries.map(({ wh }) => wh));
+  const percentages = getPercentages(
+    listedSeries.map(({ wh }) => wh),
+    listedSeries.map((entry) => getRatePercentage(entry, totals.energy)),
+  );
   return listedSeries.map((entry, index) => ({ ...entry, percentage: percentages[index] }));
 }

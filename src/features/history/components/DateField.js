@@ -1,9 +1,10 @@
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { parseTypedDate, useFormat } from '../../../shared/format';
-import { IconButton, Stack } from '../../../shared/ui';
+import { IconButton, Stack, useScrollSheetToEnd } from '../../../shared/ui';
 import { Calendar } from './Calendar';
 import { DateInput } from './DateInput';
 
@@ -14,6 +15,7 @@ import { DateInput } from './DateInput';
 export function DateField({ label, value, onChange, minDate, error }) {
   const { t } = useTranslation('history');
   const { formatDate } = useFormat();
+  const scrollSheetToEnd = useScrollSheetToEnd();
   const [typedText, setTypedText] = useState('');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const showsTypedText = !value || parseTypedDate(typedText) === value;
@@ -46,13 +48,15 @@ export function DateField({ label, value, onChange, minDate, error }) {
       />
       {/* The key reopens the calendar on the month of a typed date. */}
       {isCalendarOpen && (
-        <Calendar
-          key={value}
-          from={value}
-          initialDate={value}
-          minDate={minDate}
-          onSelect={pickDate}
-        />
+        <View onLayout={scrollSheetToEnd}>
+          <Calendar
+            key={value}
+            from={value}
+            initialDate={value}
+            minDate={minDate}
+            onSelect={pickDate}
+          />
+        </View>
       )}
     </Stack>
   );

@@ -117,7 +117,7 @@ function MeterIdSuggestion({ form, meterId }) {
       <Button
         variant="secondary"
         size="medium"
-        label={t('form.useMeterId')}
+        label={t('form.useMeterId', { meterId })}
         onPress={() => form.setValue('meterId', meterId)}
       />
     </Stack>

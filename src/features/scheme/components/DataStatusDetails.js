@@ -25,7 +25,10 @@ export function DataStatusDetails({ status, homes, onNavigate }) {
           message={t(`status.allocation.${allocation.status}`, { date: allocation.date })}
         />
       </Section>
-      <Section title={t('status.rejections.title')} hint={t('status.rejections.hint')}>
+      <Section
+        title={t('status.rejections.title')}
+        hint={rejectedCount > 0 ? t('status.rejections.hint') : null}
+      >
         {rejectedCount === 0 ? (
           <Banner tone="success" message={t('status.rejections.none')} />
         ) : (
@@ -60,9 +63,11 @@ function Section({ title, hint, children }) {
         <Text role="heading" aria-level={3} variant="subheading">
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
+        {hint ? (
+          <Text variant="caption" color="textSecondary">
+            {hint}
+          </Text>
+        ) : null}
       </View>
       {children}
     </Stack>

@@ -5,7 +5,7 @@ import { Card, Columns, Skeleton, SkeletonGroup } from '../../../shared/ui';
 import { ReportSkeleton } from '../../history/components/HistorySkeleton';
 
 /** The outline of a period selector and its report. */
-export function DetailSkeleton() {
+function DetailSkeleton() {
   const isWide = useIsWide();
 
   return (
@@ -15,6 +15,18 @@ export function DetailSkeleton() {
         {isWide ? null : <ControlSkeleton />}
       </SkeletonGroup>
       <ReportSkeleton hasSideCard />
+    </>
+  );
+}
+
+/** DetailSkeleton below the storage filter, which has a row of its own on a phone. */
+export function GroupDetailSkeleton() {
+  const isWide = useIsWide();
+
+  return (
+    <>
+      {isWide ? null : <ControlSkeleton />}
+      <DetailSkeleton />
     </>
   );
 }
