@@ -47,7 +47,7 @@ test.each([
   [
     'missing_intervals',
     { lastIntervalAt: '2026-06-13T00:00:00+02:00' },
-    'Live power still arrives, but no quarter-hour reading has since 13 Jun, 00:00.',
+    'Live power still arrives, but no quarter-hour reading has arrived since 13 Jun, 00:00.',
   ],
 ])('explains %s with %j', async (flag, figures, expectedSentence) => {
   await renderHome({ flags: [flag], ...figures });

@@ -16,12 +16,12 @@ const DEFAULT_ICONS = {
   danger: WarningCircleIcon,
 };
 
-export function Banner({ message, tone = 'neutral', icon, actionLabel, onAction, style }) {
+export function Banner({ message, tone = 'neutral', icon, actionLabel, onAction }) {
   const { background, text } = useTheme().colors.tones[tone];
   const Icon = icon ?? DEFAULT_ICONS[tone];
 
   return (
-    <View style={[styles.banner, { backgroundColor: background }, style]}>
+    <View style={[styles.banner, { backgroundColor: background }]}>
       <Icon aria-hidden size={18} weight="bold" color={text} />
       <Text
         role={tone === 'danger' ? 'alert' : 'status'}

@@ -15,13 +15,12 @@ export function EmptyState({
   actionIcon,
   onAction,
   children,
-  style,
 }) {
   const styles = useStyles();
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <View style={styles.illustration}>
         <View style={styles.halo} />
         <View style={styles.disc}>

@@ -5,6 +5,7 @@ import { getAllocationState, getDirectSelfConsumptionWh } from '../../../entitie
 import { useFormat } from '../../../shared/format';
 import { MIN_TARGET_SIZE, radius, spacing, useIsCompact, useTheme } from '../../../shared/theme';
 import { Row, Stack, TableHeader, TableRow, Text, Touchable } from '../../../shared/ui';
+import { AllocationBadge } from '../../history/components/AllocationBadge';
 import { usePeriodLink } from '../../history/usePeriodLink';
 import { RateBar } from '../../scheme/components/RateBar';
 import { GroupMenu } from './GroupMenu';
@@ -61,7 +62,7 @@ export function GroupRow({ group, periodState, isTableRow }) {
 }
 
 function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
-  const { t } = useTranslation(['groups', 'history']);
+  const { t } = useTranslation('groups');
   const { formatKWh } = useFormat();
   const { colors } = useTheme();
   const { energy } = totals;
@@ -69,10 +70,7 @@ function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
     t('homeCount', { count: homeCount }),
     storageHomeCount > 0 && t('storageHomeCount', { count: storageHomeCount }),
   ];
-  const indirectAmount =
-    getAllocationState(totals) === 'pending'
-      ? t('history:allocation.pending')
-      : formatKWh(energy?.sharedReceivedWh);
+  const isPending = getAllocationState(totals) === 'pending';
 
   return {
     name: (
@@ -85,7 +83,11 @@ function useGroupCells({ name, homeCount, storageHomeCount, totals }) {
     ),
     production: <Amount>{formatKWh(energy?.productionWh)}</Amount>,
     direct: <Amount>{formatKWh(energy && getDirectSelfConsumptionWh(energy))}</Amount>,
-    indirect: <Amount>{indirectAmount}</Amount>,
+    indirect: isPending ? (
+      <PendingAmount />
+    ) : (
+      <Amount>{formatKWh(energy?.sharedReceivedWh)}</Amount>
+    ),
     selfConsumption: <RateBar rate={totals.selfConsumptionRate} />,
     selfSufficiency: <RateBar rate={totals.selfSufficiencyRate} color={colors.series.scheme} />,
   };
@@ -98,6 +100,22 @@ function Amount({ children }) {
     <Text variant={isCompact ? 'label' : 'body'} weight="semibold">
       {children}
     </Text>
+  );
+}
+
+/** A compact screen has no room for the badge beside two amounts. */
+function PendingAmount() {
+  const { t } = useTranslation('history');
+  const isCompact = useIsCompact(MIN_WIDTH_FOR_BODY_TEXT);
+
+  return isCompact ? (
+    <Text variant="label" color="link">
+      {t('allocation.pending')}
+    </Text>
+  ) : (
+    <Row>
+      <AllocationBadge state="pending" />
+    </Row>
   );
 }
 
@@ -117,7 +135,13 @@ function Summary({ cells, hasFigures }) {
       <View style={styles.beforeMenu}>{cells.name}</View>
       {hasFigures ? (
         <Row wrap gap={spacing.md} align="flex-start">
-          <Row wrap gap={spacing.xs} justify="space-between" style={styles.figures}>
+          <Row
+            wrap
+            gap={spacing.xs}
+            align="flex-start"
+            justify="space-between"
+            style={styles.figures}
+          >
             {AMOUNT_COLUMNS.map((column) => renderColumn(column, styles.amount))}
           </Row>
           <Row wrap gap={spacing.sm} justify="space-between" style={styles.figures}>

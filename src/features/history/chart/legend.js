@@ -1,6 +1,6 @@
 import { getAllocationState, getPercentages } from '../../../entities/energy';
 
-const ALLOCATED_SERIES_KEYS = ['schemeShare', 'shared'];
+const ALLOCATED_SERIES_KEYS = ['schemeShare', 'shared', 'surplus'];
 
 /**
  * Returns the series worth listing for a bucket or the totals, each with its `allocationState`.

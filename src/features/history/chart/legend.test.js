@@ -14,3 +14,9 @@ test('Self-consumed reads 33 % beside a self-consumption rate of 33.4 %', () => 
 test('Grid reads 33 % beside a self-sufficiency rate of 66.5 %, which rounds up', () => {
   expect(listPercentages({ directSolar: 333, schemeShare: 332, grid: 335 })).toEqual([34, 33, 33]);
 });
+
+test('marks the surplus while some intervals await their allocation', () => {
+  const totals = { energy: {}, readingCount: 96, pendingIntervalCount: 4 };
+
+  expect(getLegendRows([{ key: 'surplus', wh: 300 }], totals)[0].allocationState).toBe('partial');
+});
