@@ -1,4 +1,4 @@
-import { getAllocationState, getPercentages } from '../../../entities/energy';
+import { getAllocationState, getPercentages, getRateTerms } from '../../../entities/energy';
 
 const ALLOCATED_SERIES_KEYS = ['schemeShare', 'shared', 'surplus'];
 
@@ -18,13 +18,18 @@ export function getListedSeries(series, bucket) {
     }));
 }
 
+function getRatePercentage(rateName, energy) {
+  const { partWh, totalWh } = getRateTerms(rateName, energy);
+  return Math.round((partWh / totalWh) * 100);
+}
+
 /** Returns the percentage of a series that restates a rate, so that the two never differ by a point. */
-function getRatePercentage({ key, wh }, { productionWh, consumptionWh }) {
-  switch (key) {
+function getFixedPercentage(seriesKey, energy) {
+  switch (seriesKey) {
     case 'selfConsumed':
-      return Math.round((wh / productionWh) * 100);
+      return getRatePercentage('selfConsumption', energy);
     case 'grid':
-      return 100 - Math.round(((consumptionWh - wh) / consumptionWh) * 100);
+      return 100 - getRatePercentage('selfSufficiency', energy);
     default:
       return undefined;
   }
@@ -34,7 +39,7 @@ export function getLegendRows(series, totals) {
   const listedSeries = getListedSeries(series, totals);
   const percentages = getPercentages(
     listedSeries.map(({ wh }) => wh),
-    listedSeries.map((entry) => getRatePercentage(entry, totals.energy)),
+    listedSeries.map(({ key }) => getFixedPercentage(key, totals.energy)),
   );
   return listedSeries.map((entry, index) => ({ ...entry, percentage: percentages[index] }));
 }

@@ -2,7 +2,7 @@ import { getLegendRows } from './legend';
 
 function listPercentages(whByKey) {
   const series = Object.entries(whByKey).map(([key, wh]) => ({ key, wh }));
-  const energy = { productionWh: 1000, consumptionWh: 1000 };
+  const energy = { productionWh: 1000, exportWh: 666, consumptionWh: 1000, gridImportWh: 335 };
   const totals = { energy, readingCount: 96, pendingIntervalCount: 0 };
   return getLegendRows(series, totals).map(({ percentage }) => percentage);
 }
